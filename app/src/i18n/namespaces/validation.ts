@@ -1,0 +1,36 @@
+import { defineNamespace } from '../define-namespace';
+
+export const validation = defineNamespace({
+  en: {
+    required: 'Fill in this field',
+    choose: 'Choose an option',
+    invalid: 'Check this value',
+    email: 'Enter an e-mail address, like name@example.com',
+    url: 'Enter a web address that starts with https://',
+    number: 'Enter a number',
+    wholeNumber: 'Enter a whole number',
+    rupiah: 'Enter a whole amount in rupiah, like 45,000',
+    minLength: 'Use at least {{limit}} characters',
+    maxLength: 'Use at most {{limit}} characters',
+    minValue: 'Enter {{limit}} or more',
+    maxValue: 'Enter {{limit}} or less',
+    minItems: 'Choose at least {{limit}}',
+    maxItems: 'Choose at most {{limit}}',
+  },
+  id: {
+    required: 'Isi kolom ini',
+    choose: 'Pilih salah satu',
+    invalid: 'Periksa isian ini',
+    email: 'Masukkan alamat e-mail, misalnya nama@example.com',
+    url: 'Masukkan alamat web yang diawali https://',
+    number: 'Masukkan angka',
+    wholeNumber: 'Masukkan bilangan bulat',
+    rupiah: 'Masukkan jumlah rupiah bulat, misalnya 45.000',
+    minLength: 'Gunakan minimal {{limit}} karakter',
+    maxLength: 'Gunakan maksimal {{limit}} karakter',
+    minValue: 'Masukkan {{limit}} atau lebih',
+    maxValue: 'Masukkan {{limit}} atau kurang',
+    minItems: 'Pilih minimal {{limit}}',
+    maxItems: 'Pilih maksimal {{limit}}',
+  },
+});
