@@ -1,2 +1,3 @@
 export { common } from './common';
+export { ui } from './ui';
 export { validation } from './validation';

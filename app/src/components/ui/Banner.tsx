@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { XStack, YStack } from 'tamagui';
+
+import { tones, type Tone } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface BannerProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: ReactNode;
+}
+
+export function Banner({ message, title, tone = 'warning', icon, action }: BannerProps) {
+  const { fill, foreground } = tones[tone];
+  const isError = tone === 'danger';
+  return (
+    <XStack
+      role={isError ? 'alert' : 'status'}
+      aria-live="polite"
+      minHeight="$controlCompact"
+      paddingHorizontal="$md"
+      gap="$sm"
+      alignItems="center"
+      borderRadius="$input"
+      backgroundColor={fill}
+    >
+      <Icon name={icon ?? (isError ? 'error' : 'info')} size="md" color={foreground} />
+      <YStack flex={1} paddingVertical="$sm">
+        {title ? (
+          <Text variant="labelStrong" color={foreground}>
+            {title}
+          </Text>
+        ) : null}
+        <Text variant="label" color={foreground}>
+          {message}
+        </Text>
+      </YStack>
+      {action}
+    </XStack>
+  );
+}

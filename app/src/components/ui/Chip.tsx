@@ -1,0 +1,64 @@
+import { XStack } from 'tamagui';
+
+import { getHitSlop, opacity, size } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
+import { PressableScale } from './PressableScale';
+import { Text } from './Text';
+
+const HORIZONTAL_PADDING = 14;
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  isSelected?: boolean;
+  icon?: IconName;
+  /** Marks a chip that opens an option sheet. */
+  hasMenu?: boolean;
+  size?: 'small' | 'medium';
+  disabled?: boolean;
+}
+
+export function Chip({
+  label,
+  onPress,
+  isSelected = false,
+  icon,
+  hasMenu,
+  size: chipSize = 'small',
+  disabled,
+}: ChipProps) {
+  const height = chipSize === 'small' ? size.controlSmall : size.controlMedium;
+  const foreground = isSelected ? '$onPrimary' : '$text';
+  return (
+    <PressableScale
+      aria-label={label}
+      aria-selected={isSelected}
+      disabled={disabled}
+      onPress={onPress}
+      hitSlop={getHitSlop(height)}
+    >
+      <XStack
+        minHeight={height}
+        paddingHorizontal={chipSize === 'small' ? HORIZONTAL_PADDING : '$md'}
+        gap="$inline"
+        alignItems="center"
+        borderRadius="$pill"
+        backgroundColor={isSelected ? '$primary' : '$surface'}
+        opacity={disabled ? opacity.disabled : 1}
+      >
+        {icon && (
+          <Icon
+            name={icon}
+            size={chipSize === 'small' ? 'sm' : 'md'}
+            color={isSelected ? '$onPrimary' : '$accent'}
+          />
+        )}
+        <Text variant={chipSize === 'small' ? 'label' : 'labelStrong'} color={foreground}>
+          {label}
+        </Text>
+        {hasMenu && <Icon name="expand-more" size="sm" color={foreground} />}
+      </XStack>
+    </PressableScale>
+  );
+}

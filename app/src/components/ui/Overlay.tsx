@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { Modal } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { ToastHost } from './Toast';
+
+interface OverlayProps {
+  isOpen: boolean;
+  onClose: () => void;
+  label: string;
+  children: ReactNode;
+}
+
+/** A native modal is a window of its own, so it needs its own gesture root and toast host. */
+export function Overlay({ isOpen, onClose, label, children }: OverlayProps) {
+  return (
+    <Modal
+      visible={isOpen}
+      aria-label={label}
+      onRequestClose={onClose}
+      animationType="fade"
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+    >
+      <GestureHandlerRootView>
+        {children}
+        {isOpen && <ToastHost />}
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

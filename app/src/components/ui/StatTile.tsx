@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { YStack } from 'tamagui';
+
+import { borderWidth } from '@/theme';
+
+import { PressableScale } from './PressableScale';
+import { Text } from './Text';
+
+interface StatTileProps {
+  label: string;
+  value: string | number;
+  /** `count` centres the value above its label; `metric` puts the label first. */
+  layout?: 'count' | 'metric';
+  isAlert?: boolean;
+  isSelected?: boolean;
+  onPress?: () => void;
+  footer?: ReactNode;
+  flex?: number;
+}
+
+export function StatTile({
+  label,
+  value,
+  layout = 'count',
+  isAlert = false,
+  isSelected = false,
+  onPress,
+  footer,
+  flex = 1,
+}: StatTileProps) {
+  const isCount = layout === 'count';
+  const emphasisColor = isAlert ? '$danger' : isSelected ? '$accent' : undefined;
+  const labelText = (
+    <Text
+      variant="caption"
+      color={emphasisColor ?? '$textSecondary'}
+      textAlign={isCount ? 'center' : 'left'}
+    >
+      {label}
+    </Text>
+  );
+  const tile = (
+    <YStack
+      flexGrow={1}
+      minHeight="$listRow"
+      padding={isCount ? '$xxs' : '$md'}
+      gap={isCount ? '$none' : '$xxs'}
+      alignItems={isCount ? 'center' : 'flex-start'}
+      justifyContent={isCount ? 'center' : 'flex-start'}
+      borderRadius="$tile"
+      borderWidth={borderWidth.strong}
+      borderColor={isSelected ? emphasisColor : '$transparent'}
+      backgroundColor={isAlert ? '$dangerTonal' : isSelected ? '$accentTonal' : '$surface'}
+    >
+      {!isCount && labelText}
+      <Text variant="title" color={emphasisColor}>
+        {value}
+      </Text>
+      {isCount && labelText}
+      {footer}
+    </YStack>
+  );
+
+  if (!onPress) return <YStack flex={flex}>{tile}</YStack>;
+  return (
+    <PressableScale
+      aria-label={`${label}: ${value}`}
+      aria-selected={isSelected}
+      onPress={onPress}
+      flex={flex}
+    >
+      {tile}
+    </PressableScale>
+  );
+}

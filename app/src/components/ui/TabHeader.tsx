@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { XStack, YStack } from 'tamagui';
+
+import { Text } from './Text';
+
+interface TabHeaderProps {
+  title: string;
+  subtitle?: string | null;
+  trailing?: ReactNode;
+}
+
+export function TabHeader({ title, subtitle, trailing }: TabHeaderProps) {
+  return (
+    <XStack
+      minHeight="$header"
+      paddingHorizontal="$lg"
+      paddingVertical="$xs"
+      gap="$sm"
+      alignItems="center"
+    >
+      <YStack flex={1}>
+        <Text role="heading" variant="display" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="$textSecondary" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </YStack>
+      {trailing}
+    </XStack>
+  );
+}

@@ -1,0 +1,90 @@
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { XStack, YStack } from 'tamagui';
+
+import { getHitSlop, shadow, size, space } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
+import { PressableScale } from './PressableScale';
+import { Text } from './Text';
+
+const VISIBLE_MS = 3500;
+const VISIBLE_WITH_ACTION_MS = 7000;
+
+const ICONS = { success: 'check-circle', error: 'error', info: 'info' } satisfies Record<
+  string,
+  IconName
+>;
+
+interface ToastOptions {
+  message: string;
+  title?: string;
+  type?: keyof typeof ICONS;
+  action?: { label: string; onPress: () => void };
+}
+
+export function showToast(options: ToastOptions): void {
+  AccessibilityInfo.announceForAccessibility(options.message);
+  Toast.show({
+    type: 'notice',
+    props: options,
+    visibilityTime: options.action ? VISIBLE_WITH_ACTION_MS : VISIBLE_MS,
+  });
+}
+
+function ToastCard({ message, title, type = 'success', action }: ToastOptions) {
+  return (
+    <YStack width="100%" paddingHorizontal="$lg">
+      <XStack
+        role="alert"
+        minHeight="$controlLarge"
+        paddingHorizontal="$lg"
+        paddingVertical="$sm"
+        gap="$md"
+        alignItems="center"
+        borderRadius="$tile"
+        backgroundColor="$inverseSurface"
+        boxShadow={shadow.tabBar}
+      >
+        <Icon
+          name={ICONS[type]}
+          color={type === 'error' ? '$onInverseSurface' : '$inverseAccent'}
+        />
+        <YStack flex={1}>
+          {title ? (
+            <Text variant="rowTitle" color="$onInverseSurface">
+              {title}
+            </Text>
+          ) : null}
+          <Text variant={title ? 'label' : 'value'} color="$onInverseSurface">
+            {message}
+          </Text>
+        </YStack>
+        {action && (
+          <PressableScale
+            hitSlop={getHitSlop(size.count)}
+            onPress={() => {
+              Toast.hide();
+              action.onPress();
+            }}
+          >
+            <Text variant="rowTitle" color="$inverseAccent">
+              {action.label}
+            </Text>
+          </PressableScale>
+        )}
+      </XStack>
+    </YStack>
+  );
+}
+
+const toastConfig: ToastConfig = {
+  notice: ({ props, isVisible }) => (isVisible ? <ToastCard {...props} /> : null),
+};
+
+/** Mount it last in the app's root. */
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return <Toast config={toastConfig} type="notice" topOffset={insets.top + space.sm} />;
+}

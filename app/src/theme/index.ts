@@ -1,0 +1,6 @@
+export * from './colors';
+export * from './motion';
+export * from './navigationTheme';
+export * from './ThemeProvider';
+export * from './tokens';
+export * from './typography';
