@@ -1,0 +1,102 @@
+const expoConfig = require('eslint-config-expo/flat');
+const prettierConfig = require('eslint-config-prettier/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+
+const TEST_FILES = ['**/__tests__/**'];
+
+// Imports point down this list. Directories on one line may import each other.
+const LAYERS = [
+  ['screens'],
+  ['components', 'forms'],
+  ['hooks'],
+  ['stores', 'services'],
+  ['utils', 'constants', 'theme', 'i18n'],
+];
+
+const DEV_IMPORTS = {
+  group: ['@dev/*', '**/dev/*'],
+  message: 'app/src must not import app/dev. Pass the adapter from the entry point.',
+};
+const PARENT_IMPORTS = {
+  group: ['../../*'],
+  message: 'Import from another directory through the @/ alias.',
+};
+const ALERT_IMPORT = {
+  name: 'react-native',
+  importNames: ['Alert'],
+  message: 'Use the confirm sheet.',
+};
+
+function restrictImports(files, patterns) {
+  return {
+    files,
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { paths: [ALERT_IMPORT], patterns: [DEV_IMPORTS, PARENT_IMPORTS, ...patterns] },
+      ],
+    },
+  };
+}
+
+const layerConfigs = LAYERS.slice(1).map((directories, index) => {
+  const higherDirectories = LAYERS.slice(0, index + 1).flat();
+  return restrictImports(
+    directories.map((directory) => `app/src/${directory}/**`),
+    [
+      {
+        group: higherDirectories.map((directory) => `@/${directory}/*`),
+        allowTypeImports: true,
+        message: `${directories.join(', ')} must not import ${higherDirectories.join(', ')}.`,
+      },
+    ],
+  );
+});
+
+module.exports = defineConfig([
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '**/coverage/',
+    '**/*.generated.ts',
+    'app/{android,ios}/',
+    'app/dev/public/',
+    'server/',
+  ]),
+  expoConfig,
+  prettierConfig,
+  {
+    rules: {
+      // TypeScript already checks these, and they parse every imported package.
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    files: ['app/index.ts', 'app/src/**'],
+    rules: { 'no-console': 'error', 'no-restricted-globals': ['error', '__DEV__'] },
+  },
+  restrictImports(['app/index.ts', 'app/src/**'], []),
+  ...layerConfigs,
+  {
+    // Playwright names its fixture callback `use`, which is not React's hook.
+    files: ['e2e/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
+  },
+]);
