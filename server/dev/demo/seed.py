@@ -1,0 +1,17 @@
+from collections.abc import Awaitable, Callable
+
+from dev.demo.people import LOGIN_BY_ROLE, DemoPeople, seed_people
+from tamiu.accounts.service import find_user
+from tamiu.context import Context
+from tamiu.use_cases.reference_data import import_reference_data
+
+# Run in order, once per database.
+SEED_STEPS: list[Callable[[Context, DemoPeople], Awaitable[None]]] = []
+
+
+async def seed_demo_data(context: Context) -> None:
+    await import_reference_data(context.db)
+    if await find_user(context, LOGIN_BY_ROLE["agent"]["email"]) is None:
+        people = await seed_people(context)
+        for run_step in SEED_STEPS:
+            await run_step(context, people)

@@ -1,0 +1,294 @@
+"""Create the schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "outgoing_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum("email", "sms", name="messagechannel", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("html", sa.Text(), nullable=False),
+        sa.Column("quoted_user_id", sa.Uuid(), nullable=True),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_messages")),
+    )
+    op.create_index(
+        op.f("ix_outgoing_messages_due_at"), "outgoing_messages", ["due_at"], unique=False
+    )
+    op.create_table(
+        "socket_connections",
+        sa.Column("socket_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("socket_id", name=op.f("pk_socket_connections")),
+    )
+    op.create_index(
+        op.f("ix_socket_connections_user_id"), "socket_connections", ["user_id"], unique=False
+    )
+    op.create_table(
+        "throttle_counters",
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_throttle_counters")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("auth_id", sa.Text(), nullable=True),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column(
+            "locale",
+            sa.Enum("en", "id", name="locale", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("push_enabled", sa.Boolean(), nullable=False),
+        sa.Column("is_agent", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("auth_id", name=op.f("uq_users_auth_id")),
+    )
+    op.create_index(
+        "ix_users_agents", "users", ["id"], unique=False, postgresql_where=sa.text("is_agent")
+    )
+    op.create_table(
+        "verification_codes",
+        sa.Column("auth_id_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("auth_id_hash", name=op.f("pk_verification_codes")),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(
+        op.f("ix_auth_sessions_expires_at"), "auth_sessions", ["expires_at"], unique=False
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("title", postgresql.JSONB(), nullable=False),
+        sa.Column("body", postgresql.JSONB(), nullable=False),
+        sa.Column("data", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("quoted_user_id", sa.Uuid(), nullable=True),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("push_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("push_attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_push_due_at"),
+        "notifications",
+        ["push_due_at"],
+        unique=False,
+        postgresql_where=sa.text("push_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_quoted_user_id"),
+        "notifications",
+        ["quoted_user_id"],
+        unique=False,
+        postgresql_where=sa.text("quoted_user_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at_id"),
+        "notifications",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["uploader_id"], ["users.id"], name=op.f("fk_photos_uploader_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+    )
+    op.create_index(op.f("ix_photos_uploader_id"), "photos", ["uploader_id"], unique=False)
+    op.create_table(
+        "device_tokens",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", "web", name="deviceplatform", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_device_tokens_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_device_tokens_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_device_tokens")),
+        sa.UniqueConstraint("token", name=op.f("uq_device_tokens_token")),
+    )
+    op.create_index(
+        op.f("ix_device_tokens_session_id"), "device_tokens", ["session_id"], unique=False
+    )
+    op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
+    op.create_table(
+        "properties",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("hotel", "villa", "other", name="propertytype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("area", sa.Text(), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("sla_minutes", sa.Integer(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("wifi_name", sa.Text(), nullable=False),
+        sa.Column("wifi_password", sa.Text(), nullable=False),
+        sa.Column("house_notes", postgresql.JSONB(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["photo_id"], ["photos.id"], name=op.f("fk_properties_photo_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_properties")),
+    )
+    op.create_index(op.f("ix_properties_photo_id"), "properties", ["photo_id"], unique=False)
+    op.create_table(
+        "staff_memberships",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("staff", "manager", name="staffrole", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["property_id"], ["properties.id"], name=op.f("fk_staff_memberships_property_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_staff_memberships_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_memberships")),
+        sa.UniqueConstraint(
+            "user_id", "property_id", name=op.f("uq_staff_memberships_user_id_property_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_staff_memberships_property_id"), "staff_memberships", ["property_id"], unique=False
+    )
+    op.create_table(
+        "stays",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column("room", sa.Text(), nullable=False),
+        sa.Column("guest_name", sa.Text(), nullable=False),
+        sa.Column("guest_user_id", sa.Uuid(), nullable=True),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("check_in", sa.Date(), nullable=False),
+        sa.Column("check_out", sa.Date(), nullable=False),
+        sa.Column("scheduled_end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "active", "ended", name="staystatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["guest_user_id"], ["users.id"], name=op.f("fk_stays_guest_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["property_id"], ["properties.id"], name=op.f("fk_stays_property_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stays")),
+        sa.UniqueConstraint("code", name=op.f("uq_stays_code")),
+    )
+    op.create_index(op.f("ix_stays_property_id"), "stays", ["property_id"], unique=False)
+    op.create_table(
+        "stay_members",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("stay_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["stay_id"], ["stays.id"], name=op.f("fk_stay_members_stay_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_stay_members_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stay_members")),
+        sa.UniqueConstraint("user_id", "stay_id", name=op.f("uq_stay_members_user_id_stay_id")),
+    )
+    op.create_index(op.f("ix_stay_members_stay_id"), "stay_members", ["stay_id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_stay_members_stay_id"), table_name="stay_members")
+    op.drop_table("stay_members")
+    op.drop_index(op.f("ix_stays_property_id"), table_name="stays")
+    op.drop_table("stays")
+    op.drop_index(op.f("ix_staff_memberships_property_id"), table_name="staff_memberships")
+    op.drop_table("staff_memberships")
+    op.drop_index(op.f("ix_properties_photo_id"), table_name="properties")
+    op.drop_table("properties")
+    op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
+    op.drop_index(op.f("ix_device_tokens_session_id"), table_name="device_tokens")
+    op.drop_table("device_tokens")
+    op.drop_index(op.f("ix_photos_uploader_id"), table_name="photos")
+    op.drop_table("photos")
+    op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
+    op.drop_index(
+        op.f("ix_notifications_quoted_user_id"),
+        table_name="notifications",
+        postgresql_where=sa.text("quoted_user_id IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_notifications_push_due_at"),
+        table_name="notifications",
+        postgresql_where=sa.text("push_due_at IS NOT NULL"),
+    )
+    op.drop_table("notifications")
+    op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_index(op.f("ix_auth_sessions_expires_at"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_table("verification_codes")
+    op.drop_index("ix_users_agents", table_name="users", postgresql_where=sa.text("is_agent"))
+    op.drop_table("users")
+    op.drop_table("throttle_counters")
+    op.drop_index(op.f("ix_socket_connections_user_id"), table_name="socket_connections")
+    op.drop_table("socket_connections")
+    op.drop_index(op.f("ix_outgoing_messages_due_at"), table_name="outgoing_messages")
+    op.drop_table("outgoing_messages")

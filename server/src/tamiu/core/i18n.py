@@ -1,0 +1,39 @@
+import re
+from datetime import datetime
+from enum import StrEnum
+
+from pydantic import BaseModel, ConfigDict
+
+from tamiu.core.clock import WITA
+
+
+class Locale(StrEnum):
+    EN = "en"
+    ID = "id"
+
+
+class LocalizedText(BaseModel):
+    """Text in both languages. A missing translation is an empty string."""
+
+    model_config = ConfigDict(frozen=True, from_attributes=True)
+
+    en: str
+    id: str
+
+    def translate(self, locale: Locale) -> str:
+        return (self.id or self.en) if locale is Locale.ID else (self.en or self.id)
+
+
+def parse_accept_language(header: str | None) -> Locale:
+    # "in" is Android's legacy code for Indonesian.
+    is_indonesian = re.match(r"\s*(id|in)(?![a-z])", header or "", re.IGNORECASE)
+    return Locale.ID if is_indonesian else Locale.EN
+
+
+def format_rupiah(amount_idr: int) -> LocalizedText:
+    digits = f"{amount_idr:,}"
+    return LocalizedText(en=f"{digits} IDR", id=f"Rp {digits.replace(',', '.')}")
+
+
+def format_wita_time(instant: datetime) -> str:
+    return f"{instant.astimezone(WITA):%H:%M} WITA"

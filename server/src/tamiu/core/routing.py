@@ -1,0 +1,2 @@
+API_PREFIX = "/api/v1"
+MAX_JSON_BODY_BYTES = 256 * 1024

@@ -1,0 +1,46 @@
+from pathlib import Path
+from typing import Annotated, Literal, Self
+
+from pydantic import AfterValidator, Field, SecretStr, model_validator
+from pydantic_settings import BaseSettings
+
+
+class DatabaseSettings(BaseSettings):
+    """The subset of the settings that migrations and imports need."""
+
+    database_url: str = Field(pattern=r"^postgres(ql)?://")
+    database_pool_size: int = Field(default=20, ge=1)
+
+
+class Settings(DatabaseSettings):
+    """Read from environment variables of the same names, in upper case."""
+
+    host: str = "127.0.0.1"
+    port: int = 8000
+    secret_key: SecretStr = Field(min_length=32)
+    public_url: Annotated[
+        str, Field(pattern=r"^https?://"), AfterValidator(lambda url: url.rstrip("/"))
+    ]
+    media_directory: Path
+
+    worker_count: int = Field(default=1, ge=1)
+    redis_url: str | None = None
+    job_interval_seconds: float = Field(default=2, gt=0)
+    browser_origin_pattern: str | None = None
+
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    email_from: str
+
+    sms_gateway_url: str | None = None
+    sms_gateway_token: SecretStr | None = None
+    sms_daily_limit: int = Field(default=500, ge=1)
+
+    @model_validator(mode="after")
+    def require_redis_for_workers(self) -> Self:
+        if self.worker_count > 1 and self.redis_url is None:
+            raise ValueError(f"WORKER_COUNT={self.worker_count} requires REDIS_URL")
+        return self

@@ -1,0 +1,21 @@
+from typing import Literal
+
+from fastapi import APIRouter, Response
+from sqlalchemy import select
+
+from tamiu.context import RequestContext
+from tamiu.core.schemas import ApiModel
+
+router = APIRouter(tags=["health"])
+
+
+class HealthReply(ApiModel):
+    status: Literal["ok"]
+
+
+@router.get("/health")
+async def check_health(context: RequestContext, response: Response) -> HealthReply:
+    """Answer 200 only when the database does."""
+    await context.db.execute(select(1))
+    response.headers["Cache-Control"] = "no-store"
+    return HealthReply(status="ok")

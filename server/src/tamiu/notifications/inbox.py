@@ -1,0 +1,87 @@
+"""A user's own notifications and devices."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, func, select, update
+from sqlalchemy.dialects.postgresql import insert
+
+from tamiu.access.caller import Caller
+from tamiu.accounts.models import User
+from tamiu.context import Context
+from tamiu.core.clock import get_now
+from tamiu.core.pagination import Page, PageQuery, build_page, paginate
+from tamiu.notifications.models import DeviceToken, Notification, OutgoingMessage
+from tamiu.notifications.schemas import DeviceTokenInput, NotificationAckInput, NotificationReply
+
+# The badge shows "99+" beyond this, so counting further would be wasted work.
+MAX_UNREAD_COUNT = 100
+
+
+async def list_notifications(
+    context: Context, caller: Caller, query: PageQuery
+) -> Page[NotificationReply]:
+    statement = select(Notification).where(Notification.user_id == caller.user_id)
+    rows = await context.db.scalars(
+        paginate(statement, query, Notification.created_at, Notification.id)
+    )
+    replies = [NotificationReply.model_validate(row) for row in rows]
+    return build_page(replies, query, lambda reply: (reply.created_at, reply.id))
+
+
+async def count_unread(context: Context, caller: Caller) -> int:
+    unread = (
+        select(Notification.id)
+        .where(Notification.user_id == caller.user_id, Notification.read_at.is_(None))
+        .limit(MAX_UNREAD_COUNT)
+        .subquery()
+    )
+    return (await context.db.execute(select(func.count()).select_from(unread))).scalar_one()
+
+
+async def mark_one_read(context: Context, caller: Caller, notification_id: UUID) -> None:
+    await mark_read(context, caller, Notification.id == notification_id)
+
+
+async def mark_all_read(context: Context, caller: Caller, created_until: datetime) -> None:
+    await mark_read(context, caller, Notification.created_at <= created_until)
+
+
+async def mark_read(context: Context, caller: Caller, condition: ColumnElement[bool]) -> None:
+    await context.db.execute(
+        update(Notification)
+        .where(Notification.user_id == caller.user_id, Notification.read_at.is_(None), condition)
+        .values(read_at=get_now(), push_due_at=None)
+    )
+
+
+async def acknowledge_push(context: Context, caller: Caller, ack: NotificationAckInput) -> None:
+    await context.db.execute(
+        update(Notification)
+        .where(Notification.id == ack.id, Notification.user_id == caller.user_id)
+        .values(push_due_at=None)
+    )
+
+
+async def register_device(context: Context, caller: Caller, device: DeviceTokenInput) -> None:
+    """Bind the token to the caller's session, taking it from whoever used the phone before."""
+    owner = {"user_id": caller.user_id, "session_id": caller.session_id}
+    await context.db.execute(
+        insert(DeviceToken)
+        .values(token=device.token, platform=device.platform, **owner)
+        .on_conflict_do_update(index_elements=[DeviceToken.token], set_=owner)
+    )
+
+
+async def erase_notifications(context: Context, user: User) -> None:
+    await context.db.execute(
+        delete(Notification).where(
+            (Notification.user_id == user.id) | (Notification.quoted_user_id == user.id)
+        )
+    )
+    await context.db.execute(
+        delete(OutgoingMessage).where(
+            OutgoingMessage.address.in_([user.email, user.phone])
+            | (OutgoingMessage.quoted_user_id == user.id)
+        )
+    )

@@ -1,0 +1,110 @@
+import logging
+from datetime import timedelta
+
+from sqlalchemy import case, delete, exists, select, update
+
+from tamiu.accounts.models import User
+from tamiu.adapters.errors import DeliveryError
+from tamiu.context import Context
+from tamiu.core.clock import get_now
+from tamiu.notifications.models import DeviceToken, MessageChannel, Notification, OutgoingMessage
+
+logger = logging.getLogger(__name__)
+
+PUSH_BATCH_SIZE = 100
+PUSH_RETRY_COUNT = 3
+PUSH_RETRY_DELAY = timedelta(seconds=20)
+FIRST_MESSAGE_RETRY_DELAY = timedelta(seconds=5)
+MAX_MESSAGE_RETRY_DELAY = timedelta(minutes=10)
+MAX_MESSAGE_AGE = timedelta(days=3)
+NOTIFICATION_RETENTION = timedelta(days=90)
+
+
+async def send_due_pushes(context: Context) -> None:
+    """Send each push until a device acknowledges it or its retries are used up."""
+    while await send_push_batch(context) == PUSH_BATCH_SIZE:
+        pass
+
+
+async def send_push_batch(context: Context) -> int:
+    now = get_now()
+    due = (
+        select(Notification.id)
+        .where(Notification.push_due_at <= now)
+        .order_by(Notification.push_due_at)
+        .limit(PUSH_BATCH_SIZE)
+        .with_for_update(skip_locked=True)
+        .cte()
+    )
+    is_reachable = User.push_enabled & exists().where(DeviceToken.user_id == User.id)
+    has_retry = is_reachable & (Notification.push_attempt_count < PUSH_RETRY_COUNT)
+    result = await context.db.execute(
+        update(Notification)
+        .where(Notification.id == due.c.id, User.id == Notification.user_id)
+        .values(
+            push_attempt_count=Notification.push_attempt_count + 1,
+            push_due_at=case((has_retry, now + PUSH_RETRY_DELAY)),
+        )
+        .returning(Notification, User.locale, is_reachable)
+        .execution_options(synchronize_session=False)
+    )
+    claimed = result.all()
+    await context.commit()
+    for notification, locale, should_send in claimed:
+        if not should_send:
+            continue
+        data = {**notification.data, "notificationId": str(notification.id)}
+        try:
+            await context.adapters.push_sender.send(
+                notification.user_id,
+                notification.title.translate(locale),
+                notification.body.translate(locale),
+                {**data, "kind": notification.kind},
+            )
+        except DeliveryError as error:
+            logger.warning("Push %s failed: %s", notification.id, error)
+    return len(claimed)
+
+
+async def send_due_messages(context: Context) -> None:
+    """Send queued e-mail and SMS, each in its own transaction."""
+    while message := await context.db.scalar(
+        select(OutgoingMessage)
+        .where(OutgoingMessage.due_at <= get_now())
+        .order_by(OutgoingMessage.due_at)
+        .limit(1)
+        .with_for_update(skip_locked=True)
+    ):
+        try:
+            await deliver_message(context, message)
+            await context.db.delete(message)
+        except DeliveryError as error:
+            logger.warning("Message %s failed: %s", message.id, error)
+            await postpone_message(context, message)
+        await context.commit()
+
+
+async def deliver_message(context: Context, message: OutgoingMessage) -> None:
+    adapters = context.adapters
+    if message.channel is MessageChannel.EMAIL:
+        await adapters.email_sender.send(
+            message.address, message.subject, message.text, message.html
+        )
+    elif adapters.sms_sender:
+        await adapters.sms_sender.send(message.address, message.text)
+
+
+async def postpone_message(context: Context, message: OutgoingMessage) -> None:
+    if get_now() - message.created_at > MAX_MESSAGE_AGE:
+        logger.error("Message %s was dropped after %d attempts", message.id, message.attempt_count)
+        await context.db.delete(message)
+        return
+    delay = FIRST_MESSAGE_RETRY_DELAY * 2 ** min(message.attempt_count, 10)
+    message.due_at = get_now() + min(delay, MAX_MESSAGE_RETRY_DELAY)
+    message.attempt_count += 1
+
+
+async def delete_old_notifications(context: Context) -> None:
+    await context.db.execute(
+        delete(Notification).where(Notification.created_at < get_now() - NOTIFICATION_RETENTION)
+    )

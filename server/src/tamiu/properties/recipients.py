@@ -1,0 +1,18 @@
+"""Queries for the ids of the people to notify."""
+
+from uuid import UUID
+
+from sqlalchemy import Select, select
+
+from tamiu.properties.models import StaffMembership, StaffRole
+
+
+def select_staff_ids(property_id: UUID) -> Select[UUID]:
+    """Select everyone who works at the property, managers included."""
+    return select(StaffMembership.user_id).where(
+        StaffMembership.property_id == property_id, StaffMembership.active
+    )
+
+
+def select_manager_ids(property_id: UUID) -> Select[UUID]:
+    return select_staff_ids(property_id).where(StaffMembership.role == StaffRole.MANAGER)

@@ -1,0 +1,55 @@
+"""Lists what each domain contributes to the server."""
+
+from datetime import timedelta
+from typing import Any
+
+from fastapi import APIRouter
+from pydantic import BaseModel
+
+import tamiu.accounts.router
+import tamiu.health.router
+import tamiu.media.router
+import tamiu.notifications.router
+import tamiu.use_cases.own_account.router
+from tamiu.access.jobs import delete_expired_sessions
+from tamiu.access.sockets import SocketEvent
+from tamiu.accounts.codes import delete_expired_codes
+from tamiu.adapters.push import PushMessage
+from tamiu.media.service import delete_abandoned_photos
+from tamiu.notifications.jobs import delete_old_notifications, send_due_messages, send_due_pushes
+from tamiu.scheduler import Job
+from tamiu.throttling.service import delete_expired_counters
+
+HOURLY = timedelta(hours=1)
+
+# Served under the API prefix.
+API_ROUTERS: list[APIRouter] = [
+    tamiu.accounts.router.router,
+    tamiu.media.router.router,
+    tamiu.notifications.router.router,
+    tamiu.use_cases.own_account.router.router,
+]
+
+# Served at the root: the health check and the HTML pages.
+ROOT_ROUTERS: list[APIRouter] = [
+    tamiu.health.router.router,
+]
+
+CLIENT_SOCKET_EVENTS: list[SocketEvent[Any]] = [
+    *tamiu.notifications.router.socket_events,
+]
+
+# Payloads of the server's socket events that no HTTP route returns, for the OpenAPI file.
+SERVER_SOCKET_PAYLOADS: list[type[BaseModel]] = [
+    PushMessage,
+]
+
+JOBS: list[Job] = [
+    Job(send_due_pushes),
+    Job(send_due_messages),
+    Job(delete_abandoned_photos, HOURLY),
+    Job(delete_expired_codes, HOURLY),
+    Job(delete_expired_counters, HOURLY),
+    Job(delete_expired_sessions, HOURLY),
+    Job(delete_old_notifications, HOURLY),
+]

@@ -1,0 +1,29 @@
+"""Account deletion. Each domain says when it must be refused, and erases its own data."""
+
+from collections.abc import Awaitable, Callable
+
+from tamiu.access.caller import Caller
+from tamiu.accounts.models import User
+from tamiu.accounts.sessions import revoke_all_sessions
+from tamiu.context import Context
+from tamiu.media.models import Photo
+from tamiu.media.service import delete_unreferenced_photos
+from tamiu.notifications.inbox import erase_notifications
+
+DeletionStep = Callable[[Context, User], Awaitable[None]]
+
+# Run in order, in one transaction: a step refuses the deletion by raising a `ConflictError`.
+DELETION_STEPS: list[DeletionStep] = [
+    erase_notifications,
+]
+
+
+async def delete_account(context: Context, caller: Caller) -> None:
+    user = await context.db.get_one(User, caller.user_id, with_for_update={"key_share": True})
+    for run_step in DELETION_STEPS:
+        await run_step(context, user)
+    await delete_unreferenced_photos(context, Photo.uploader_id == user.id)
+    await revoke_all_sessions(context, user.id)
+    user.name = ""
+    user.auth_id = user.email = user.phone = user.password_hash = None
+    user.is_agent = False

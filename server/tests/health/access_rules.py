@@ -1,0 +1,3 @@
+from tests.support.access import EVERYONE, AccessRule
+
+RULES = {"checkHealth": AccessRule(EVERYONE)}
