@@ -1,12 +1,15 @@
 from collections.abc import Awaitable, Callable
 
 from dev.demo.people import LOGIN_BY_ROLE, DemoPeople, seed_people
+from dev.demo.providers import seed_providers
 from tamiu.accounts.service import find_user
 from tamiu.context import Context
 from tamiu.use_cases.reference_data import import_reference_data
 
 # Run in order, once per database.
-SEED_STEPS: list[Callable[[Context, DemoPeople], Awaitable[None]]] = []
+SEED_STEPS: list[Callable[[Context, DemoPeople], Awaitable[None]]] = [
+    seed_providers,
+]
 
 
 async def seed_demo_data(context: Context) -> None:

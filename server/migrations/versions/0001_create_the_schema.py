@@ -31,6 +31,36 @@ def upgrade() -> None:
         op.f("ix_outgoing_messages_due_at"), "outgoing_messages", ["due_at"], unique=False
     )
     op.create_table(
+        "providers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "transport",
+                "tickets",
+                "guide",
+                "medical",
+                "admin",
+                name="providerkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("description", postgresql.JSONB(), nullable=False),
+        sa.Column("certified", sa.Boolean(), nullable=False),
+        sa.Column("verified_at", sa.Date(), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("import_key", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_providers")),
+        sa.UniqueConstraint("import_key", name=op.f("uq_providers_import_key")),
+    )
+    op.create_index(op.f("ix_providers_kind"), "providers", ["kind"], unique=False)
+    op.create_table(
         "socket_connections",
         sa.Column("socket_id", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -290,5 +320,7 @@ def downgrade() -> None:
     op.drop_table("throttle_counters")
     op.drop_index(op.f("ix_socket_connections_user_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
+    op.drop_index(op.f("ix_providers_kind"), table_name="providers")
+    op.drop_table("providers")
     op.drop_index(op.f("ix_outgoing_messages_due_at"), table_name="outgoing_messages")
     op.drop_table("outgoing_messages")

@@ -10,6 +10,7 @@ import tamiu.accounts.router
 import tamiu.health.router
 import tamiu.media.router
 import tamiu.notifications.router
+import tamiu.providers.router
 import tamiu.use_cases.own_account.router
 from tamiu.access.jobs import delete_expired_sessions
 from tamiu.access.sockets import SocketEvent
@@ -27,6 +28,7 @@ API_ROUTERS: list[APIRouter] = [
     tamiu.accounts.router.router,
     tamiu.media.router.router,
     tamiu.notifications.router.router,
+    tamiu.providers.router.router,
     tamiu.use_cases.own_account.router.router,
 ]
 

@@ -2,8 +2,12 @@ from collections.abc import Awaitable, Callable
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tamiu.providers.reference_data import import_hospitals
+
 # Each importer inserts only the rows that are missing, so agents' edits are kept.
-IMPORTERS: list[Callable[[AsyncSession], Awaitable[None]]] = []
+IMPORTERS: list[Callable[[AsyncSession], Awaitable[None]]] = [
+    import_hospitals,
+]
 
 
 async def import_reference_data(db: AsyncSession) -> None:
