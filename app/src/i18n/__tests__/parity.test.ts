@@ -2,7 +2,9 @@ import * as namespaces from '../namespaces';
 
 function flattenMessages(messages: object, prefix = ''): [string, string][] {
   return Object.entries(messages).flatMap(([key, value]) =>
-    typeof value === 'string' ? [[prefix + key, value]] : flattenMessages(value, `${prefix}${key}.`),
+    typeof value === 'string'
+      ? [[prefix + key, value]]
+      : flattenMessages(value, `${prefix}${key}.`),
   );
 }
 

@@ -1,0 +1,6 @@
+import type { PermissionAdapter } from '@/services/device/types';
+
+export const grantedPermission: PermissionAdapter = {
+  getPermission: async () => 'granted',
+  requestPermission: async () => 'granted',
+};

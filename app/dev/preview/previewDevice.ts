@@ -1,0 +1,42 @@
+import { createAlertSound } from '@/services/device/alertSound';
+import { haptics } from '@/services/device/haptics';
+import { keepAwake } from '@/services/device/keepAwake';
+import { links } from '@/services/device/links';
+import { location } from '@/services/device/location';
+import type { DeviceAdapters } from '@/services/device/types';
+
+import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { FakeScannerView } from './FakeScannerView';
+import { createFakeNotifications } from './notifications';
+import { grantedPermission } from './permissions';
+import { fakePhotos } from './photos';
+import { createTabStorage, fakeSecureStorage } from './storage';
+
+/** Replaces only what a browser lacks. The other adapters are the phone's own. */
+export function createPreviewDevice(): DeviceAdapters {
+  const alertSound = createAlertSound();
+  return {
+    keyValueStorage: createTabStorage('storage'),
+    secureStorage: fakeSecureStorage,
+    notifications: createFakeNotifications(),
+    photos: fakePhotos,
+    qrScanner: { ...grantedPermission, ScannerView: FakeScannerView },
+    DateTimePicker: FakeDateTimePicker,
+    location,
+    haptics,
+    alertSound: {
+      // A browser refuses to play audio before the first click.
+      async playSound() {
+        if (navigator.userActivation.hasBeenActive) await alertSound.playSound();
+      },
+    },
+    keepAwake,
+    links: {
+      ...links,
+      openDirections: ({ lat, lng }) =>
+        links.openUrl(`https://www.openstreetmap.org/?mlat=${lat}&mlon=${lng}`),
+      openAppSettings: async () => console.info('A phone opens its settings for Tamiu here.'),
+      shareText: links.copyText,
+    },
+  };
+}

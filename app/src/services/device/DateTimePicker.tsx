@@ -1,0 +1,66 @@
+import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { clamp } from 'date-fns/clamp';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+
+import { TIME_ZONE } from '@/utils/dates';
+
+import type { DateTimePickerProps } from './types';
+
+export function InlinePicker(props: DateTimePickerProps): ReactElement {
+  const { colorScheme, onChange, onClose, ...pickerProps } = props;
+  return (
+    <NativePicker
+      {...pickerProps}
+      display={props.mode === 'date' ? 'inline' : 'spinner'}
+      timeZoneName={TIME_ZONE}
+      themeVariant={colorScheme}
+      onValueChange={(_event, value) => onChange(value)}
+    />
+  );
+}
+
+/** Resolves with null when the dialog is dismissed. */
+function showDialog(
+  mode: 'date' | 'time',
+  value: Date,
+  { minimumDate, maximumDate }: DateTimePickerProps,
+): Promise<Date | null> {
+  return new Promise((resolve, reject) => {
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      minimumDate,
+      maximumDate,
+      is24Hour: true,
+      timeZoneName: TIME_ZONE,
+      onValueChange: (_event, selectedValue) => resolve(selectedValue),
+      onDismiss: () => resolve(null),
+      onError: reject,
+    });
+  });
+}
+
+/** Android has no combined dialog, and its time dialog ignores the minimum and maximum. */
+async function pickWithDialogs(props: DateTimePickerProps): Promise<Date | null> {
+  if (props.mode !== 'datetime') return showDialog(props.mode, props.value, props);
+  const date = await showDialog('date', props.value, props);
+  const value = date && (await showDialog('time', date, props));
+  if (!value) return null;
+  return clamp(value, { start: props.minimumDate ?? value, end: props.maximumDate ?? value });
+}
+
+export function DialogPicker(props: DateTimePickerProps): null {
+  const openDialogs = useEffectEvent(async () => {
+    try {
+      const value = await pickWithDialogs(props);
+      if (value) props.onChange(value);
+    } finally {
+      props.onClose();
+    }
+  });
+  useEffect(() => void openDialogs(), []);
+  return null;
+}
+
+export const DateTimePicker = Platform.OS === 'android' ? DialogPicker : InlinePicker;

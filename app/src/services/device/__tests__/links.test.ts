@@ -1,0 +1,26 @@
+import { openURL } from 'expo-linking';
+import { Platform } from 'react-native';
+
+import { links } from '../links';
+
+jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
+
+it('dials a number without its formatting', async () => {
+  await links.callPhoneNumber('+62 (361) 555-0100');
+
+  expect(openURL).toHaveBeenCalledWith('tel:+623615550100');
+});
+
+it("hands the destination to the platform's maps app", async () => {
+  await links.openDirections({ lat: -8.5, lng: 115.26 });
+
+  expect(openURL).toHaveBeenCalledWith(
+    Platform.select({ ios: 'maps://?daddr=-8.5,115.26', android: 'geo:0,0?q=-8.5,115.26' }),
+  );
+});
+
+it('returns false when no app handles the link', async () => {
+  jest.mocked(openURL).mockRejectedValueOnce(new Error('No activity found'));
+
+  expect(await links.callPhoneNumber('112')).toBe(false);
+});

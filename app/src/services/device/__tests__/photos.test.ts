@@ -1,0 +1,36 @@
+import { File, Paths } from 'expo-file-system';
+
+import { photos } from '../photos';
+
+jest.mock('../photoPicker', () => ({}));
+
+function createCachedPhoto() {
+  const file = new File(Paths.cache, 'picked.jpg');
+  file.create({ overwrite: true });
+  file.write('jpeg bytes');
+  return file;
+}
+
+it('keeps a persisted photo after the cache is cleared', async () => {
+  const cachedPhoto = createCachedPhoto();
+  const fileName = await photos.persistPhoto(cachedPhoto.uri);
+
+  cachedPhoto.delete();
+
+  const part = await photos.createUploadPart(photos.getPersistedPhotoUri(fileName));
+  expect(await part.text()).toBe('jpeg bytes');
+});
+
+it('refuses to upload a deleted photo', async () => {
+  const fileName = await photos.persistPhoto(createCachedPhoto().uri);
+
+  photos.deletePersistedPhoto(fileName);
+
+  await expect(photos.createUploadPart(photos.getPersistedPhotoUri(fileName))).rejects.toThrow(
+    'No photo exists',
+  );
+});
+
+it('ignores the deletion of a missing photo', () => {
+  expect(() => photos.deletePersistedPhoto('missing.jpg')).not.toThrow();
+});

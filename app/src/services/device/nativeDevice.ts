@@ -1,0 +1,28 @@
+import { createAlertSound } from './alertSound';
+import { DateTimePicker } from './DateTimePicker';
+import { haptics } from './haptics';
+import { keepAwake } from './keepAwake';
+import { createKeyValueStorage } from './keyValueStorage';
+import { links } from './links';
+import { location } from './location';
+import { createNotifications } from './notifications';
+import { photos } from './photos';
+import { qrScanner } from './qrScanner';
+import { secureStorage } from './secureStorage';
+import type { DeviceAdapters } from './types';
+
+export function createNativeDevice(): DeviceAdapters {
+  return {
+    keyValueStorage: createKeyValueStorage(),
+    secureStorage,
+    notifications: createNotifications(),
+    photos,
+    qrScanner,
+    DateTimePicker,
+    location,
+    haptics,
+    alertSound: createAlertSound(),
+    keepAwake,
+    links,
+  };
+}

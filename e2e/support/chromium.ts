@@ -1,0 +1,18 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import { exitWithMessage } from '../../scripts/lib/commands';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function findChromium(): string {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
+  return (
+    process.env.CHROMIUM_PATH ??
+    candidates.find(existsSync) ??
+    exitWithMessage('Chromium is not on PATH: install it, or set CHROMIUM_PATH to its executable.')
+  );
+}
