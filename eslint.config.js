@@ -95,8 +95,8 @@ module.exports = defineConfig([
   restrictImports(['app/index.ts', 'app/src/**'], []),
   ...layerConfigs,
   {
-    // Playwright names its fixture callback `use`, which is not React's hook.
+    // This code runs in Node, and Playwright's fixture callback `use` is not React's hook.
     files: ['e2e/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'expo/no-dynamic-env-var': 'off' },
   },
 ]);

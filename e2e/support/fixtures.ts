@@ -1,8 +1,9 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 
-import type { PreviewOptions } from '../../app/dev/preview/controls.types';
 import { getApiUrl, getEnvironmentValue } from './environment';
 import { getDemoUser, type DemoRole, type TestUser } from './users';
+
+const POLLING = { polling: 100, timeout: 45_000 };
 
 interface OpenAppOptions extends BrowserContextOptions {
   /** The URL path to open, as a deep link would. */
@@ -23,11 +24,15 @@ export const test = base.extend<{ openApp: OpenApp }>({
       pages.push(page);
       page.on('pageerror', (error) => uncaughtErrors.push(error.stack ?? error.message));
 
-      const token = (typeof user === 'string' ? getDemoUser(user) : user)?.token;
-      const previewOptions: PreviewOptions = { apiUrl: getApiUrl(), token };
-      await page.addInitScript((options) => (window.previewOptions = options), previewOptions);
+      await page.addInitScript((apiUrl) => (window.previewApiUrl = apiUrl), getApiUrl());
       await beforeLoad?.(page);
       await page.goto(getEnvironmentValue('E2E_PREVIEW_URL') + path);
+      await page.waitForFunction(() => window.previewControls?.isReady(), null, POLLING);
+
+      if (user) {
+        const { token } = typeof user === 'string' ? getDemoUser(user) : user;
+        await page.evaluate((session) => window.previewControls?.signIn(session), { token });
+      }
       return page;
     });
 
@@ -43,7 +48,7 @@ export async function navigateTo(page: Page, routeName: string, params?: object)
   await page.waitForFunction(
     (route) => window.previewControls?.navigate(route.routeName, route.params),
     { routeName, params },
-    { polling: 100 },
+    POLLING,
   );
 }
 

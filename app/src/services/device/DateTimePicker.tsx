@@ -1,5 +1,4 @@
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { clamp } from 'date-fns/clamp';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
@@ -47,7 +46,9 @@ async function pickWithDialogs(props: DateTimePickerProps): Promise<Date | null>
   const date = await showDialog('date', props.value, props);
   const value = date && (await showDialog('time', date, props));
   if (!value) return null;
-  return clamp(value, { start: props.minimumDate ?? value, end: props.maximumDate ?? value });
+  if (props.minimumDate && value < props.minimumDate) return props.minimumDate;
+  if (props.maximumDate && value > props.maximumDate) return props.maximumDate;
+  return value;
 }
 
 export function DialogPicker(props: DateTimePickerProps): null {
