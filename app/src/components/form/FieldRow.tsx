@@ -1,0 +1,17 @@
+import { Children, isValidElement, type ReactNode } from 'react';
+import { XStack, YStack } from 'tamagui';
+
+/** Fields side by side, in equal widths. */
+export function FieldRow({ children }: { children: ReactNode }) {
+  return (
+    <XStack gap="$md">
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((field) => (
+          <YStack key={field.key} flex={1}>
+            {field}
+          </YStack>
+        ))}
+    </XStack>
+  );
+}

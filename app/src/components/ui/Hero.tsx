@@ -1,0 +1,75 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { XStack, YStack } from 'tamagui';
+
+import { applyAlpha, heroHeight, space, usePalette } from '@/theme';
+
+import { Photo, type PhotoSource } from './Photo';
+
+const TOP_SCRIM_HEIGHT = 88;
+/** An uploaded photo can be brighter than the artwork, so its scrim is darker. */
+const CAPTION_SCRIM_ALPHA = { artwork: 0.6, photo: 0.68 };
+
+export interface HeroProps extends PhotoSource {
+  height?: keyof typeof heroHeight;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  isRounded?: boolean;
+  /** The caption, in `$onArtwork`, over the bottom scrim. */
+  children?: ReactNode;
+}
+
+export function Hero({
+  url,
+  artwork,
+  height = 'detail',
+  leading,
+  trailing,
+  isRounded = true,
+  children,
+}: HeroProps) {
+  const insets = useSafeAreaInsets();
+  const { scrim } = usePalette();
+  const cornerRadius = isRounded ? '$sheet' : '$none';
+  const captionAlpha = CAPTION_SCRIM_ALPHA[url ? 'photo' : 'artwork'];
+
+  return (
+    <YStack
+      minHeight={heroHeight[height]}
+      paddingTop={insets.top}
+      justifyContent="space-between"
+      overflow="hidden"
+      borderBottomLeftRadius={cornerRadius}
+      borderBottomRightRadius={cornerRadius}
+      backgroundColor="$primaryStrong"
+    >
+      <Photo url={url} artwork={artwork} style={StyleSheet.absoluteFill} />
+      <LinearGradient
+        colors={[applyAlpha(scrim, 0.6), applyAlpha(scrim, 0.42), applyAlpha(scrim, 0)]}
+        locations={[0, 0.45, 1]}
+        style={styles.topScrim}
+      />
+      <XStack minHeight="$header" paddingHorizontal="$lg" gap="$sm" alignItems="center">
+        {leading}
+        <YStack flex={1} />
+        {trailing}
+      </XStack>
+      {children ? (
+        <LinearGradient
+          colors={[applyAlpha(scrim, 0), applyAlpha(scrim, captionAlpha), applyAlpha(scrim, 0.72)]}
+          locations={[0, 0.4, 1]}
+          style={styles.caption}
+        >
+          {children}
+        </LinearGradient>
+      ) : null}
+    </YStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  topScrim: { position: 'absolute', top: 0, left: 0, right: 0, height: TOP_SCRIM_HEIGHT },
+  caption: { paddingTop: space.xxxl, paddingHorizontal: space.xl, paddingBottom: space.lg },
+});
