@@ -1,0 +1,67 @@
+"""Ends the access of a staff member, an agent or a whole property."""
+
+from uuid import UUID
+
+from sqlalchemy import delete, select
+
+from tamiu.access.caller import Caller
+from tamiu.access.revocation import disconnect_sockets
+from tamiu.accounts.models import User
+from tamiu.context import Context
+from tamiu.core.errors import NotFoundError
+from tamiu.invitations import sending
+from tamiu.invitations.models import Invitation, TeamRole
+from tamiu.partners.service import get_property
+from tamiu.properties.models import StaffMembership
+from tamiu.properties.recipients import select_staff_ids
+from tamiu.teams.service import get_active_membership, refuse_if_last_agent, refuse_if_last_manager
+
+
+async def deactivate_team_member(
+    context: Context, caller: Caller, property_id: UUID, user_id: UUID
+) -> None:
+    membership = await get_active_membership(context, property_id, user_id)
+    sending.require_role_administrator(caller, TeamRole(membership.role), property_id)
+    await end_membership(context, membership)
+
+
+async def end_membership(context: Context, membership: StaffMembership) -> None:
+    property_id, user_id = membership.property_id, membership.user_id
+    await refuse_if_last_manager(context, property_id, user_id)
+    membership.active = False
+    await sending.revoke_sent_invitations(context, user_id, property_id)
+    await sending.revoke_received_invitation(context, user_id, property_id)
+    disconnect_sockets(context, user_id)
+
+
+async def deactivate_agent(context: Context, user_id: UUID) -> None:
+    user = await context.db.get(User, user_id)
+    if user is None or not user.is_agent:
+        raise NotFoundError
+    await refuse_if_last_agent(context, user_id)
+    user.is_agent = False
+    await sending.revoke_sent_invitations(context, user_id)
+    disconnect_sockets(context, user_id)
+
+
+async def set_property_active(context: Context, property_id: UUID, *, active: bool) -> None:
+    """Memberships and stays are kept, so that reactivation restores them."""
+    partner = await get_property(context, property_id)
+    partner.active = active
+    if not active:
+        await context.db.execute(
+            delete(Invitation).where(sending.IS_OPEN, Invitation.property_id == property_id)
+        )
+    disconnect_sockets(context, *await context.db.scalars(select_staff_ids(property_id)))
+
+
+async def end_all_roles(context: Context, user: User) -> None:
+    """The step of account deletion that refuses the last manager and the last agent."""
+    memberships = await context.db.scalars(
+        select(StaffMembership).filter_by(user_id=user.id, active=True)
+    )
+    for membership in memberships:
+        await end_membership(context, membership)
+    if user.is_agent:
+        await deactivate_agent(context, user.id)
+    await sending.erase_invitations(context, user)
