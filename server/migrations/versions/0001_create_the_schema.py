@@ -218,6 +218,44 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_properties_photo_id"), "properties", ["photo_id"], unique=False)
     op.create_table(
+        "invitations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("staff", "manager", "agent", name="teamrole", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("property_id", sa.Uuid(), nullable=True),
+        sa.Column("inviter_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("accepted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(role = 'agent') = (property_id IS NULL)",
+            name=op.f("ck_invitations_property_matches_role"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["inviter_id"], ["users.id"], name=op.f("fk_invitations_inviter_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["property_id"], ["properties.id"], name=op.f("fk_invitations_property_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invitations")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_invitations_token_hash")),
+    )
+    op.create_index(op.f("ix_invitations_email"), "invitations", ["email"], unique=False)
+    op.create_index(op.f("ix_invitations_inviter_id"), "invitations", ["inviter_id"], unique=False)
+    op.create_index(
+        "ix_invitations_open",
+        "invitations",
+        ["property_id", "email"],
+        unique=True,
+        postgresql_nulls_not_distinct=True,
+        postgresql_where=sa.text("accepted_at IS NULL"),
+    )
+    op.create_table(
         "staff_memberships",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -292,6 +330,15 @@ def downgrade() -> None:
     op.drop_table("stays")
     op.drop_index(op.f("ix_staff_memberships_property_id"), table_name="staff_memberships")
     op.drop_table("staff_memberships")
+    op.drop_index(
+        "ix_invitations_open",
+        table_name="invitations",
+        postgresql_nulls_not_distinct=True,
+        postgresql_where=sa.text("accepted_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_invitations_inviter_id"), table_name="invitations")
+    op.drop_index(op.f("ix_invitations_email"), table_name="invitations")
+    op.drop_table("invitations")
     op.drop_index(op.f("ix_properties_photo_id"), table_name="properties")
     op.drop_table("properties")
     op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")

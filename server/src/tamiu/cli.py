@@ -1,14 +1,19 @@
 """The `tamiu` command."""
 
 import asyncio
-from typing import TypeVar
+from collections.abc import Awaitable, Callable, Iterable
+from typing import Annotated, NoReturn, TypeVar
 
 import typer
 import uvicorn
 from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tamiu.accounts.errors import EmailTakenError
+from tamiu.accounts.schemas import SignUpInput
+from tamiu.accounts.service import create_email_user
 from tamiu.core.database import create_engine
+from tamiu.core.i18n import Locale
 from tamiu.core.settings import DatabaseSettings, Settings
 from tamiu.http_server import get_uvicorn_options
 from tamiu.use_cases import reference_data
@@ -19,14 +24,33 @@ SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
 
+def exit_with_errors(messages: Iterable[str]) -> NoReturn:
+    typer.echo("\n".join(messages), err=True)
+    raise typer.Exit(1)
+
+
 def load_settings(settings_type: type[SettingsT]) -> SettingsT:
     try:
         return settings_type()
     except ValidationError as error:
-        for problem in error.errors():
-            name = "".join(map(str, problem["loc"])).upper() or "Settings"
-            typer.echo(f"{name}: {problem['msg']}", err=True)
-        raise typer.Exit(1) from error
+        exit_with_errors(
+            f"{''.join(map(str, problem['loc'])).upper() or 'Settings'}: {problem['msg']}"
+            for problem in error.errors()
+        )
+
+
+def run_transaction(
+    settings: DatabaseSettings, operation: Callable[[AsyncSession], Awaitable[None]]
+) -> None:
+    async def run_operation() -> None:
+        engine = create_engine(settings)
+        try:
+            async with AsyncSession(engine) as db, db.begin():
+                await operation(db)
+        finally:
+            await engine.dispose()
+
+    asyncio.run(run_operation())
 
 
 @cli.command("serve")
@@ -44,12 +68,30 @@ def serve_api() -> None:
 @cli.command("import-reference-data")
 def import_reference_data() -> None:
     """Add the reference data that is missing. Edited rows are kept."""
-    engine = create_engine(load_settings(DatabaseSettings))
-
-    async def run_import() -> None:
-        async with AsyncSession(engine) as db, db.begin():
-            await reference_data.import_reference_data(db)
-        await engine.dispose()
-
-    asyncio.run(run_import())
+    run_transaction(load_settings(DatabaseSettings), reference_data.import_reference_data)
     typer.echo("Reference data is up to date.")
+
+
+@cli.command("create-agent")
+def create_agent(
+    name: Annotated[str, typer.Option(prompt=True)],
+    email: Annotated[str, typer.Option(prompt=True)],
+    password: Annotated[str, typer.Option(prompt=True, hide_input=True, confirmation_prompt=True)],
+) -> None:
+    """Create the account of a platform agent, who invites everyone else from the app."""
+    settings = load_settings(DatabaseSettings)
+    try:
+        account = SignUpInput(name=name, email=email, password=password)
+    except ValidationError as error:
+        exit_with_errors(f"--{problem['loc'][0]}: {problem['msg']}" for problem in error.errors())
+
+    async def insert_agent(db: AsyncSession) -> None:
+        user = await create_email_user(db, account, Locale.EN)
+        user.is_agent = True
+
+    try:
+        run_transaction(settings, insert_agent)
+    except EmailTakenError:
+        # An existing account is not promoted, because anyone can sign up with any address.
+        exit_with_errors([f"--email: an account with the address {account.email} exists."])
+    typer.echo(f"Created the agent {account.email}. Sign in to the app with this address.")

@@ -8,9 +8,14 @@ from pydantic import BaseModel
 
 import tamiu.accounts.router
 import tamiu.health.router
+import tamiu.invitations.router
 import tamiu.media.router
 import tamiu.notifications.router
+import tamiu.partners.router
+import tamiu.property_settings.router
 import tamiu.providers.router
+import tamiu.teams.router
+import tamiu.use_cases.deactivation.router
 import tamiu.use_cases.own_account.router
 from tamiu.access.jobs import delete_expired_sessions
 from tamiu.access.sockets import SocketEvent
@@ -26,15 +31,21 @@ HOURLY = timedelta(hours=1)
 # Served under the API prefix.
 API_ROUTERS: list[APIRouter] = [
     tamiu.accounts.router.router,
+    tamiu.invitations.router.router,
     tamiu.media.router.router,
     tamiu.notifications.router.router,
+    tamiu.partners.router.router,
+    tamiu.property_settings.router.router,
     tamiu.providers.router.router,
+    tamiu.teams.router.router,
+    tamiu.use_cases.deactivation.router.router,
     tamiu.use_cases.own_account.router.router,
 ]
 
 # Served at the root: the health check and the HTML pages.
 ROOT_ROUTERS: list[APIRouter] = [
     tamiu.health.router.router,
+    tamiu.invitations.router.page_router,
 ]
 
 CLIENT_SOCKET_EVENTS: list[SocketEvent[Any]] = [

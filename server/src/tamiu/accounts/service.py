@@ -4,6 +4,7 @@ from datetime import timedelta
 
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from tamiu.accounts import codes
 from tamiu.accounts.errors import EmailTakenError, InvalidCredentialsError
@@ -28,8 +29,8 @@ async def find_user(context: Context, auth_id: str) -> User | None:
     return await context.db.scalar(select(User).where(User.auth_id == auth_id))
 
 
-async def create_email_user(context: Context, account: SignUpInput, locale: Locale) -> User:
-    user = await context.db.scalar(
+async def create_email_user(db: AsyncSession, account: SignUpInput, locale: Locale) -> User:
+    user = await db.scalar(
         insert(User)
         .values(
             auth_id=account.email,
@@ -51,7 +52,7 @@ async def sign_up(
 ) -> SessionReply:
     await count_attempt(context, SIGN_UP_ADDRESS_LIMIT, client_address)
     await count_attempt(context, SIGN_UP_ACCOUNT_LIMIT, account.email)
-    user = await create_email_user(context, account, locale)
+    user = await create_email_user(context.db, account, locale)
     return create_session(context, user.id)
 
 

@@ -68,7 +68,7 @@ async def accept_with_sign_up(
 ) -> SessionReply:
     invitation = await lock_valid_invitation(context, details.token)
     account = SignUpInput(name=details.name, email=invitation.email, password=details.password)
-    user = await accounts.create_email_user(context, account, locale)
+    user = await accounts.create_email_user(context.db, account, locale)
     await grant_role(context, invitation, user)
     return create_session(context, user.id)
 

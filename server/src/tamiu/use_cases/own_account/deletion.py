@@ -9,11 +9,13 @@ from tamiu.context import Context
 from tamiu.media.models import Photo
 from tamiu.media.service import delete_unreferenced_photos
 from tamiu.notifications.inbox import erase_notifications
+from tamiu.use_cases.deactivation.service import end_all_roles
 
 DeletionStep = Callable[[Context, User], Awaitable[None]]
 
 # Run in order, in one transaction: a step refuses the deletion by raising a `ConflictError`.
 DELETION_STEPS: list[DeletionStep] = [
+    end_all_roles,
     erase_notifications,
 ]
 
