@@ -12,10 +12,13 @@ hash_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="argon2")
 
 async def hash_password(password: str) -> str:
     loop = asyncio.get_running_loop()
-    return await loop.run_in_executor(hash_executor, crypt_context.hash, password)
+    return str(await loop.run_in_executor(hash_executor, crypt_context.hash, password))
 
 
 async def verify_password(password: str, password_hash: str | None) -> bool:
     """With no `password_hash`, passlib verifies a dummy hash, which takes the same time."""
     loop = asyncio.get_running_loop()
-    return await loop.run_in_executor(hash_executor, crypt_context.verify, password, password_hash)
+    verification = loop.run_in_executor(
+        hash_executor, crypt_context.verify, password, password_hash
+    )
+    return bool(await verification)

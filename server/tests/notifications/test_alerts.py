@@ -1,0 +1,45 @@
+from datetime import timedelta
+
+from dev.fakes.smtp import SmtpCatcher
+from tamiu.notifications.jobs import send_due_messages
+from tamiu.notifications.service import alert_users
+from tests.notifications.factories import notify
+
+
+async def test_alert_goes_by_sms_to_the_contact_number(runtime, factory, run_job, sent_sms):
+    user = await factory.create_user(email=None, phone="+6281234567890")
+    await notify(runtime, user, send=alert_users)
+
+    await run_job(send_due_messages)
+
+    assert [sms.to for sms in sent_sms] == ["+6281234567890"]
+
+
+async def test_email_keeps_markup_as_text(runtime, manager, run_job, sent_emails):
+    await notify(runtime, manager, send=alert_users)
+
+    await run_job(send_due_messages)
+
+    assert "Room <b>12</b>" in sent_emails[0].text
+    assert "Room &lt;b&gt;12&lt;/b&gt;" in sent_emails[0].html
+
+
+async def test_line_break_in_a_subject_adds_no_header(runtime, manager, run_job, sent_emails):
+    await notify(runtime, manager, "Hello\r\nBcc: x@example.com", alert_users)
+
+    await run_job(send_due_messages)
+
+    assert sent_emails[0].subject == "Hello Bcc: x@example.com"
+
+
+async def test_email_is_sent_once_when_smtp_comes_back(runtime, manager, run_job, clock):
+    await notify(runtime, manager, send=alert_users)
+    await run_job(send_due_messages)
+
+    catcher = SmtpCatcher()
+    with catcher.listen(runtime.settings):
+        for _ in range(2):
+            clock.shift(timedelta(minutes=1))
+            await run_job(send_due_messages)
+
+    assert [email.to for email in catcher.messages] == [manager.email]
