@@ -1,0 +1,75 @@
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, func, select
+
+from tamiu.access.caller import Caller
+from tamiu.context import Context
+from tamiu.core.errors import NotFoundError
+from tamiu.core.etags import compute_etag
+from tamiu.core.geography import Coordinates
+from tamiu.media.schemas import build_photo_reply
+from tamiu.media.service import require_own_photo
+from tamiu.places.models import Place
+from tamiu.places.schemas import PlaceInput, PlaceReply
+
+# Part of the ETag, so that a release that changes the reply invalidates cached lists.
+REPLY_SCHEMA_HASH = compute_etag(str(PlaceReply.model_json_schema()))
+
+
+def build_place_reply(place: Place | Row[Any]) -> PlaceReply:
+    photo_id = place.photo_id
+    return PlaceReply(
+        id=place.id,
+        name=place.name,
+        category=place.category,
+        area=place.area,
+        location=Coordinates(lat=place.lat, lng=place.lng),
+        description=place.description,
+        hours=place.hours,
+        etiquette=place.etiquette,
+        artwork=place.artwork,
+        photo=build_photo_reply(f"/places/{place.id}/photo", photo_id) if photo_id else None,
+        is_hidden=place.is_hidden,
+    )
+
+
+async def get_list_etag(context: Context) -> str:
+    """Places are hidden, never deleted, so every insert and update raises the version sum."""
+    result = await context.db.execute(select(func.sum(Place.version), func.max(Place.created_at)))
+    version_sum, last_created_at = result.one()
+    return compute_etag(f"{REPLY_SCHEMA_HASH} {version_sum} {last_created_at}")
+
+
+async def list_places(context: Context, *, include_hidden: bool) -> list[PlaceReply]:
+    statement = select(Place.__table__).order_by(Place.name, Place.id)
+    if not include_hidden:
+        statement = statement.where(~Place.is_hidden)
+    return [build_place_reply(row) for row in await context.db.execute(statement)]
+
+
+async def get_place(context: Context, caller: Caller, place_id: UUID) -> Place:
+    place = await context.db.get(Place, place_id)
+    if place is None or (place.is_hidden and not caller.is_agent):
+        raise NotFoundError
+    return place
+
+
+async def save_place(
+    context: Context, caller: Caller, place: Place, values: PlaceInput
+) -> PlaceReply:
+    await require_own_photo(context, caller.user_id, values.photo_id, current_id=place.photo_id)
+    place.name = values.name
+    place.category = values.category
+    place.area = values.area
+    place.lat = values.location.lat
+    place.lng = values.location.lng
+    place.description = values.description
+    place.hours = values.hours
+    place.etiquette = values.etiquette
+    place.artwork = values.artwork
+    place.photo_id = values.photo_id
+    place.is_hidden = values.is_hidden
+    context.db.add(place)
+    await context.db.flush()
+    return build_place_reply(place)
