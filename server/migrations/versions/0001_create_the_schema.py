@@ -192,6 +192,77 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
     op.create_table(
+        "events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", postgresql.JSONB(), nullable=False),
+        sa.Column("description", postgresql.JSONB(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "recurrence",
+            sa.Enum("none", "daily", "pawukon", name="recurrence", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("location_name", postgresql.JSONB(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("dress", postgresql.JSONB(), nullable=False),
+        sa.Column("behaviour", postgresql.JSONB(), nullable=False),
+        sa.Column("photography", postgresql.JSONB(), nullable=False),
+        sa.Column("artwork", sa.Text(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("(lat IS NULL) = (lng IS NULL)", name=op.f("ck_events_whole_location")),
+        sa.CheckConstraint("end_at > start_at", name=op.f("ck_events_ends_after_start")),
+        sa.ForeignKeyConstraint(["photo_id"], ["photos.id"], name=op.f("fk_events_photo_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+        sa.UniqueConstraint("external_id", name=op.f("uq_events_external_id")),
+    )
+    op.create_index(op.f("ix_events_end_at"), "events", ["end_at"], unique=False)
+    op.create_index(op.f("ix_events_photo_id"), "events", ["photo_id"], unique=False)
+    op.create_table(
+        "places",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "attraction",
+                "beach",
+                "cultural_site",
+                "souvenir_shop",
+                "eatery",
+                name="placecategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("area", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("description", postgresql.JSONB(), nullable=False),
+        sa.Column("hours", postgresql.JSONB(), nullable=False),
+        sa.Column("etiquette", postgresql.JSONB(), nullable=False),
+        sa.Column("artwork", sa.Text(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum("curated", "external", name="placesource", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("external_id", sa.Text(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["photo_id"], ["photos.id"], name=op.f("fk_places_photo_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_places")),
+        sa.UniqueConstraint("external_id", name=op.f("uq_places_external_id")),
+    )
+    op.create_index(op.f("ix_places_photo_id"), "places", ["photo_id"], unique=False)
+    op.create_table(
         "properties",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -341,6 +412,11 @@ def downgrade() -> None:
     op.drop_table("invitations")
     op.drop_index(op.f("ix_properties_photo_id"), table_name="properties")
     op.drop_table("properties")
+    op.drop_index(op.f("ix_places_photo_id"), table_name="places")
+    op.drop_table("places")
+    op.drop_index(op.f("ix_events_photo_id"), table_name="events")
+    op.drop_index(op.f("ix_events_end_at"), table_name="events")
+    op.drop_table("events")
     op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
     op.drop_index(op.f("ix_device_tokens_session_id"), table_name="device_tokens")
     op.drop_table("device_tokens")

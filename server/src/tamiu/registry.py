@@ -7,11 +7,13 @@ from fastapi import APIRouter
 from pydantic import BaseModel
 
 import tamiu.accounts.router
+import tamiu.events.router
 import tamiu.health.router
 import tamiu.invitations.router
 import tamiu.media.router
 import tamiu.notifications.router
 import tamiu.partners.router
+import tamiu.places.router
 import tamiu.property_settings.router
 import tamiu.providers.router
 import tamiu.teams.router
@@ -36,6 +38,10 @@ API_ROUTERS: list[APIRouter] = [
     tamiu.notifications.router.router,
     tamiu.partners.router.router,
     tamiu.property_settings.router.router,
+    tamiu.events.router.router,
+    tamiu.media.router.router,
+    tamiu.notifications.router.router,
+    tamiu.places.router.router,
     tamiu.providers.router.router,
     tamiu.teams.router.router,
     tamiu.use_cases.deactivation.router.router,

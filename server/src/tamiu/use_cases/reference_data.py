@@ -2,11 +2,15 @@ from collections.abc import Awaitable, Callable
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tamiu.events.reference_data import import_events
+from tamiu.places.reference_data import import_places
 from tamiu.providers.reference_data import import_hospitals
 
 # Each importer inserts only the rows that are missing, so agents' edits are kept.
 IMPORTERS: list[Callable[[AsyncSession], Awaitable[None]]] = [
     import_hospitals,
+    import_places,
+    import_events,
 ]
 
 
