@@ -33,15 +33,13 @@ HOURLY = timedelta(hours=1)
 # Served under the API prefix.
 API_ROUTERS: list[APIRouter] = [
     tamiu.accounts.router.router,
+    tamiu.events.router.router,
     tamiu.invitations.router.router,
     tamiu.media.router.router,
     tamiu.notifications.router.router,
     tamiu.partners.router.router,
-    tamiu.property_settings.router.router,
-    tamiu.events.router.router,
-    tamiu.media.router.router,
-    tamiu.notifications.router.router,
     tamiu.places.router.router,
+    tamiu.property_settings.router.router,
     tamiu.providers.router.router,
     tamiu.teams.router.router,
     tamiu.use_cases.deactivation.router.router,
