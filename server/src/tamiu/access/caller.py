@@ -41,6 +41,10 @@ class Caller:
         if self.staff_roles[property_id] is not StaffRole.MANAGER:
             raise ForbiddenError
 
+    def require_manager_or_agent(self, property_id: UUID) -> None:
+        if not self.is_agent:
+            self.require_manager(property_id)
+
     def require_agent(self) -> None:
         if not self.is_agent:
             raise ForbiddenError

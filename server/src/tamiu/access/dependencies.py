@@ -39,6 +39,11 @@ async def authorize_manager(caller: SignedIn, property_id: PropertyId) -> Caller
     return caller
 
 
+async def authorize_manager_or_agent(caller: SignedIn, property_id: PropertyId) -> Caller:
+    caller.require_manager_or_agent(property_id)
+    return caller
+
+
 async def authorize_agent(caller: SignedIn) -> Caller:
     caller.require_agent()
     return caller
@@ -52,9 +57,10 @@ async def get_client_address(request: Request) -> str:
     return request.client.host if request.client else "unknown"
 
 
-# The first two apply to the property in the path.
+# The first three apply to the property in the path.
 PropertyStaff = Annotated[Caller, Depends(authorize_staff)]
 PropertyManager = Annotated[Caller, Depends(authorize_manager)]
+PropertyManagerOrAgent = Annotated[Caller, Depends(authorize_manager_or_agent)]
 Agent = Annotated[Caller, Depends(authorize_agent)]
 
 RequestLocale = Annotated[Locale, Depends(get_request_locale)]

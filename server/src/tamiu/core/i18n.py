@@ -1,10 +1,25 @@
 import re
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 
 from pydantic import BaseModel, ConfigDict
 
 from tamiu.core.clock import WITA
+
+MONTH_NAMES = [
+    ("January", "Januari"),
+    ("February", "Februari"),
+    ("March", "Maret"),
+    ("April", "April"),
+    ("May", "Mei"),
+    ("June", "Juni"),
+    ("July", "Juli"),
+    ("August", "Agustus"),
+    ("September", "September"),
+    ("October", "Oktober"),
+    ("November", "November"),
+    ("December", "Desember"),
+]
 
 
 class Locale(StrEnum):
@@ -33,6 +48,16 @@ def parse_accept_language(header: str | None) -> Locale:
 def format_rupiah(amount_idr: int) -> LocalizedText:
     digits = f"{amount_idr:,}"
     return LocalizedText(en=f"{digits} IDR", id=f"Rp {digits.replace(',', '.')}")
+
+
+def format_month(day: date) -> LocalizedText:
+    english, indonesian = MONTH_NAMES[day.month - 1]
+    return LocalizedText(en=f"{english} {day.year}", id=f"{indonesian} {day.year}")
+
+
+def format_date(day: date) -> LocalizedText:
+    month = format_month(day)
+    return LocalizedText(en=f"{day.day} {month.en}", id=f"{day.day} {month.id}")
 
 
 def format_wita_time(instant: datetime) -> str:
