@@ -1,0 +1,225 @@
+"""Creates a request exactly once for each client id."""
+
+from collections.abc import Awaitable, Sequence
+from datetime import datetime, timedelta
+from hashlib import sha256
+from uuid import UUID, uuid4
+
+from sqlalchemy import bindparam, null, select
+from sqlalchemy.dialects.postgresql import insert
+
+from tamiu.access.caller import Caller
+from tamiu.catalog.hours import require_within_hours
+from tamiu.catalog.models import ServiceCategory
+from tamiu.context import Context
+from tamiu.core.clock import get_now
+from tamiu.core.errors import (
+    ApiError,
+    ClientIdReusedError,
+    InvalidFieldsError,
+    NotFoundError,
+)
+from tamiu.core.i18n import LocalizedText
+from tamiu.media.service import require_own_photo
+from tamiu.notifications.service import notify_users
+from tamiu.properties.models import StaffMembership
+from tamiu.properties.recipients import select_staff_ids
+from tamiu.service_requests.errors import PriceChangedError, PropertyInactiveError
+from tamiu.service_requests.messages import describe_for_staff
+from tamiu.service_requests.models import (
+    AlertKind,
+    RequestChannel,
+    RequestStatus,
+    RequestStatusEvent,
+    ServiceRequest,
+)
+from tamiu.service_requests.pricing import (
+    SELECT_PROPERTY_ORDER_ROWS,
+    SELECT_STAY_ORDER_ROWS,
+    OrderRow,
+    price_lines,
+)
+from tamiu.service_requests.queries import get_visible_request
+from tamiu.service_requests.replies import STORED_COLUMNS, build_request_reply, emit_request
+from tamiu.service_requests.schemas import (
+    ManualRequestInput,
+    OrderInput,
+    ServiceRequestInput,
+    ServiceRequestReply,
+)
+from tamiu.stays.access import require_active_status
+from tamiu.stays.models import compute_stay_status
+
+CATEGORIES_WITHOUT_ITEMS = (ServiceCategory.CLEANING, ServiceCategory.MAINTENANCE)
+# An order can wait this long in the app's outbox without the app asking again.
+PREFERRED_TIME_TOLERANCE = timedelta(minutes=30)
+
+INSERT_REQUEST = (
+    insert(ServiceRequest)
+    .on_conflict_do_nothing(index_elements=[ServiceRequest.created_by, ServiceRequest.client_id])
+    .returning(*STORED_COLUMNS, null().label("assignee_name"), null().label("accepted_by_name"))
+)
+INSERT_STATUS_EVENT = insert(RequestStatusEvent)
+
+
+async def replay_on_refusal(
+    context: Context, caller: Caller, body: OrderInput, creation: Awaitable[ServiceRequestReply]
+) -> ServiceRequestReply:
+    """A replay is always refused, by the unique index if by nothing else, so look only then."""
+    try:
+        return await creation
+    except ApiError:
+        result = await context.db.execute(
+            select(ServiceRequest.id, ServiceRequest.body_hash).where(
+                ServiceRequest.created_by == caller.user_id,
+                ServiceRequest.client_id == body.client_id,
+            )
+        )
+        original = result.one_or_none()
+        if original is None:
+            raise
+        if original.body_hash != hash_body(body):
+            raise ClientIdReusedError from None
+        return await get_visible_request(context, caller, original.id)
+
+
+async def create_guest_request(
+    context: Context, caller: Caller, body: ServiceRequestInput
+) -> ServiceRequestReply:
+    if body.stay_id not in caller.stay_ids:
+        raise NotFoundError
+    if not body.items and body.category not in CATEGORIES_WITHOUT_ITEMS:
+        message = LocalizedText(en="Add at least one item.", id="Tambahkan setidaknya satu item.")
+        raise InvalidFieldsError({"items": message})
+    rows = await load_order_rows(context, body, stay_id=body.stay_id)
+    row = rows[0]
+    if not row.is_property_active:
+        raise PropertyInactiveError
+    require_active_stay(row, body)
+    if row.opens_at is not None:
+        due_at = max(body.preferred_at or get_now(), get_now())
+        require_within_hours(row.opens_at, row.closes_at, due_at)
+    recipient = describe_stay(body.stay_id, row)
+    return await insert_request(context, caller, body, rows, RequestChannel.APP, recipient)
+
+
+async def create_manual_request(
+    context: Context, caller: Caller, property_id: UUID, body: ManualRequestInput
+) -> ServiceRequestReply:
+    """Service hours do not apply: the staff member who logs it has already said yes."""
+    if body.stay_id:
+        rows = await load_order_rows(context, body, stay_id=body.stay_id)
+        if not rows or rows[0].property_id != property_id:
+            raise NotFoundError
+        require_active_stay(rows[0], body)
+        recipient = describe_stay(body.stay_id, rows[0])
+    elif body.room:
+        rows = await load_order_rows(context, body, property_id=property_id)
+        require_preferred_time(body.preferred_at, end_at=None)
+        recipient = {"stay_id": None, "room": body.room, "room_name": "", "guest_name": ""}
+    else:
+        message = LocalizedText(en="Choose a room.", id="Pilih kamar.")
+        raise InvalidFieldsError({"room": message})
+    return await insert_request(context, caller, body, rows, body.channel, recipient)
+
+
+async def load_order_rows(context: Context, body: OrderInput, **scope: UUID) -> Sequence[OrderRow]:
+    """`scope` is `stay_id` or `property_id`."""
+    statement = SELECT_STAY_ORDER_ROWS if "stay_id" in scope else SELECT_PROPERTY_ORDER_ROWS
+    item_ids = [line.item_id for line in body.items]
+    parameters = {**scope, "category": body.category, "item_ids": item_ids}
+    return (await context.db.execute(statement, parameters)).all()
+
+
+def describe_stay(stay_id: UUID, row: OrderRow) -> dict[str, object]:
+    return {
+        "stay_id": stay_id,
+        "room": row.room,
+        "room_name": row.room_name,
+        "guest_name": row.guest_name,
+    }
+
+
+def require_active_stay(row: OrderRow, body: OrderInput) -> None:
+    end_at = row.ended_at or row.scheduled_end_at
+    require_active_status(compute_stay_status(row.check_in, end_at))
+    require_preferred_time(body.preferred_at, end_at)
+
+
+def require_preferred_time(preferred_at: datetime | None, end_at: datetime | None) -> None:
+    if preferred_at and preferred_at < get_now() - PREFERRED_TIME_TOLERANCE:
+        message = LocalizedText(en="This time has already passed.", id="Waktu ini sudah lewat.")
+        raise InvalidFieldsError({"preferredAt": message})
+    if preferred_at and end_at and preferred_at > end_at:
+        message = LocalizedText(
+            en="Choose a time before checkout.", id="Pilih waktu sebelum check-out."
+        )
+        raise InvalidFieldsError({"preferredAt": message})
+
+
+def hash_body(body: OrderInput) -> str:
+    return sha256(body.model_dump_json(exclude_defaults=True).encode()).hexdigest()
+
+
+async def insert_request(
+    context: Context,
+    caller: Caller,
+    body: OrderInput,
+    rows: Sequence[OrderRow],
+    channel: RequestChannel,
+    recipient: dict[str, object],
+) -> ServiceRequestReply:
+    if not (body.items or body.note or body.photo_id):
+        message = LocalizedText(
+            en="Choose an item, or describe what is needed.",
+            id="Pilih item, atau jelaskan yang dibutuhkan.",
+        )
+        raise InvalidFieldsError({"note": message})
+    lines = price_lines(body.items, rows)
+    total_idr = sum(line.qty * line.price_idr for line in lines)
+    if body.expected_total_idr is not None and total_idr > body.expected_total_idr:
+        raise PriceChangedError(total_idr)
+    await require_own_photo(context, caller.user_id, body.photo_id)
+
+    now = get_now()
+    overdue_at = now + timedelta(minutes=rows[0].sla_minutes)
+    values = {
+        **recipient,
+        "id": uuid4(),
+        "property_id": rows[0].property_id,
+        "created_by": caller.user_id,
+        "client_id": body.client_id,
+        "body_hash": hash_body(body),
+        "category": body.category,
+        "channel": channel,
+        "items": [line.model_dump(mode="json") for line in lines],
+        "total_idr": total_idr,
+        "note": body.note,
+        "photo_id": body.photo_id,
+        "preferred_at": body.preferred_at,
+        "status": RequestStatus.NEW,
+        "created_at": now,
+        "overdue_at": overdue_at,
+        "alert_kind": AlertKind.OVERDUE,
+        "alert_due_at": overdue_at,
+    }
+    connection = await context.db.connection()
+    inserted = (await connection.execute(INSERT_REQUEST, values)).mappings().one_or_none()
+    if inserted is None:
+        raise ClientIdReusedError
+    request = build_request_reply(inserted)
+    await connection.execute(
+        INSERT_STATUS_EVENT,
+        {
+            "request_id": request.id,
+            "status": request.status,
+            "actor_id": caller.user_id,
+            "created_at": now,
+        },
+    )
+    colleagues = select_staff_ids(request.property_id).where(
+        StaffMembership.user_id != caller.user_id
+    )
+    await notify_users(context, colleagues, describe_for_staff("request_created", request))
+    emit_request(context, "request:created", request)
+    return request

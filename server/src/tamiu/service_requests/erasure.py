@@ -1,0 +1,52 @@
+"""This domain's part of account deletion. It must run before the user leaves their stays."""
+
+from sqlalchemy import delete, exists, select
+
+from tamiu.accounts.models import User
+from tamiu.context import Context
+from tamiu.service_requests.assignment import unassign_open_requests
+from tamiu.service_requests.errors import StayHasChargesError
+from tamiu.service_requests.models import (
+    IS_OPEN,
+    RequestChannel,
+    RequestNote,
+    RequestStatus,
+    ServiceRequest,
+)
+from tamiu.service_requests.replies import update_requests
+from tamiu.stays.membership import is_named_guest
+from tamiu.stays.models import Stay, StayMember, StayStatus
+
+
+async def erase_service_requests(context: Context, user: User) -> None:
+    result = await context.db.scalars(
+        select(Stay)
+        .join(StayMember)
+        .where(StayMember.user_id == user.id)
+        .with_for_update(key_share=True, of=Stay)
+    )
+    stays = result.all()
+    has_charges = exists().where(
+        ServiceRequest.stay_id.in_(
+            [stay.id for stay in stays if stay.current_status is StayStatus.ACTIVE]
+        ),
+        ServiceRequest.total_idr > 0,
+        IS_OPEN | (ServiceRequest.status == RequestStatus.COMPLETED),
+    )
+    if await context.db.scalar(select(has_charges)):
+        raise StayHasChargesError
+
+    names_user = ServiceRequest.stay_id.in_(
+        [stay.id for stay in stays if is_named_guest(stay, user)]
+    )
+    is_manual = ServiceRequest.channel != RequestChannel.APP
+    # A manual request quotes the guest, not the staff member who logged it.
+    quotes_user = ((ServiceRequest.created_by == user.id) & ~is_manual) | (names_user & is_manual)
+    await update_requests(context, names_user, guest_name="")
+    await update_requests(context, quotes_user, note="", photo_id=None, body_hash="")
+    await context.db.execute(
+        delete(RequestNote).where(
+            RequestNote.request_id.in_(select(ServiceRequest.id).where(names_user | quotes_user))
+        )
+    )
+    await unassign_open_requests(context, user.id)
