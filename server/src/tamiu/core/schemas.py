@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterator
 from dataclasses import dataclass
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, time
 from typing import Annotated, Self
 
 import phonenumbers
@@ -15,6 +15,7 @@ from pydantic import (
     BaseModel,
     ConfigDict,
     Field,
+    PlainSerializer,
     StringConstraints,
     model_validator,
 )
@@ -84,6 +85,12 @@ def normalize_phone(value: str) -> str:
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
 
 
+def normalize_time_of_day(value: time) -> time:
+    if value.tzinfo:
+        raise ValueError("A time of day is in WITA and must have no UTC offset")
+    return time(value.hour, value.minute)
+
+
 @dataclass(frozen=True)
 class TextLimits(GroupedMetadata):
     """Trims a string and makes sure that it can be stored: `Annotated[str, TextLimits(300)]`."""
@@ -108,6 +115,12 @@ PlainDate = Annotated[date, Field(ge=date(2000, 1, 1), le=date(2100, 1, 1))]
 Instant = Annotated[
     AwareDatetime,
     Field(ge=datetime(2000, 1, 1, tzinfo=UTC), le=datetime(2100, 1, 1, tzinfo=UTC)),
+]
+# "HH:MM" in WITA.
+TimeOfDay = Annotated[
+    time,
+    AfterValidator(normalize_time_of_day),
+    PlainSerializer(lambda value: f"{value:%H:%M}", return_type=str, when_used="json"),
 ]
 
 
