@@ -10,6 +10,11 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "issued_stay_codes",
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("code", name=op.f("pk_issued_stay_codes")),
+    )
+    op.create_table(
         "outgoing_messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -289,6 +294,103 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_properties_photo_id"), "properties", ["photo_id"], unique=False)
     op.create_table(
+        "catalog_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "room_service",
+                "food",
+                "amenity",
+                "cleaning",
+                "maintenance",
+                name="servicecategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", postgresql.JSONB(), nullable=False),
+        sa.Column("description", postgresql.JSONB(), nullable=False),
+        sa.Column("section", postgresql.JSONB(), nullable=False),
+        sa.Column("price_idr", sa.BigInteger(), nullable=False),
+        sa.Column("dietary_tags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "artwork",
+            sa.Enum(
+                "dish-ayam-betutu",
+                "dish-club-sandwich",
+                "dish-fruit-platter",
+                "dish-gado-gado",
+                "dish-grilled-fish",
+                "dish-mie-goreng",
+                "dish-nasi-goreng",
+                "dish-pancakes",
+                "dish-pizza",
+                "dish-sate-lilit",
+                "dish-smoothie-bowl",
+                "drink-coconut",
+                "drink-coffee",
+                "drink-juice",
+                name="itemartwork",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "icon",
+            sa.Enum(
+                "ac-unit",
+                "bed",
+                "free-breakfast",
+                "cleaning-services",
+                "local-bar",
+                "crib",
+                "pest-control",
+                "iron",
+                "local-laundry-service",
+                "lightbulb",
+                "luggage",
+                "plumbing",
+                "pool",
+                "power",
+                "restaurant",
+                "room-service",
+                "soap",
+                "spa",
+                "auto-awesome",
+                "handyman",
+                "dry-cleaning",
+                "beach-access",
+                "water-drop",
+                "wifi",
+                name="itemicon",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("quick_request", sa.Boolean(), nullable=False),
+        sa.Column("available", sa.Boolean(), nullable=False),
+        sa.Column("hidden", sa.Boolean(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["photo_id"], ["photos.id"], name=op.f("fk_catalog_items_photo_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["property_id"], ["properties.id"], name=op.f("fk_catalog_items_property_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_catalog_items")),
+    )
+    op.create_index(op.f("ix_catalog_items_photo_id"), "catalog_items", ["photo_id"], unique=False)
+    op.create_index(
+        op.f("ix_catalog_items_property_id"), "catalog_items", ["property_id"], unique=False
+    )
+    op.create_table(
         "invitations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -327,6 +429,30 @@ def upgrade() -> None:
         postgresql_where=sa.text("accepted_at IS NULL"),
     )
     op.create_table(
+        "service_hours",
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "room_service",
+                "food",
+                "amenity",
+                "cleaning",
+                "maintenance",
+                name="servicecategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("opens_at", sa.Time(), nullable=False),
+        sa.Column("closes_at", sa.Time(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["property_id"], ["properties.id"], name=op.f("fk_service_hours_property_id")
+        ),
+        sa.PrimaryKeyConstraint("property_id", "category", name=op.f("pk_service_hours")),
+    )
+    op.create_table(
         "staff_memberships",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -357,6 +483,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("property_id", sa.Uuid(), nullable=False),
         sa.Column("room", sa.Text(), nullable=False),
+        sa.Column("room_name", sa.Text(), server_default="", nullable=False),
         sa.Column("guest_name", sa.Text(), nullable=False),
         sa.Column("guest_user_id", sa.Uuid(), nullable=True),
         sa.Column("code", sa.Text(), nullable=False),
@@ -379,7 +506,162 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stays")),
         sa.UniqueConstraint("code", name=op.f("uq_stays_code")),
     )
-    op.create_index(op.f("ix_stays_property_id"), "stays", ["property_id"], unique=False)
+    op.create_index(
+        op.f("ix_stays_check_in"),
+        "stays",
+        ["check_in"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(op.f("ix_stays_guest_user_id"), "stays", ["guest_user_id"], unique=False)
+    op.create_index(
+        op.f("ix_stays_property_id_scheduled_end_at_id"),
+        "stays",
+        ["property_id", "scheduled_end_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_stays_scheduled_end_at"),
+        "stays",
+        ["scheduled_end_at"],
+        unique=False,
+        postgresql_where=sa.text("status <> 'ended'"),
+    )
+    op.create_table(
+        "service_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column("stay_id", sa.Uuid(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("body_hash", sa.Text(), server_default="", nullable=False),
+        sa.Column("version", sa.Integer(), server_default="1", nullable=False),
+        sa.Column("room", sa.Text(), nullable=False),
+        sa.Column("room_name", sa.Text(), server_default="", nullable=False),
+        sa.Column("guest_name", sa.Text(), server_default="", nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "room_service",
+                "food",
+                "amenity",
+                "cleaning",
+                "maintenance",
+                name="servicecategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "channel",
+            sa.Enum(
+                "app",
+                "phone",
+                "desk",
+                "walk_in",
+                name="requestchannel",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("items", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("total_idr", sa.BigInteger(), nullable=False),
+        sa.Column("note", sa.Text(), server_default="", nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("preferred_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "new",
+                "accepted",
+                "in_progress",
+                "completed",
+                "rejected",
+                "cancelled",
+                name="requeststatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("assigned_to", sa.Uuid(), nullable=True),
+        sa.Column("accepted_by", sa.Uuid(), nullable=True),
+        sa.Column("reject_reason", postgresql.JSONB(), nullable=True),
+        sa.Column("rating_stars", sa.Integer(), nullable=True),
+        sa.Column("overdue_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("promised_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("accepted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "alert_kind",
+            sa.Enum(
+                "overdue",
+                "past_promised_at",
+                "escalation",
+                name="alertkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("alert_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["accepted_by"], ["users.id"], name=op.f("fk_service_requests_accepted_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["assigned_to"], ["users.id"], name=op.f("fk_service_requests_assigned_to")
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_service_requests_created_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["photo_id"], ["photos.id"], name=op.f("fk_service_requests_photo_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["property_id"], ["properties.id"], name=op.f("fk_service_requests_property_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["stay_id"], ["stays.id"], name=op.f("fk_service_requests_stay_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_service_requests")),
+        sa.UniqueConstraint(
+            "created_by", "client_id", name=op.f("uq_service_requests_created_by_client_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_service_requests_alert_due_at"),
+        "service_requests",
+        ["alert_due_at"],
+        unique=False,
+        postgresql_where=sa.text("alert_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_service_requests_open",
+        "service_requests",
+        ["property_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_service_requests_photo_id"), "service_requests", ["photo_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_service_requests_property_id_created_at_id"),
+        "service_requests",
+        ["property_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_service_requests_stay_id_created_at_id"),
+        "service_requests",
+        ["stay_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "stay_members",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -392,15 +674,161 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", "stay_id", name=op.f("uq_stay_members_user_id_stay_id")),
     )
     op.create_index(op.f("ix_stay_members_stay_id"), "stay_members", ["stay_id"], unique=False)
+    op.create_table(
+        "ratings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=True),
+        sa.Column("booking_id", sa.Uuid(), nullable=True),
+        sa.Column("property_id", sa.Uuid(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("stars", sa.Integer(), nullable=False),
+        sa.Column("comment", sa.Text(), server_default="", nullable=False),
+        sa.Column("tags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "follow_up_status",
+            sa.Enum("open", "closed", name="followupstatus", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("follow_up_note", sa.Text(), server_default="", nullable=False),
+        sa.Column("follow_up_closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(request_id, booking_id) = 1", name=op.f("ck_ratings_one_subject")
+        ),
+        sa.CheckConstraint("stars BETWEEN 1 AND 5", name=op.f("ck_ratings_stars_range")),
+        sa.ForeignKeyConstraint(
+            ["property_id"], ["properties.id"], name=op.f("fk_ratings_property_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["request_id"], ["service_requests.id"], name=op.f("fk_ratings_request_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_ratings_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ratings")),
+        sa.UniqueConstraint("booking_id", name=op.f("uq_ratings_booking_id")),
+        sa.UniqueConstraint("request_id", name=op.f("uq_ratings_request_id")),
+    )
+    op.create_index(
+        "ix_ratings_follow_ups",
+        "ratings",
+        ["property_id", "follow_up_status", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("follow_up_status IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_ratings_property_id_created_at"),
+        "ratings",
+        ["property_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_ratings_user_id"), "ratings", ["user_id"], unique=False)
+    op.create_table(
+        "request_notes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_request_notes_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["request_id"], ["service_requests.id"], name=op.f("fk_request_notes_request_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_request_notes")),
+    )
+    op.create_index(
+        op.f("ix_request_notes_author_id"), "request_notes", ["author_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_request_notes_request_id"), "request_notes", ["request_id"], unique=False
+    )
+    op.create_table(
+        "request_status_events",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "new",
+                "accepted",
+                "in_progress",
+                "completed",
+                "rejected",
+                "cancelled",
+                name="requeststatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("actor_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_request_status_events_actor_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["request_id"],
+            ["service_requests.id"],
+            name=op.f("fk_request_status_events_request_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_request_status_events")),
+    )
+    op.create_index(
+        op.f("ix_request_status_events_request_id"),
+        "request_status_events",
+        ["request_id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_request_status_events_request_id"), table_name="request_status_events")
+    op.drop_table("request_status_events")
+    op.drop_index(op.f("ix_request_notes_request_id"), table_name="request_notes")
+    op.drop_index(op.f("ix_request_notes_author_id"), table_name="request_notes")
+    op.drop_table("request_notes")
+    op.drop_index(op.f("ix_ratings_user_id"), table_name="ratings")
+    op.drop_index(op.f("ix_ratings_property_id_created_at"), table_name="ratings")
+    op.drop_index(
+        "ix_ratings_follow_ups",
+        table_name="ratings",
+        postgresql_where=sa.text("follow_up_status IS NOT NULL"),
+    )
+    op.drop_table("ratings")
     op.drop_index(op.f("ix_stay_members_stay_id"), table_name="stay_members")
     op.drop_table("stay_members")
-    op.drop_index(op.f("ix_stays_property_id"), table_name="stays")
+    op.drop_index(op.f("ix_service_requests_stay_id_created_at_id"), table_name="service_requests")
+    op.drop_index(
+        op.f("ix_service_requests_property_id_created_at_id"), table_name="service_requests"
+    )
+    op.drop_index(op.f("ix_service_requests_photo_id"), table_name="service_requests")
+    op.drop_index(
+        "ix_service_requests_open",
+        table_name="service_requests",
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.drop_index(
+        op.f("ix_service_requests_alert_due_at"),
+        table_name="service_requests",
+        postgresql_where=sa.text("alert_due_at IS NOT NULL"),
+    )
+    op.drop_table("service_requests")
+    op.drop_index(
+        op.f("ix_stays_scheduled_end_at"),
+        table_name="stays",
+        postgresql_where=sa.text("status <> 'ended'"),
+    )
+    op.drop_index(op.f("ix_stays_property_id_scheduled_end_at_id"), table_name="stays")
+    op.drop_index(op.f("ix_stays_guest_user_id"), table_name="stays")
+    op.drop_index(
+        op.f("ix_stays_check_in"),
+        table_name="stays",
+        postgresql_where=sa.text("status = 'pending'"),
+    )
     op.drop_table("stays")
     op.drop_index(op.f("ix_staff_memberships_property_id"), table_name="staff_memberships")
     op.drop_table("staff_memberships")
+    op.drop_table("service_hours")
     op.drop_index(
         "ix_invitations_open",
         table_name="invitations",
@@ -410,6 +838,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_invitations_inviter_id"), table_name="invitations")
     op.drop_index(op.f("ix_invitations_email"), table_name="invitations")
     op.drop_table("invitations")
+    op.drop_index(op.f("ix_catalog_items_property_id"), table_name="catalog_items")
+    op.drop_index(op.f("ix_catalog_items_photo_id"), table_name="catalog_items")
+    op.drop_table("catalog_items")
     op.drop_index(op.f("ix_properties_photo_id"), table_name="properties")
     op.drop_table("properties")
     op.drop_index(op.f("ix_places_photo_id"), table_name="places")
@@ -447,3 +878,4 @@ def downgrade() -> None:
     op.drop_table("providers")
     op.drop_index(op.f("ix_outgoing_messages_due_at"), table_name="outgoing_messages")
     op.drop_table("outgoing_messages")
+    op.drop_table("issued_stay_codes")

@@ -7,6 +7,7 @@ from fastapi import APIRouter
 from pydantic import BaseModel
 
 import tamiu.accounts.router
+import tamiu.catalog.router
 import tamiu.events.router
 import tamiu.health.router
 import tamiu.invitations.router
@@ -14,18 +15,27 @@ import tamiu.media.router
 import tamiu.notifications.router
 import tamiu.partners.router
 import tamiu.places.router
+import tamiu.properties.router
 import tamiu.property_settings.router
 import tamiu.providers.router
+import tamiu.ratings.router
+import tamiu.service_requests.router
+import tamiu.stays.router
 import tamiu.teams.router
 import tamiu.use_cases.deactivation.router
 import tamiu.use_cases.own_account.router
+import tamiu.use_cases.stay_editing.router
 from tamiu.access.jobs import delete_expired_sessions
 from tamiu.access.sockets import SocketEvent
 from tamiu.accounts.codes import delete_expired_codes
 from tamiu.adapters.push import PushMessage
+from tamiu.catalog.schemas import CatalogChangedEvent
 from tamiu.media.service import delete_abandoned_photos
 from tamiu.notifications.jobs import delete_old_notifications, send_due_messages, send_due_pushes
 from tamiu.scheduler import Job
+from tamiu.service_requests.jobs import send_due_request_alerts
+from tamiu.stays.jobs import start_and_end_due_stays
+from tamiu.stays.schemas import StayChangedEvent
 from tamiu.throttling.service import delete_expired_counters
 
 HOURLY = timedelta(hours=1)
@@ -33,23 +43,30 @@ HOURLY = timedelta(hours=1)
 # Served under the API prefix.
 API_ROUTERS: list[APIRouter] = [
     tamiu.accounts.router.router,
+    tamiu.catalog.router.router,
     tamiu.events.router.router,
     tamiu.invitations.router.router,
     tamiu.media.router.router,
     tamiu.notifications.router.router,
     tamiu.partners.router.router,
     tamiu.places.router.router,
+    tamiu.properties.router.router,
     tamiu.property_settings.router.router,
     tamiu.providers.router.router,
+    tamiu.ratings.router.router,
+    tamiu.service_requests.router.router,
+    tamiu.stays.router.router,
     tamiu.teams.router.router,
     tamiu.use_cases.deactivation.router.router,
     tamiu.use_cases.own_account.router.router,
+    tamiu.use_cases.stay_editing.router.router,
 ]
 
 # Served at the root: the health check and the HTML pages.
 ROOT_ROUTERS: list[APIRouter] = [
     tamiu.health.router.router,
     tamiu.invitations.router.page_router,
+    tamiu.stays.router.page_router,
 ]
 
 CLIENT_SOCKET_EVENTS: list[SocketEvent[Any]] = [
@@ -58,12 +75,16 @@ CLIENT_SOCKET_EVENTS: list[SocketEvent[Any]] = [
 
 # Payloads of the server's socket events that no HTTP route returns, for the OpenAPI file.
 SERVER_SOCKET_PAYLOADS: list[type[BaseModel]] = [
+    CatalogChangedEvent,
     PushMessage,
+    StayChangedEvent,
 ]
 
 JOBS: list[Job] = [
     Job(send_due_pushes),
     Job(send_due_messages),
+    Job(send_due_request_alerts),
+    Job(start_and_end_due_stays),
     Job(delete_abandoned_photos, HOURLY),
     Job(delete_expired_codes, HOURLY),
     Job(delete_expired_counters, HOURLY),

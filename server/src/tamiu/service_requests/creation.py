@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from hashlib import sha256
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, null, select
+from sqlalchemy import null, select
 from sqlalchemy.dialects.postgresql import insert
 
 from tamiu.access.caller import Caller

@@ -34,7 +34,8 @@ SELECT_ORDER_ROWS = (
     .select_from(Property)
     .outerjoin(
         ServiceHours,
-        (ServiceHours.property_id == Property.id) & (ServiceHours.category == bindparam("category")),
+        (ServiceHours.property_id == Property.id)
+        & (ServiceHours.category == bindparam("category")),
     )
     .outerjoin(
         CatalogItem,

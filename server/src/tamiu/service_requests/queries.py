@@ -1,13 +1,13 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import ColumnElement, and_, select
 
 from tamiu.access.caller import Caller
 from tamiu.context import Context
 from tamiu.core.clock import get_now
 from tamiu.core.errors import NotFoundError
 from tamiu.core.pagination import Page, PageQuery, build_page, paginate
-from tamiu.service_requests.models import IS_OPEN, OPEN_STATUSES, RequestStatus, ServiceRequest
+from tamiu.service_requests.models import IS_OPEN, OPEN_STATUSES, RequestStatus
 from tamiu.service_requests.replies import SELECT_REQUESTS, build_request_reply, requests
 from tamiu.service_requests.schemas import (
     QueueQuery,

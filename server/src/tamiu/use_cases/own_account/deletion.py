@@ -9,6 +9,9 @@ from tamiu.context import Context
 from tamiu.media.models import Photo
 from tamiu.media.service import delete_unreferenced_photos
 from tamiu.notifications.inbox import erase_notifications
+from tamiu.ratings.service import anonymize_ratings
+from tamiu.service_requests.erasure import erase_service_requests
+from tamiu.stays.membership import erase_stay_memberships
 from tamiu.use_cases.deactivation.service import end_all_roles
 
 DeletionStep = Callable[[Context, User], Awaitable[None]]
@@ -16,6 +19,9 @@ DeletionStep = Callable[[Context, User], Awaitable[None]]
 # Run in order, in one transaction: a step refuses the deletion by raising a `ConflictError`.
 DELETION_STEPS: list[DeletionStep] = [
     end_all_roles,
+    erase_service_requests,
+    anonymize_ratings,
+    erase_stay_memberships,
     erase_notifications,
 ]
 
