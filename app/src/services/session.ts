@@ -9,6 +9,7 @@ import {
   setProfile,
   useProfileStore,
   useSessionStore,
+  type Profile,
 } from '@/stores/session.store';
 
 import { api, getData } from './api/client';
@@ -31,16 +32,19 @@ export async function restoreSession(): Promise<void> {
   useSessionStore.setState({ token, endReason: null });
 }
 
+export async function storeSession(token: string, profile: Profile): Promise<void> {
+  await getRuntime().device.secureStorage.setItem(TOKEN_KEY, token);
+  setProfile(profile);
+}
+
 /** Signs in with the `token` that an auth route returned. */
 export async function startSession({ token }: { token: string }): Promise<void> {
-  const { secureStorage, keyValueStorage } = getRuntime().device;
   const profile = await getData(api.GET('/api/v1/me', getAuthorization(token)));
   if (useProfileStore.getState().profile?.id !== profile.id) {
-    clearPrivateCache(keyValueStorage);
+    clearPrivateCache(getRuntime().device.keyValueStorage);
     clearUserStores();
   }
-  await secureStorage.setItem(TOKEN_KEY, token);
-  setProfile(profile);
+  await storeSession(token, profile);
   useSessionStore.setState({ token, endReason: null });
 }
 

@@ -45,9 +45,13 @@ export function resolveWorkspace(profile: Profile, workspaceId: string | null): 
   return selected ?? workspaces[0] ?? GUEST_WORKSPACE;
 }
 
+export function setWorkspaceId(workspaceId: string): void {
+  useWorkspaceStore.setState({ workspaceId });
+}
+
 export function selectWorkspace(selection: WorkspaceSelection): void {
-  useWorkspaceStore.setState(({ selectedStayId }) => ({
-    workspaceId: selection.type === 'property' ? selection.propertyId : selection.type,
-    selectedStayId: (selection.type === 'guest' && selection.stayId) || selectedStayId,
-  }));
+  if (selection.type === 'guest' && selection.stayId) {
+    useWorkspaceStore.setState({ selectedStayId: selection.stayId });
+  }
+  setWorkspaceId(selection.type === 'property' ? selection.propertyId : selection.type);
 }

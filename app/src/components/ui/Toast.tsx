@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { XStack, YStack } from 'tamagui';
 
+import { getErrorMessage } from '@/services/api/errors';
 import { getHitSlop, shadow, size, space } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -31,6 +32,10 @@ export function showToast(options: ToastOptions): void {
     props: options,
     visibilityTime: options.action ? VISIBLE_WITH_ACTION_MS : VISIBLE_MS,
   });
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast({ type: 'error', message: getErrorMessage(error) });
 }
 
 function ToastCard({ message, title, type = 'success', action }: ToastOptions) {

@@ -1,0 +1,2 @@
+export { seedAccounts } from './fixtures/accounts';
+export { seedNotifications } from './fixtures/notifications';

@@ -1,0 +1,65 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState, type ComponentType } from 'react';
+
+import { APP_NAME } from '@/constants/app';
+import { useUserId } from '@/hooks/account/useProfile';
+import { useWorkspace } from '@/hooks/account/useWorkspace';
+import type { Role } from '@/stores/workspace.store';
+import { getNavigationTheme, useActiveColorScheme } from '@/theme';
+
+import { navigationRef } from './navigation-ref';
+import { registry } from './registry';
+import { RoleTabs } from './RoleTabs';
+import { renderScreenLayout } from './RouteErrorBoundary';
+import type { RootParamList, RouteName, Screens } from './types';
+import { useIntentNavigation, useIntentSources } from './useIntents';
+
+const Stack = createNativeStackNavigator<RootParamList>();
+
+const SIGNED_IN_SCREENS: Screens = {
+  Tabs: RoleTabs,
+  ...registry.screens,
+  ...registry.publicScreens,
+};
+const SIGNED_OUT_SCREENS: Screens = { ...registry.signedOutScreens, ...registry.publicScreens };
+
+function SessionNavigator({ isSignedIn, role }: { isSignedIn: boolean; role: Role }) {
+  const colorScheme = useActiveColorScheme();
+  const [isReady, setIsReady] = useState(false);
+  useIntentNavigation(role, isReady);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={getNavigationTheme(colorScheme)}
+      documentTitle={{ formatter: () => APP_NAME }}
+      onReady={() => setIsReady(true)}
+    >
+      <Stack.Navigator
+        initialRouteName={isSignedIn ? 'Tabs' : 'SignIn'}
+        screenLayout={renderScreenLayout}
+        screenOptions={{ headerShown: false }}
+      >
+        {Object.entries(isSignedIn ? SIGNED_IN_SCREENS : SIGNED_OUT_SCREENS).map(
+          ([name, component]) => (
+            <Stack.Screen
+              key={name}
+              name={name as RouteName}
+              component={component as ComponentType}
+            />
+          ),
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+export function RootNavigator() {
+  const userId = useUserId();
+  const { role } = useWorkspace();
+  useIntentSources();
+
+  // The key unmounts every screen of the previous user or role in the render that changes it.
+  return <SessionNavigator key={`${userId}:${role}`} isSignedIn={userId !== null} role={role} />;
+}

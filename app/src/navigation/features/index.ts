@@ -1,0 +1,2 @@
+export { accountRoutes } from './account';
+export { authRoutes } from './auth';
