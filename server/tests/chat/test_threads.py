@@ -1,0 +1,109 @@
+from datetime import timedelta
+
+from tests.chat.factories import get_thread, list_items, resolve_thread, send_message
+
+
+async def list_rooms(actor, villa, **params):
+    threads = await list_items(actor, f"/properties/{villa.id}/chat-threads", **params)
+    return [thread["stay"]["room"] for thread in threads]
+
+
+async def start_chat(factory, villa, room, name="Hiro Tanaka"):
+    guest = await factory.create_user(name)
+    stay = await factory.create_stay(villa, guest, room=room)
+    await send_message(guest, stay.id)
+    return stay
+
+
+async def test_guest_has_a_property_and_a_support_thread_before_any_message(guest, stay):
+    threads = await list_items(guest, "/me/chat-threads")
+
+    assert [(thread["kind"], thread["id"]) for thread in threads] == [
+        ("property", str(stay.id)),
+        ("support", str(guest.id)),
+    ]
+
+
+async def test_empty_thread_of_an_old_stay_is_not_listed(guest, stay, clock):
+    clock.move_to(stay.scheduled_end_at + timedelta(days=15))
+
+    assert [thread["kind"] for thread in await list_items(guest, "/me/chat-threads")] == ["support"]
+
+
+async def test_staff_list_omits_threads_without_messages(villa, guest, stay, staff):
+    await get_thread(guest, stay.id)
+
+    assert await list_rooms(staff, villa) == []
+
+
+async def test_staff_list_has_longest_waiting_first_then_newest(factory, villa, staff):
+    stays = [await start_chat(factory, villa, room) for room in "1234"]
+    await send_message(staff, stays[0].id)
+    await send_message(staff, stays[2].id)
+
+    assert await list_rooms(staff, villa) == ["2", "4", "3", "1"]
+
+
+async def test_second_page_does_not_repeat_waiting_threads(factory, villa, staff):
+    stays = [await start_chat(factory, villa, room) for room in "123"]
+    await send_message(staff, stays[0].id)
+    await send_message(staff, stays[1].id)
+    first_page = await staff.client.get(f"/properties/{villa.id}/chat-threads?limit=1")
+
+    assert await list_rooms(staff, villa, cursor=first_page.json()["nextCursor"]) == ["1"]
+
+
+async def test_search_matches_name_or_room_as_plain_text(factory, villa, staff):
+    await start_chat(factory, villa, "7", "Hiro Tanaka")
+    await start_chat(factory, villa, "3", "Sofia Marin")
+
+    assert await list_rooms(staff, villa, search=" sofia") == ["3"]
+    assert await list_rooms(staff, villa, search="7") == ["7"]
+    assert await list_rooms(staff, villa, search="%") == []
+
+
+async def test_waiting_time_counts_from_the_first_unanswered_message(guest, stay, staff):
+    first = await send_message(guest, stay.id)
+    await send_message(guest, stay.id)
+
+    assert (await get_thread(staff, stay.id))["waitingSince"] == first["sentAt"]
+
+
+async def test_answer_by_a_colleague_clears_waiting_and_unread(guest, stay, staff, manager):
+    await send_message(guest, stay.id)
+
+    await send_message(staff, stay.id)
+
+    thread = await get_thread(manager, stay.id)
+    assert (thread["waitingSince"], thread["unreadCount"]) == (None, 0)
+
+
+async def test_sending_does_not_mark_an_unseen_answer_as_read(guest, stay, staff):
+    await send_message(staff, stay.id)
+
+    await send_message(guest, stay.id)
+
+    assert (await get_thread(guest, stay.id))["unreadCount"] == 1
+
+
+async def test_resolved_property_thread_stops_waiting_and_stays_open(guest, stay, staff):
+    await send_message(guest, stay.id, "Thank you!")
+
+    thread = (await resolve_thread(staff, stay.id)).json()
+
+    assert (thread["waitingSince"], thread["isClosed"]) == (None, False)
+
+
+async def test_list_statement_count_does_not_grow_with_threads(
+    factory, villa, staff, record_statements
+):
+    await start_chat(factory, villa, "1")
+    with record_statements() as one_thread:
+        await list_rooms(staff, villa)
+    for room in "234":
+        await start_chat(factory, villa, room)
+
+    with record_statements() as four_threads:
+        await list_rooms(staff, villa)
+
+    assert len(four_threads) == len(one_thread)
