@@ -429,6 +429,20 @@ def upgrade() -> None:
         postgresql_where=sa.text("accepted_at IS NULL"),
     )
     op.create_table(
+        "saved_replies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=True),
+        sa.Column("text", postgresql.JSONB(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["property_id"], ["properties.id"], name=op.f("fk_saved_replies_property_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_replies")),
+    )
+    op.create_index(
+        op.f("ix_saved_replies_property_id"), "saved_replies", ["property_id"], unique=False
+    )
+    op.create_table(
         "service_hours",
         sa.Column("property_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -526,6 +540,60 @@ def upgrade() -> None:
         ["scheduled_end_at"],
         unique=False,
         postgresql_where=sa.text("status <> 'ended'"),
+    )
+    op.create_table(
+        "chat_threads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("property", "support", name="threadkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("stay_id", sa.Uuid(), nullable=True),
+        sa.Column("property_id", sa.Uuid(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("answered_sequence", sa.Integer(), nullable=False),
+        sa.Column("waiting_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("alert_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("urgent", sa.Boolean(), nullable=False),
+        sa.Column("has_shared_location", sa.Boolean(), nullable=False),
+        sa.Column("is_closed", sa.Boolean(), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"], ["users.id"], name=op.f("fk_chat_threads_assignee_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["property_id"], ["properties.id"], name=op.f("fk_chat_threads_property_id")
+        ),
+        sa.ForeignKeyConstraint(["stay_id"], ["stays.id"], name=op.f("fk_chat_threads_stay_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_chat_threads_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_threads")),
+    )
+    op.create_index(
+        op.f("ix_chat_threads_alert_due_at"),
+        "chat_threads",
+        ["alert_due_at"],
+        unique=False,
+        postgresql_where=sa.text("alert_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_chat_threads_assignee_id"), "chat_threads", ["assignee_id"], unique=False
+    )
+    op.create_index(
+        "ix_chat_threads_pinned",
+        "chat_threads",
+        ["property_id"],
+        unique=False,
+        postgresql_where=sa.text("urgent OR waiting_since IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_chat_threads_property_id_is_closed_last_message_at_id"),
+        "chat_threads",
+        ["property_id", "is_closed", "last_message_at", "id"],
+        unique=False,
     )
     op.create_table(
         "service_requests",
@@ -675,6 +743,66 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_stay_members_stay_id"), "stay_members", ["stay_id"], unique=False)
     op.create_table(
+        "chat_read_cursors",
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["chat_threads.id"],
+            name=op.f("fk_chat_read_cursors_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_chat_read_cursors_user_id")
+        ),
+        sa.PrimaryKeyConstraint("thread_id", "user_id", name=op.f("pk_chat_read_cursors")),
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "side",
+            sa.Enum("guest", "team", name="chatside", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("translations", postgresql.JSONB(), nullable=True),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column(
+            "location_source",
+            sa.Enum("phone", "property", name="locationsource", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["photo_id"], ["photos.id"], name=op.f("fk_messages_photo_id")),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["chat_threads.id"],
+            name=op.f("fk_messages_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_messages_sender_id_client_id")),
+        sa.UniqueConstraint("thread_id", "sequence", name=op.f("uq_messages_thread_id_sequence")),
+    )
+    op.create_index(op.f("ix_messages_photo_id"), "messages", ["photo_id"], unique=False)
+    op.create_index(
+        "ix_messages_unread",
+        "messages",
+        ["thread_id", "side"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_table(
         "ratings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("request_id", sa.Uuid(), nullable=True),
@@ -795,6 +923,12 @@ def downgrade() -> None:
         postgresql_where=sa.text("follow_up_status IS NOT NULL"),
     )
     op.drop_table("ratings")
+    op.drop_index(
+        "ix_messages_unread", table_name="messages", postgresql_where=sa.text("read_at IS NULL")
+    )
+    op.drop_index(op.f("ix_messages_photo_id"), table_name="messages")
+    op.drop_table("messages")
+    op.drop_table("chat_read_cursors")
     op.drop_index(op.f("ix_stay_members_stay_id"), table_name="stay_members")
     op.drop_table("stay_members")
     op.drop_index(op.f("ix_service_requests_stay_id_created_at_id"), table_name="service_requests")
@@ -814,6 +948,21 @@ def downgrade() -> None:
     )
     op.drop_table("service_requests")
     op.drop_index(
+        op.f("ix_chat_threads_property_id_is_closed_last_message_at_id"), table_name="chat_threads"
+    )
+    op.drop_index(
+        "ix_chat_threads_pinned",
+        table_name="chat_threads",
+        postgresql_where=sa.text("urgent OR waiting_since IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_chat_threads_assignee_id"), table_name="chat_threads")
+    op.drop_index(
+        op.f("ix_chat_threads_alert_due_at"),
+        table_name="chat_threads",
+        postgresql_where=sa.text("alert_due_at IS NOT NULL"),
+    )
+    op.drop_table("chat_threads")
+    op.drop_index(
         op.f("ix_stays_scheduled_end_at"),
         table_name="stays",
         postgresql_where=sa.text("status <> 'ended'"),
@@ -829,6 +978,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_staff_memberships_property_id"), table_name="staff_memberships")
     op.drop_table("staff_memberships")
     op.drop_table("service_hours")
+    op.drop_index(op.f("ix_saved_replies_property_id"), table_name="saved_replies")
+    op.drop_table("saved_replies")
     op.drop_index(
         "ix_invitations_open",
         table_name="invitations",

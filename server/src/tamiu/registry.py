@@ -8,6 +8,7 @@ from pydantic import BaseModel
 
 import tamiu.accounts.router
 import tamiu.catalog.router
+import tamiu.chat.router
 import tamiu.events.router
 import tamiu.health.router
 import tamiu.invitations.router
@@ -30,6 +31,7 @@ from tamiu.access.sockets import SocketEvent
 from tamiu.accounts.codes import delete_expired_codes
 from tamiu.adapters.push import PushMessage
 from tamiu.catalog.schemas import CatalogChangedEvent
+from tamiu.chat.alerts import send_due_chat_alerts
 from tamiu.media.service import delete_abandoned_photos
 from tamiu.notifications.jobs import delete_old_notifications, send_due_messages, send_due_pushes
 from tamiu.scheduler import Job
@@ -45,6 +47,7 @@ API_ROUTERS: list[APIRouter] = [
     tamiu.accounts.router.router,
     tamiu.catalog.router.router,
     tamiu.events.router.router,
+    tamiu.chat.router.router,
     tamiu.invitations.router.router,
     tamiu.media.router.router,
     tamiu.notifications.router.router,
@@ -70,6 +73,7 @@ ROOT_ROUTERS: list[APIRouter] = [
 ]
 
 CLIENT_SOCKET_EVENTS: list[SocketEvent[Any]] = [
+    *tamiu.chat.router.socket_events,
     *tamiu.notifications.router.socket_events,
 ]
 
@@ -78,6 +82,7 @@ SERVER_SOCKET_PAYLOADS: list[type[BaseModel]] = [
     CatalogChangedEvent,
     PushMessage,
     StayChangedEvent,
+    *tamiu.chat.router.socket_payloads,
 ]
 
 JOBS: list[Job] = [
@@ -85,6 +90,7 @@ JOBS: list[Job] = [
     Job(send_due_messages),
     Job(send_due_request_alerts),
     Job(start_and_end_due_stays),
+    Job(send_due_chat_alerts),
     Job(delete_abandoned_photos, HOURLY),
     Job(delete_expired_codes, HOURLY),
     Job(delete_expired_counters, HOURLY),

@@ -2,7 +2,6 @@ from sqlalchemy import delete, update
 
 from tamiu.accounts.models import User
 from tamiu.chat.models import ChatSide, ChatThread, Message
-from tamiu.chat.workflow import unassign_threads
 from tamiu.context import Context
 
 
@@ -17,4 +16,3 @@ async def erase_chat_data(context: Context, user: User) -> None:
         own_messages.values(photo_id=None, lat=None, lng=None, location_source=None)
     )
     await context.db.execute(own_messages.where(Message.side == ChatSide.GUEST).values(body=""))
-    await unassign_threads(context, user.id)

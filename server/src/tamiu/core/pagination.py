@@ -41,7 +41,7 @@ class Page(ApiModel, Generic[ItemT]):
 def paginate(
     statement: SelectT,
     query: PageQuery,
-    timestamp_column: SQLColumnExpression[datetime],
+    timestamp_column: SQLColumnExpression[datetime | None],
     id_column: SQLColumnExpression[UUID],
     *,
     descending: bool = True,

@@ -7,6 +7,7 @@ from sqlalchemy import delete, select
 from tamiu.access.caller import Caller
 from tamiu.access.revocation import disconnect_sockets
 from tamiu.accounts.models import User
+from tamiu.chat.workflow import unassign_threads
 from tamiu.context import Context
 from tamiu.core.errors import NotFoundError
 from tamiu.invitations import sending
@@ -40,6 +41,7 @@ async def deactivate_agent(context: Context, user_id: UUID) -> None:
         raise NotFoundError
     await refuse_if_last_agent(context, user_id)
     user.is_agent = False
+    await unassign_threads(context, user_id)
     await sending.revoke_sent_invitations(context, user_id)
     disconnect_sockets(context, user_id)
 

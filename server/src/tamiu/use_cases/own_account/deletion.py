@@ -5,6 +5,7 @@ from collections.abc import Awaitable, Callable
 from tamiu.access.caller import Caller
 from tamiu.accounts.models import User
 from tamiu.accounts.sessions import revoke_all_sessions
+from tamiu.chat.deletion import erase_chat_data
 from tamiu.context import Context
 from tamiu.media.models import Photo
 from tamiu.media.service import delete_unreferenced_photos
@@ -22,6 +23,7 @@ DELETION_STEPS: list[DeletionStep] = [
     erase_service_requests,
     anonymize_ratings,
     erase_stay_memberships,
+    erase_chat_data,
     erase_notifications,
 ]
 
