@@ -46,6 +46,7 @@ class BookingEventKind(StrEnum):
     CONFIRMED = "confirmed"
     DONE = "done"
     CANCELLED = "cancelled"
+    RATED = "rated"
     INVOICE_ISSUED = "invoice_issued"
     INVOICE_VOIDED = "invoice_voided"
     INVOICE_EXPIRED = "invoice_expired"

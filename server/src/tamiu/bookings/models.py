@@ -53,7 +53,8 @@ class TravelBooking(Entity):
     body_hash: Mapped[str]
     # What a guest quotes to support and writes on a bank transfer.
     reference: Mapped[str] = mapped_column(unique=True)
-    version: Mapped[int] = mapped_column(default=0)
+    # The number of events that have been saved and announced.
+    version: Mapped[int]
 
     type: Mapped[BookingType]
     # Null once the guest's account is deleted.

@@ -50,12 +50,11 @@ def build_event_reply(event: BookingEvent) -> BookingEventReply:
 def build_provider_reply(booking: TravelBooking) -> BookingProviderReply | None:
     if booking.provider is None:
         return None
-    is_vetted = booking.provider.verified_at is not None
     return BookingProviderReply(
         id=booking.provider.id,
         name=booking.provider.name,
-        is_vetted=is_vetted,
-        is_certified=is_vetted and booking.provider.certified,
+        is_vetted=booking.provider.verified_at is not None,
+        is_certified=booking.provider.has_verified_certificate,
         contact_name=booking.contact_name,
         contact_phone=booking.contact_phone,
         plate=booking.plate,

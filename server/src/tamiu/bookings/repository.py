@@ -54,8 +54,8 @@ async def lock_booking(context: Context, *conditions: ColumnElement[bool]) -> Tr
 
 async def save_booking(context: Context, booking: TravelBooking) -> BookingReply:
     """Write `booking`, and tell its guest and the agents about its new events."""
-    new_events = [event for event in booking.events if event.id is None]
-    booking.version += 1
+    new_events = booking.events[booking.version :]
+    booking.version = len(booking.events)
     await context.db.flush()
     await notify_about_booking(context, booking, new_events)
     reply = build_booking_reply(await load_booking(context, TravelBooking.id == booking.id))

@@ -50,8 +50,7 @@ async def edit_booking(
     transitions.require_unpaid(booking)
     if plan.details.type != booking.type:
         raise InvalidFieldsError({"details.type": TYPE_FIXED})
-    with context.db.no_autoflush:
-        quote = await compute_quote(context, plan)
+    quote = await compute_quote(context, plan)
     apply_plan(booking, plan, quote)
     transitions.set_quote(booking, quote.quote_idr, agent.user_id)
     return await save_booking(context, booking)
@@ -69,7 +68,7 @@ def require_suitable_provider(booking: TravelBooking, provider: Provider | None)
     kind = PROVIDER_KIND_BY_TYPE[booking.type]
     if provider is None or not provider.active or provider.kind is not kind:
         raise InvalidFieldsError({"providerId": PROVIDER_UNSUITABLE})
-    if kind is ProviderKind.GUIDE and not (provider.certified and provider.verified_at):
+    if kind is ProviderKind.GUIDE and not provider.has_verified_certificate:
         raise InvalidFieldsError({"providerId": GUIDE_UNCERTIFIED})
 
 

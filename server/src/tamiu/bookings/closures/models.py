@@ -12,7 +12,7 @@ class ServiceClosure(Entity):
     __tablename__ = "service_closures"
 
     # Set on imported rows, so that a second import skips them.
-    reference_key: Mapped[str | None] = mapped_column(unique=True)
+    import_key: Mapped[str | None] = mapped_column(unique=True)
     name: Mapped[LocalizedText]
     description: Mapped[LocalizedText]
     start_at: Mapped[datetime]

@@ -21,7 +21,7 @@ class Tariff(Entity):
     __tablename__ = "tariffs"
 
     # Set on imported rows, so that a second import skips them.
-    reference_key: Mapped[str | None] = mapped_column(unique=True)
+    import_key: Mapped[str | None] = mapped_column(unique=True)
     type: Mapped[TariffType]
     name: Mapped[LocalizedText]
     description: Mapped[LocalizedText]
@@ -36,7 +36,7 @@ class TransferZone(Entity):
 
     __tablename__ = "transfer_zones"
 
-    reference_key: Mapped[str | None] = mapped_column(unique=True)
+    import_key: Mapped[str | None] = mapped_column(unique=True)
     name: Mapped[str]
     lat: Mapped[float]
     lng: Mapped[float]

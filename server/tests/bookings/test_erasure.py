@@ -1,0 +1,50 @@
+from tests.bookings.factories import (
+    create_booking,
+    fetch_booking,
+    pay_and_confirm,
+    post_booking_action,
+    post_invoice_action,
+    report_transfer,
+)
+
+
+async def assert_deletion_is_refused(guest):
+    response = await guest.client.delete("/me")
+    assert (response.status_code, response.json()["code"]) == (409, "open_paid_booking")
+
+
+async def test_deletion_is_refused_with_an_open_paid_booking(guest, agent, booking):
+    await post_invoice_action(agent, booking, "receipt")
+
+    await assert_deletion_is_refused(guest)
+
+
+async def test_deletion_is_refused_while_a_transfer_is_checked(factory, guest, booking):
+    await report_transfer(factory, booking)
+
+    await assert_deletion_is_refused(guest)
+
+
+async def test_deletion_is_refused_while_a_refund_is_due(guest, agent, booking):
+    await post_invoice_action(agent, booking, "receipt")
+    await post_booking_action(guest, booking, "cancellation")
+
+    await assert_deletion_is_refused(guest)
+
+
+async def test_deletion_cancels_an_unpaid_booking(guest, agent, booking):
+    await guest.client.delete("/me")
+
+    assert (await fetch_booking(agent, booking))["status"] == "cancelled"
+
+
+async def test_deletion_erases_details_and_keeps_the_amount(factory, guest, stay, agent, zone):
+    booking = await create_booking(guest, stay, note="Child seat for Noah")
+    await pay_and_confirm(factory, agent, booking)
+    await post_booking_action(agent, booking, "completion")
+
+    await guest.client.delete("/me")
+
+    response = await agent.client.get(f"/bookings/{booking['id']}")
+    assert not [text for text in ("Noah", "Emma", "Kemuning", "NV 482") if text in response.text]
+    assert response.json()["quoteIdr"] == 400_000
