@@ -14,6 +14,7 @@ from sqlalchemy.exc import DBAPIError
 from dev.databases import create_database_if_missing, migrate_database
 from dev.demo.people import LOGINS
 from dev.demo.seed import seed_demo_data
+from dev.fakes import payment_page
 from dev.fakes.sms import FakeSmsSender
 from dev.fakes.smtp import SmtpCatcher
 from dev.sent_messages import create_sent_messages_router
@@ -56,13 +57,17 @@ async def run_dev_server() -> None:
     await prepare_database(settings)
 
     sms_sender, smtp_catcher = FakeSmsSender(), SmtpCatcher()
-    runtime = Runtime(settings, replace(build_adapters(settings), sms_sender=sms_sender))
+    adapters = replace(
+        build_adapters(settings), sms_sender=sms_sender, payment_page=payment_page.FakePaymentPage()
+    )
+    runtime = Runtime(settings, adapters)
     async with runtime.begin() as context:
         await seed_demo_data(context)
     print_instructions(settings)
     sys.stdout.flush()
 
-    app = create_app(runtime, [create_sent_messages_router(sms_sender, smtp_catcher)])
+    dev_routers = [create_sent_messages_router(sms_sender, smtp_catcher), payment_page.router]
+    app = create_app(runtime, dev_routers)
     with smtp_catcher.listen(settings):
         await uvicorn.Server(uvicorn.Config(app, **get_uvicorn_options(settings))).serve([listener])
 

@@ -27,3 +27,6 @@ class DevSettings(Settings):
     smtp_port: int = Field(default_factory=find_free_port)
     smtp_security: Literal["starttls", "tls", "none"] = "none"
     email_from: str = "Tamiu <no-reply@example.com>"
+    payment_bank_name: str | None = "Bank Contoh"
+    payment_account_name: str | None = "PT Tamiu Contoh"
+    payment_account_number: str | None = "000 1234 5678"

@@ -1,5 +1,6 @@
 from collections.abc import Awaitable, Callable
 
+from dev.demo.bookings import seed_bookings
 from dev.demo.people import LOGIN_BY_ROLE, DemoPeople, seed_people
 from dev.demo.providers import seed_providers
 from tamiu.accounts.service import find_user
@@ -9,6 +10,7 @@ from tamiu.use_cases.reference_data import import_reference_data
 # Run in order, once per database.
 SEED_STEPS: list[Callable[[Context, DemoPeople], Awaitable[None]]] = [
     seed_providers,
+    seed_bookings,
 ]
 
 

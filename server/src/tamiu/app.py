@@ -3,6 +3,7 @@ from contextlib import asynccontextmanager
 from typing import Any
 
 from fastapi import APIRouter, FastAPI
+from fastapi.staticfiles import StaticFiles
 from pydantic.alias_generators import to_camel
 from pydantic.json_schema import models_json_schema
 from starlette.middleware.cors import CORSMiddleware
@@ -42,6 +43,7 @@ def create_api() -> FastAPI:
         api.include_router(router, prefix=API_PREFIX)
     for router in registry.ROOT_ROUTERS:
         api.include_router(router)
+    api.mount("/static", StaticFiles(packages=[("tamiu.core", "static")]))
     return api
 
 

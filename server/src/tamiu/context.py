@@ -12,6 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tamiu.adapters.email import EmailSender
 from tamiu.adapters.media_storage import MediaStorage
+from tamiu.adapters.payment_page import PaymentPage
 from tamiu.adapters.push import PushSender
 from tamiu.adapters.realtime import Realtime
 from tamiu.adapters.sms import SmsSender
@@ -30,6 +31,7 @@ class Adapters:
     sms_sender: SmsSender | None
     email_sender: EmailSender
     media_storage: MediaStorage
+    payment_page: PaymentPage
 
 
 class Context:

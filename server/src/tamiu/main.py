@@ -4,6 +4,7 @@ from starlette.types import ASGIApp
 
 from tamiu.adapters.email import SmtpEmailSender
 from tamiu.adapters.media_storage import DirectoryMediaStorage
+from tamiu.adapters.payment_page import BankTransferPaymentPage
 from tamiu.adapters.push import SocketPushSender
 from tamiu.adapters.realtime import Realtime
 from tamiu.adapters.sms import GatewaySmsSender
@@ -25,6 +26,7 @@ def build_adapters(settings: Settings) -> Adapters:
         ),
         email_sender=SmtpEmailSender(settings),
         media_storage=DirectoryMediaStorage(settings.media_directory),
+        payment_page=BankTransferPaymentPage(),
     )
 
 

@@ -75,6 +75,7 @@ RULES = {
     "listOwnBookings": AccessRule(SIGNED_IN),
     "listBookingQueue": AccessRule(AGENT),
     "countBookingQueues": AccessRule(AGENT),
+    "listProviderRatings": AccessRule(AGENT),
     "getBooking": AccessRule(("guest", "agent"), call_on_booking()),
     "editBooking": AccessRule(AGENT, prepare_edit),
     "requoteBooking": AccessRule(AGENT, call_on_booking({"quoteIdr": 1})),

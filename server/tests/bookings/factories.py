@@ -3,6 +3,7 @@ from uuid import UUID, uuid4
 
 from tamiu.bookings.invoices.service import build_payment_token
 from tamiu.bookings.tariffs.models import Tariff, TariffType, TransferZone
+from tamiu.chat.models import ChatThread, ThreadKind
 from tamiu.core.clock import get_now
 from tamiu.core.i18n import LocalizedText
 from tamiu.providers.models import ProviderKind
@@ -75,6 +76,12 @@ async def create_tariff(factory, tariff_type=TariffType.VEHICLE, price_idr=100_0
     name, description = LocalizedText(en="Scooter", id="Skuter"), LocalizedText(en="", id="")
     return await factory.save(
         Tariff(type=tariff_type, name=name, description=description, price_idr=price_idr, **columns)
+    )
+
+
+async def create_support_thread(factory, guest, **columns):
+    return await factory.save(
+        ChatThread(id=guest.id, kind=ThreadKind.SUPPORT, user_id=guest.id, **columns)
     )
 
 

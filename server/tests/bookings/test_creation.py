@@ -4,7 +4,7 @@ from uuid import uuid4
 
 import pytest
 
-from tamiu.core.clock import get_now
+from tamiu.core.clock import get_now, get_wita_date
 from tamiu.stays.models import StayMember, StayStatus
 from tests.bookings.factories import (
     TEMPLE,
@@ -72,7 +72,8 @@ async def test_price_above_the_expected_quote_is_409(guest, stay, zone):
 
 
 async def test_pending_stay_can_book(factory, villa, guest, zone):
-    stay = await factory.create_stay(villa, guest, status=StayStatus.PENDING)
+    tomorrow = get_wita_date() + timedelta(days=1)
+    stay = await factory.create_stay(villa, guest, check_in=tomorrow, status=StayStatus.PENDING)
 
     assert (await create_booking(guest, stay))["status"] == "quoted"
 

@@ -8,7 +8,7 @@ from tamiu.access.caller import Caller
 from tamiu.accounts.models import User
 from tamiu.bookings.details import ProductDetails
 from tamiu.bookings.enums import BookingType
-from tamiu.bookings.errors import BookingStayEndedError, QuoteChangedError
+from tamiu.bookings.errors import QuoteChangedError
 from tamiu.bookings.models import TravelBooking
 from tamiu.bookings.quotes import compute_quote
 from tamiu.bookings.replies import build_booking_reply
@@ -26,10 +26,10 @@ from tamiu.context import Context
 from tamiu.core.clock import get_now
 from tamiu.core.errors import ClientIdReusedError, InvalidFieldsError, NotFoundError
 from tamiu.core.i18n import LocalizedText
+from tamiu.stays.codes import CODE_ALPHABET
+from tamiu.stays.errors import StayEndedError
 from tamiu.stays.models import Stay, StayStatus
 
-# Without 0, O, 1, I and L, because guests type the reference into a bank app.
-REFERENCE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
 REFERENCE_LENGTH = 8
 
 NOTE_REQUIRED = LocalizedText(
@@ -39,7 +39,7 @@ NOTE_REQUIRED = LocalizedText(
 
 
 def generate_reference() -> str:
-    return "".join(secrets.choice(REFERENCE_ALPHABET) for _ in range(REFERENCE_LENGTH))
+    return "".join(secrets.choice(CODE_ALPHABET) for _ in range(REFERENCE_LENGTH))
 
 
 def hash_body(body: BookingInput | MedicalBookingInput) -> str:
@@ -93,8 +93,8 @@ async def require_current_stay(context: Context, caller: Caller, stay_id: UUID) 
     if stay_id not in caller.stay_ids:
         raise NotFoundError
     stay = await context.db.get_one(Stay, stay_id)
-    if stay.status is StayStatus.ENDED or stay.scheduled_end_at <= get_now():
-        raise BookingStayEndedError
+    if stay.current_status is StayStatus.ENDED:
+        raise StayEndedError
 
 
 async def create_booking(context: Context, caller: Caller, body: BookingInput) -> BookingReply:

@@ -83,14 +83,6 @@ class QuoteChangedError(ConflictError):
     )
 
 
-class BookingStayEndedError(ConflictError):
-    code = "stay_ended"
-    message = LocalizedText(
-        en="Your stay has ended. Message Tamiu support if you still need help with travel.",
-        id="Masa inap Anda telah berakhir. Hubungi dukungan Tamiu jika masih perlu bantuan.",
-    )
-
-
 class OpenPaidBookingError(ConflictError):
     code = "open_paid_booking"
     message = LocalizedText(

@@ -40,6 +40,7 @@ class TravelBooking(Entity):
         UniqueConstraint("user_id", "client_id"),
         Index(None, "user_id", "created_at", "id"),
         Index(None, "payment_due_at", postgresql_where=text("payment_due_at IS NOT NULL")),
+        Index(None, "provider_id", "rating_stars", postgresql_where=text("rating_stars IS NOT NULL")),
         *(
             Index(f"ix_travel_bookings_{queue}_queue", "start_at", "id", postgresql_where=text(sql))
             for queue, sql in QUEUE_PREDICATES.items()
@@ -77,7 +78,7 @@ class TravelBooking(Entity):
     is_payment_reported: Mapped[bool] = mapped_column(default=False)
     refund_due_idr: Mapped[int] = mapped_column(BigInteger, default=0)
 
-    provider_id: Mapped[UUID | None] = mapped_column(ForeignKey(Provider.id), index=True)
+    provider_id: Mapped[UUID | None] = mapped_column(ForeignKey(Provider.id))
     contact_name: Mapped[str] = mapped_column(default="")
     contact_phone: Mapped[str] = mapped_column(default="")
     plate: Mapped[str] = mapped_column(default="")

@@ -16,9 +16,11 @@ from tamiu.bookings.schemas import (
     BookingQueueQuery,
     BookingReply,
     BookingSummaryReply,
+    ProviderRatingReply,
 )
 from tamiu.context import Context
 from tamiu.core.pagination import Page, PageQuery, build_page, paginate
+from tamiu.stays.codes import normalize_code
 
 # Counting stops here, so that its cost does not grow with the backlog.
 MAX_QUEUE_COUNT = 100
@@ -62,7 +64,7 @@ async def list_own_bookings(
 
 def parse_reference(search_text: str) -> str:
     """Accept a reference or an invoice number, in any case and with any spacing."""
-    return "".join(filter(str.isalnum, search_text)).upper()[:REFERENCE_LENGTH]
+    return normalize_code(search_text)[:REFERENCE_LENGTH]
 
 
 async def list_queue(context: Context, query: BookingQueueQuery) -> Page[BookingSummaryReply]:
@@ -83,3 +85,16 @@ async def count_queues(context: Context) -> BookingQueueCountsReply:
     return BookingQueueCountsReply.model_validate(
         (await context.db.execute(SELECT_QUEUE_COUNTS)).one()
     )
+
+
+async def list_provider_ratings(context: Context) -> list[ProviderRatingReply]:
+    rows = await context.db.execute(
+        select(
+            TravelBooking.provider_id,
+            func.avg(TravelBooking.rating_stars).label("average_stars"),
+            func.count().label("rating_count"),
+        )
+        .where(TravelBooking.rating_stars.is_not(None))
+        .group_by(TravelBooking.provider_id)
+    )
+    return [ProviderRatingReply.model_validate(row) for row in rows]

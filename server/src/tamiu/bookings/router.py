@@ -20,11 +20,12 @@ from tamiu.bookings.schemas import (
     BookingReply,
     BookingSummaryReply,
     MedicalBookingInput,
+    ProviderRatingReply,
     TransferEstimateInput,
     TransferEstimateReply,
 )
 from tamiu.context import RequestContext
-from tamiu.core.pagination import Page, PageQuery
+from tamiu.core.pagination import Page, PageQuery, build_single_page
 
 router = APIRouter(tags=["bookings"])
 
@@ -76,6 +77,11 @@ async def list_booking_queue(
 @router.get("/booking-queue/counts")
 async def count_booking_queues(context: RequestContext, _agent: Agent) -> BookingQueueCountsReply:
     return await queries.count_queues(context)
+
+
+@router.get("/provider-ratings")
+async def list_provider_ratings(context: RequestContext, _agent: Agent) -> Page[ProviderRatingReply]:
+    return build_single_page(await queries.list_provider_ratings(context))
 
 
 @router.get("/bookings/{bookingId}")

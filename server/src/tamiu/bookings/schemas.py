@@ -106,6 +106,12 @@ class BookingQueueCountsReply(ApiModel):
     refund: int
 
 
+class ProviderRatingReply(ApiModel):
+    provider_id: UUID
+    average_stars: float
+    rating_count: int
+
+
 class InvoiceReply(ApiModel):
     id: UUID
     number: str

@@ -62,3 +62,8 @@ def format_date(day: date) -> LocalizedText:
 
 def format_wita_time(instant: datetime) -> str:
     return f"{instant.astimezone(WITA):%H:%M} WITA"
+
+
+def format_wita_date_time(instant: datetime) -> LocalizedText:
+    day, time_of_day = format_date(instant.astimezone(WITA).date()), format_wita_time(instant)
+    return LocalizedText(en=f"{day.en}, {time_of_day}", id=f"{day.id}, {time_of_day}")

@@ -1,7 +1,7 @@
 from pathlib import Path
 from typing import Annotated, Literal, Self
 
-from pydantic import AfterValidator, Field, SecretStr, model_validator
+from pydantic import AfterValidator, Field, FilePath, SecretStr, model_validator
 from pydantic_settings import BaseSettings
 
 
@@ -38,6 +38,22 @@ class Settings(DatabaseSettings):
     sms_gateway_url: str | None = None
     sms_gateway_token: SecretStr | None = None
     sms_daily_limit: int = Field(default=500, ge=1)
+
+    # Shown on the payment page. With neither an account nor QRIS, it refers guests to support.
+    payment_bank_name: str | None = None
+    payment_account_name: str | None = None
+    payment_account_number: str | None = None
+    payment_qris_image: FilePath | None = None
+
+    @model_validator(mode="after")
+    def require_complete_bank_account(self) -> Self:
+        values = (self.payment_bank_name, self.payment_account_name, self.payment_account_number)
+        if any(values) and not all(values):
+            raise ValueError(
+                "PAYMENT_BANK_NAME, PAYMENT_ACCOUNT_NAME and PAYMENT_ACCOUNT_NUMBER "
+                "must be set together"
+            )
+        return self
 
     @model_validator(mode="after")
     def require_redis_for_workers(self) -> Self:

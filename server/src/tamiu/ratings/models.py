@@ -37,7 +37,7 @@ class Rating(Entity):
     )
 
     request_id: Mapped[UUID | None] = mapped_column(ForeignKey("service_requests.id"), unique=True)
-    booking_id: Mapped[UUID | None] = mapped_column(unique=True)
+    booking_id: Mapped[UUID | None] = mapped_column(ForeignKey("travel_bookings.id"), unique=True)
     # Null for a booking, whose rating counts for the provider.
     property_id: Mapped[UUID | None] = mapped_column(ForeignKey("properties.id"))
     # Null once the author has deleted their account.

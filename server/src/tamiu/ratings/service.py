@@ -6,6 +6,10 @@ from sqlalchemy.dialects.postgresql import insert
 
 from tamiu.access.caller import Caller
 from tamiu.accounts.models import User
+from tamiu.bookings.enums import BookingEventKind
+from tamiu.bookings.history import record_event
+from tamiu.bookings.models import TravelBooking
+from tamiu.bookings.repository import lock_booking, save_booking
 from tamiu.context import Context
 from tamiu.core.clock import get_now
 from tamiu.core.errors import ForbiddenError, NotFoundError
@@ -21,7 +25,18 @@ from tamiu.service_requests.replies import RATING_WINDOW, update_requests
 async def create_rating(context: Context, caller: Caller, body: RatingInput) -> Rating:
     if body.request_id:
         return await rate_request(context, caller, body.request_id, body)
-    raise NotFoundError
+    return await rate_booking(context, caller, body)
+
+
+async def rate_booking(context: Context, caller: Caller, body: RatingInput) -> Rating:
+    booking = await lock_booking(
+        context, TravelBooking.id == body.booking_id, TravelBooking.user_id == caller.user_id
+    )
+    rating = await insert_rating(context, caller, body, booking.completed_at)
+    booking.rating_stars = body.stars
+    record_event(booking, BookingEventKind.RATED, caller.user_id)
+    await save_booking(context, booking)
+    return rating
 
 
 async def rate_request(

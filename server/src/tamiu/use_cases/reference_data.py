@@ -2,6 +2,7 @@ from collections.abc import Awaitable, Callable
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tamiu.bookings.reference_data import import_travel_data
 from tamiu.events.reference_data import import_events
 from tamiu.places.reference_data import import_places
 from tamiu.providers.reference_data import import_hospitals
@@ -11,6 +12,7 @@ IMPORTERS: list[Callable[[AsyncSession], Awaitable[None]]] = [
     import_hospitals,
     import_places,
     import_events,
+    import_travel_data,
 ]
 
 

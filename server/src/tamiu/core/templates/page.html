@@ -6,6 +6,8 @@
     <meta name="robots" content="noindex" />
     <title>{{ title }} · Tamiu</title>
     <style>
+      @font-face { font-family: Quicksand; font-weight: 500; font-display: swap; src: url("/static/Quicksand_500Medium.ttf"); }
+      @font-face { font-family: Quicksand; font-weight: 700; font-display: swap; src: url("/static/Quicksand_700Bold.ttf"); }
       :root {
         color-scheme: light dark;
         --background: #f2f8f8; --surface: #ffffff; --tonal: #dff0ef;
