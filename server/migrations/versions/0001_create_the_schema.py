@@ -66,6 +66,19 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_providers_kind"), "providers", ["kind"], unique=False)
     op.create_table(
+        "service_closures",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("import_key", sa.Text(), nullable=True),
+        sa.Column("name", postgresql.JSONB(), nullable=False),
+        sa.Column("description", postgresql.JSONB(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_service_closures")),
+        sa.UniqueConstraint("import_key", name=op.f("uq_service_closures_import_key")),
+    )
+    op.create_table(
         "socket_connections",
         sa.Column("socket_id", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -76,11 +89,54 @@ def upgrade() -> None:
         op.f("ix_socket_connections_user_id"), "socket_connections", ["user_id"], unique=False
     )
     op.create_table(
+        "tariffs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("import_key", sa.Text(), nullable=True),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "vehicle",
+                "ticket",
+                "guide",
+                "admin",
+                name="tarifftype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", postgresql.JSONB(), nullable=False),
+        sa.Column("description", postgresql.JSONB(), nullable=False),
+        sa.Column("price_idr", sa.BigInteger(), nullable=True),
+        sa.Column("capacity", sa.Integer(), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tariffs")),
+        sa.UniqueConstraint("import_key", name=op.f("uq_tariffs_import_key")),
+    )
+    op.create_table(
         "throttle_counters",
         sa.Column("key_hash", sa.Text(), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_throttle_counters")),
+    )
+    op.create_table(
+        "transfer_zones",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("import_key", sa.Text(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("road_km", sa.Integer(), nullable=False),
+        sa.Column("min_duration_minutes", sa.Integer(), nullable=False),
+        sa.Column("max_duration_minutes", sa.Integer(), nullable=False),
+        sa.Column("car_price_idr", sa.BigInteger(), nullable=True),
+        sa.Column("van_price_idr", sa.BigInteger(), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_transfer_zones")),
+        sa.UniqueConstraint("import_key", name=op.f("uq_transfer_zones_import_key")),
     )
     op.create_table(
         "users",
@@ -743,6 +799,207 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_stay_members_stay_id"), "stay_members", ["stay_id"], unique=False)
     op.create_table(
+        "travel_bookings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("stay_id", sa.Uuid(), nullable=True),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("body_hash", sa.Text(), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "transfer",
+                "vehicle",
+                "ticket",
+                "guide",
+                "admin",
+                "medical",
+                name="bookingtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "details", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "estimate", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("product_name", postgresql.JSONB(), nullable=True),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("party_size", sa.Integer(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "requested",
+                "quoted",
+                "confirmed",
+                "done",
+                "cancelled",
+                name="bookingstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("quote_idr", sa.BigInteger(), nullable=True),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("rating_stars", sa.Integer(), nullable=True),
+        sa.Column(
+            "payment_status",
+            sa.Enum(
+                "none",
+                "pending",
+                "paid",
+                "failed",
+                "expired",
+                "refunded",
+                name="paymentstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("payment_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_payment_reported", sa.Boolean(), nullable=False),
+        sa.Column("refund_due_idr", sa.BigInteger(), nullable=False),
+        sa.Column("provider_id", sa.Uuid(), nullable=True),
+        sa.Column("contact_name", sa.Text(), nullable=False),
+        sa.Column("contact_phone", sa.Text(), nullable=False),
+        sa.Column("plate", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["provider_id"], ["providers.id"], name=op.f("fk_travel_bookings_provider_id")
+        ),
+        sa.ForeignKeyConstraint(["stay_id"], ["stays.id"], name=op.f("fk_travel_bookings_stay_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_travel_bookings_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_travel_bookings")),
+        sa.UniqueConstraint("reference", name=op.f("uq_travel_bookings_reference")),
+        sa.UniqueConstraint(
+            "user_id", "client_id", name=op.f("uq_travel_bookings_user_id_client_id")
+        ),
+    )
+    op.create_index(
+        "ix_travel_bookings_closed_queue",
+        "travel_bookings",
+        ["start_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('done', 'cancelled')"),
+    )
+    op.create_index(
+        "ix_travel_bookings_confirm_queue",
+        "travel_bookings",
+        ["start_at", "id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "status = 'quoted' AND (payment_status = 'paid' OR quote_idr = 0)"
+        ),
+    )
+    op.create_index(
+        op.f("ix_travel_bookings_payment_due_at"),
+        "travel_bookings",
+        ["payment_due_at"],
+        unique=False,
+        postgresql_where=sa.text("payment_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_travel_bookings_payment_queue",
+        "travel_bookings",
+        ["start_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_payment_reported"),
+    )
+    op.create_index(
+        op.f("ix_travel_bookings_provider_id_rating_stars"),
+        "travel_bookings",
+        ["provider_id", "rating_stars"],
+        unique=False,
+        postgresql_where=sa.text("rating_stars IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_travel_bookings_quote_queue",
+        "travel_bookings",
+        ["start_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'requested'"),
+    )
+    op.create_index(
+        "ix_travel_bookings_refund_queue",
+        "travel_bookings",
+        ["start_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("refund_due_idr > 0"),
+    )
+    op.create_index(
+        "ix_travel_bookings_unpaid_queue",
+        "travel_bookings",
+        ["start_at", "id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "status = 'quoted' AND payment_status IN ('pending', 'failed', 'expired') AND NOT is_payment_reported"
+        ),
+    )
+    op.create_index(
+        "ix_travel_bookings_upcoming_queue",
+        "travel_bookings",
+        ["start_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'confirmed'"),
+    )
+    op.create_index(
+        op.f("ix_travel_bookings_user_id_created_at_id"),
+        "travel_bookings",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "booking_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "requested",
+                "quoted",
+                "confirmed",
+                "done",
+                "cancelled",
+                "rated",
+                "invoice_issued",
+                "invoice_voided",
+                "invoice_expired",
+                "payment_reported",
+                "payment_received",
+                "payment_failed",
+                "refund_due",
+                "refunded",
+                name="bookingeventkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("amount_idr", sa.BigInteger(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_booking_events_actor_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["travel_bookings.id"], name=op.f("fk_booking_events_booking_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_booking_events")),
+        sa.UniqueConstraint(
+            "booking_id", "sequence", name=op.f("uq_booking_events_booking_id_sequence")
+        ),
+    )
+    op.create_table(
         "chat_read_cursors",
         sa.Column("thread_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -757,6 +1014,45 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_chat_read_cursors_user_id")
         ),
         sa.PrimaryKeyConstraint("thread_id", "user_id", name=op.f("pk_chat_read_cursors")),
+    )
+    op.create_table(
+        "invoices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.Column("amount_idr", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "reported",
+                "paid",
+                "failed",
+                "expired",
+                "void",
+                "refund_due",
+                "refunded",
+                name="invoicestatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["travel_bookings.id"], name=op.f("fk_invoices_booking_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invoices")),
+        sa.UniqueConstraint("booking_id", "sequence", name=op.f("uq_invoices_booking_id_sequence")),
+    )
+    op.create_index(
+        "uq_invoices_live",
+        "invoices",
+        ["booking_id"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('open', 'reported', 'paid')"),
     )
     op.create_table(
         "messages",
@@ -824,6 +1120,9 @@ def upgrade() -> None:
             "num_nonnulls(request_id, booking_id) = 1", name=op.f("ck_ratings_one_subject")
         ),
         sa.CheckConstraint("stars BETWEEN 1 AND 5", name=op.f("ck_ratings_stars_range")),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["travel_bookings.id"], name=op.f("fk_ratings_booking_id")
+        ),
         sa.ForeignKeyConstraint(
             ["property_id"], ["properties.id"], name=op.f("fk_ratings_property_id")
         ),
@@ -928,7 +1227,65 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_messages_photo_id"), table_name="messages")
     op.drop_table("messages")
+    op.drop_index(
+        "uq_invoices_live",
+        table_name="invoices",
+        postgresql_where=sa.text("status IN ('open', 'reported', 'paid')"),
+    )
+    op.drop_table("invoices")
     op.drop_table("chat_read_cursors")
+    op.drop_table("booking_events")
+    op.drop_index(op.f("ix_travel_bookings_user_id_created_at_id"), table_name="travel_bookings")
+    op.drop_index(
+        "ix_travel_bookings_upcoming_queue",
+        table_name="travel_bookings",
+        postgresql_where=sa.text("status = 'confirmed'"),
+    )
+    op.drop_index(
+        "ix_travel_bookings_unpaid_queue",
+        table_name="travel_bookings",
+        postgresql_where=sa.text(
+            "status = 'quoted' AND payment_status IN ('pending', 'failed', 'expired') AND NOT is_payment_reported"
+        ),
+    )
+    op.drop_index(
+        "ix_travel_bookings_refund_queue",
+        table_name="travel_bookings",
+        postgresql_where=sa.text("refund_due_idr > 0"),
+    )
+    op.drop_index(
+        "ix_travel_bookings_quote_queue",
+        table_name="travel_bookings",
+        postgresql_where=sa.text("status = 'requested'"),
+    )
+    op.drop_index(
+        op.f("ix_travel_bookings_provider_id_rating_stars"),
+        table_name="travel_bookings",
+        postgresql_where=sa.text("rating_stars IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_travel_bookings_payment_queue",
+        table_name="travel_bookings",
+        postgresql_where=sa.text("is_payment_reported"),
+    )
+    op.drop_index(
+        op.f("ix_travel_bookings_payment_due_at"),
+        table_name="travel_bookings",
+        postgresql_where=sa.text("payment_due_at IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_travel_bookings_confirm_queue",
+        table_name="travel_bookings",
+        postgresql_where=sa.text(
+            "status = 'quoted' AND (payment_status = 'paid' OR quote_idr = 0)"
+        ),
+    )
+    op.drop_index(
+        "ix_travel_bookings_closed_queue",
+        table_name="travel_bookings",
+        postgresql_where=sa.text("status IN ('done', 'cancelled')"),
+    )
+    op.drop_table("travel_bookings")
     op.drop_index(op.f("ix_stay_members_stay_id"), table_name="stay_members")
     op.drop_table("stay_members")
     op.drop_index(op.f("ix_service_requests_stay_id_created_at_id"), table_name="service_requests")
@@ -1022,9 +1379,12 @@ def downgrade() -> None:
     op.drop_table("verification_codes")
     op.drop_index("ix_users_agents", table_name="users", postgresql_where=sa.text("is_agent"))
     op.drop_table("users")
+    op.drop_table("transfer_zones")
     op.drop_table("throttle_counters")
+    op.drop_table("tariffs")
     op.drop_index(op.f("ix_socket_connections_user_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
+    op.drop_table("service_closures")
     op.drop_index(op.f("ix_providers_kind"), table_name="providers")
     op.drop_table("providers")
     op.drop_index(op.f("ix_outgoing_messages_due_at"), table_name="outgoing_messages")

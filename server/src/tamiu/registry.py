@@ -7,6 +7,11 @@ from fastapi import APIRouter
 from pydantic import BaseModel
 
 import tamiu.accounts.router
+import tamiu.bookings.closures.router
+import tamiu.bookings.invoices.page
+import tamiu.bookings.invoices.router
+import tamiu.bookings.router
+import tamiu.bookings.tariffs.router
 import tamiu.catalog.router
 import tamiu.chat.router
 import tamiu.events.router
@@ -30,6 +35,7 @@ from tamiu.access.jobs import delete_expired_sessions
 from tamiu.access.sockets import SocketEvent
 from tamiu.accounts.codes import delete_expired_codes
 from tamiu.adapters.push import PushMessage
+from tamiu.bookings.invoices.jobs import expire_due_invoices
 from tamiu.catalog.schemas import CatalogChangedEvent
 from tamiu.chat.alerts import send_due_chat_alerts
 from tamiu.media.service import delete_abandoned_photos
@@ -45,6 +51,10 @@ HOURLY = timedelta(hours=1)
 # Served under the API prefix.
 API_ROUTERS: list[APIRouter] = [
     tamiu.accounts.router.router,
+    tamiu.bookings.router.router,
+    tamiu.bookings.closures.router.router,
+    tamiu.bookings.invoices.router.router,
+    tamiu.bookings.tariffs.router.router,
     tamiu.catalog.router.router,
     tamiu.events.router.router,
     tamiu.chat.router.router,
@@ -67,6 +77,7 @@ API_ROUTERS: list[APIRouter] = [
 
 # Served at the root: the health check and the HTML pages.
 ROOT_ROUTERS: list[APIRouter] = [
+    tamiu.bookings.invoices.page.router,
     tamiu.health.router.router,
     tamiu.invitations.router.page_router,
     tamiu.stays.router.page_router,
@@ -88,6 +99,7 @@ SERVER_SOCKET_PAYLOADS: list[type[BaseModel]] = [
 JOBS: list[Job] = [
     Job(send_due_pushes),
     Job(send_due_messages),
+    Job(expire_due_invoices),
     Job(send_due_request_alerts),
     Job(start_and_end_due_stays),
     Job(send_due_chat_alerts),

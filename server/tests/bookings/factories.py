@@ -57,7 +57,12 @@ def build_guide(tariff, day_count=1):
 
 def build_plan(details=None, **overrides):
     start_at = (get_now() + timedelta(days=3)).isoformat()
-    return {"startAt": start_at, "partySize": 2, "details": details or build_transfer(), **overrides}
+    return {
+        "startAt": start_at,
+        "partySize": 2,
+        "details": details or build_transfer(),
+        **overrides,
+    }
 
 
 def build_booking_body(stay, details=None, **overrides):

@@ -61,7 +61,10 @@ async def test_route_to_another_island_needs_a_boat(guest, pickup):
 async def test_point_outside_bali_is_refused(guest):
     response = await estimate(guest, VILLA, {"lat": -6.2, "lng": 106.8})
 
-    assert (response.status_code, response.json()["message"]) == (422, "This point is outside Bali.")
+    assert (response.status_code, response.json()["message"]) == (
+        422,
+        "This point is outside Bali.",
+    )
 
 
 async def test_identical_ends_are_refused(guest):

@@ -16,7 +16,9 @@ from tests.bookings.factories import (
 
 
 async def quote(guest, details=None, **overrides):
-    return (await guest.client.post("/booking-quotes", json=build_plan(details, **overrides))).json()
+    return (
+        await guest.client.post("/booking-quotes", json=build_plan(details, **overrides))
+    ).json()
 
 
 def get_refused_fields(reply):
@@ -39,7 +41,9 @@ async def test_price_is_given_before_a_time_is_chosen(guest, zone):
 
 
 async def test_rental_is_priced_per_day(factory, guest):
-    assert (await quote(guest, build_rental(await create_tariff(factory), 3)))["quoteIdr"] == 300_000
+    assert (await quote(guest, build_rental(await create_tariff(factory), 3)))[
+        "quoteIdr"
+    ] == 300_000
 
 
 async def test_guide_is_priced_per_day_for_the_whole_party(factory, guest):
@@ -75,7 +79,9 @@ async def test_party_too_large_for_the_rental_is_refused(factory, guest):
 
 
 async def test_too_much_luggage_is_refused(guest):
-    assert get_refused_fields(await quote(guest, build_transfer(luggageCount=5))) == ["luggageCount"]
+    assert get_refused_fields(await quote(guest, build_transfer(luggageCount=5))) == [
+        "luggageCount"
+    ]
 
 
 @pytest.mark.parametrize("offset", [timedelta(minutes=-1), timedelta(days=400)])

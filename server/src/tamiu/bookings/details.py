@@ -50,20 +50,21 @@ class ProductDetails(ApiModel):
     tariff_id: UUID | None
 
 
-class VehicleDetails(ProductDetails):
-    type: Literal["vehicle"]
+class DailyDetails(ProductDetails):
     pickup: BookingLocation
     day_count: DayCount
+
+
+class VehicleDetails(DailyDetails):
+    type: Literal["vehicle"]
 
 
 class TicketDetails(ProductDetails):
     type: Literal["ticket"]
 
 
-class GuideDetails(ProductDetails):
+class GuideDetails(DailyDetails):
     type: Literal["guide"]
-    pickup: BookingLocation
-    day_count: DayCount
     language: GuideLanguage
 
 

@@ -40,7 +40,9 @@ class TravelBooking(Entity):
         UniqueConstraint("user_id", "client_id"),
         Index(None, "user_id", "created_at", "id"),
         Index(None, "payment_due_at", postgresql_where=text("payment_due_at IS NOT NULL")),
-        Index(None, "provider_id", "rating_stars", postgresql_where=text("rating_stars IS NOT NULL")),
+        Index(
+            None, "provider_id", "rating_stars", postgresql_where=text("rating_stars IS NOT NULL")
+        ),
         *(
             Index(f"ix_travel_bookings_{queue}_queue", "start_at", "id", postgresql_where=text(sql))
             for queue, sql in QUEUE_PREDICATES.items()

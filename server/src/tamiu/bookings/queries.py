@@ -70,7 +70,9 @@ def parse_reference(search_text: str) -> str:
 async def list_queue(context: Context, query: BookingQueueQuery) -> Page[BookingSummaryReply]:
     """The soonest booking comes first; among closed ones, the latest."""
     if query.reference:
-        matches = SELECT_SUMMARIES.where(TravelBooking.reference == parse_reference(query.reference))
+        matches = SELECT_SUMMARIES.where(
+            TravelBooking.reference == parse_reference(query.reference)
+        )
     else:
         matches = SELECT_SUMMARIES.where(text(QUEUE_PREDICATES[query.queue]))
     is_closed = query.queue is BookingQueue.CLOSED

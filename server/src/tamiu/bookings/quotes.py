@@ -5,6 +5,7 @@ from datetime import datetime, timedelta
 from tamiu.bookings.closures.service import Period, require_no_closure
 from tamiu.bookings.details import (
     AdminDetails,
+    DailyDetails,
     GuideDetails,
     TicketDetails,
     TransferDetails,
@@ -102,8 +103,7 @@ async def quote_product(
     if tariff is None or not tariff.active or tariff.type != details.type:
         raise InvalidFieldsError({"tariffId": TARIFF_UNAVAILABLE})
     require_party_fits(party_size, tariff.capacity)
-    is_daily = isinstance(details, VehicleDetails | GuideDetails)
-    unit_count = details.day_count if is_daily else party_size
+    unit_count = details.day_count if isinstance(details, DailyDetails) else party_size
     quote_idr = None if tariff.price_idr is None else tariff.price_idr * unit_count
     return BookingQuoteReply(quote_idr=quote_idr, product_name=tariff.name, estimate=None)
 

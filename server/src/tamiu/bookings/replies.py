@@ -1,6 +1,7 @@
 """Builds replies. An invoice past its deadline reads as expired before the job records that."""
 
 from collections.abc import Mapping
+from datetime import datetime
 from typing import Any
 
 from tamiu.bookings.enums import InvoiceStatus, PaymentStatus
@@ -14,6 +15,7 @@ from tamiu.bookings.schemas import (
     InvoiceReply,
 )
 from tamiu.core.clock import get_now
+from tamiu.service_requests.replies import RATING_WINDOW
 
 SUMMARY_COLUMN_NAMES = [name for name in BookingSummaryReply.model_fields if name != "guest_name"]
 
@@ -61,6 +63,12 @@ def build_provider_reply(booking: TravelBooking) -> BookingProviderReply | None:
     )
 
 
+def compute_rating_deadline(booking: TravelBooking) -> datetime | None:
+    if booking.completed_at is None or booking.rating_stars is not None:
+        return None
+    return booking.completed_at + RATING_WINDOW
+
+
 def build_booking_reply(booking: TravelBooking) -> BookingReply:
     summary = {name: getattr(booking, name) for name in SUMMARY_COLUMN_NAMES}
     return BookingReply.model_validate(
@@ -73,7 +81,7 @@ def build_booking_reply(booking: TravelBooking) -> BookingReply:
             "provider": build_provider_reply(booking),
             "invoices": [build_invoice_reply(invoice) for invoice in booking.invoices],
             "events": [build_event_reply(event) for event in booking.events],
-            "completed_at": booking.completed_at,
+            "rateable_until": compute_rating_deadline(booking),
             "rating_stars": booking.rating_stars,
         }
     )

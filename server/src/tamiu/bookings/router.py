@@ -80,7 +80,9 @@ async def count_booking_queues(context: RequestContext, _agent: Agent) -> Bookin
 
 
 @router.get("/provider-ratings")
-async def list_provider_ratings(context: RequestContext, _agent: Agent) -> Page[ProviderRatingReply]:
+async def list_provider_ratings(
+    context: RequestContext, _agent: Agent
+) -> Page[ProviderRatingReply]:
     return build_single_page(await queries.list_provider_ratings(context))
 
 

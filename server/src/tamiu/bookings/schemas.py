@@ -167,8 +167,9 @@ class BookingReply(BookingSummaryReply):
     provider: BookingProviderReply | None
     invoices: list[InvoiceReply]
     events: list[BookingEventReply]
-    completed_at: datetime | None
     rating_stars: int | None
+    # Set while the booking is done and has no rating.
+    rateable_until: datetime | None
 
 
 class PaymentLinkReply(ApiModel):

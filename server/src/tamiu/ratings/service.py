@@ -12,7 +12,7 @@ from tamiu.bookings.models import TravelBooking
 from tamiu.bookings.repository import lock_booking, save_booking
 from tamiu.context import Context
 from tamiu.core.clock import get_now
-from tamiu.core.errors import ForbiddenError, NotFoundError
+from tamiu.core.errors import ForbiddenError
 from tamiu.ratings.errors import AlreadyRatedError, NotCompletedError, RatingWindowClosedError
 from tamiu.ratings.follow_ups import MAX_FOLLOW_UP_STARS, open_follow_up
 from tamiu.ratings.models import Rating

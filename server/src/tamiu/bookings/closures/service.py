@@ -10,7 +10,7 @@ from tamiu.bookings.closures.schemas import ServiceClosureInput, ServiceClosureR
 from tamiu.context import Context
 from tamiu.core.clock import get_now
 from tamiu.core.errors import InvalidFieldsError, NotFoundError
-from tamiu.core.i18n import LocalizedText, Locale, format_wita_date_time
+from tamiu.core.i18n import Locale, LocalizedText, format_wita_date_time
 
 Period = tuple[datetime, datetime]
 

@@ -5,6 +5,7 @@ from collections.abc import Awaitable, Callable
 from tamiu.access.caller import Caller
 from tamiu.accounts.models import User
 from tamiu.accounts.sessions import revoke_all_sessions
+from tamiu.bookings.erasure import erase_bookings
 from tamiu.chat.deletion import erase_chat_data
 from tamiu.context import Context
 from tamiu.media.models import Photo
@@ -24,6 +25,7 @@ DELETION_STEPS: list[DeletionStep] = [
     anonymize_ratings,
     erase_stay_memberships,
     erase_chat_data,
+    erase_bookings,
     erase_notifications,
 ]
 
