@@ -32,7 +32,7 @@ export interface ScreenDefinition {
 function trackRequests(page: Page): () => Promise<void> {
   const pendingRequests = new Set<Request>();
   page.on('request', (request) => pendingRequests.add(request));
-  page.on('requestfinished', (request) => pendingRequests.delete(request));
+  page.on('response', (response) => pendingRequests.delete(response.request()));
   page.on('requestfailed', (request) => pendingRequests.delete(request));
   return async () => {
     await page.locator('#root [role]').first().waitFor({ state: 'attached' });
@@ -110,7 +110,12 @@ function defineUnloadedTest(screen: ScreenDefinition, basePath: string, dataPath
     const failRoute = (route: Route): Promise<void> =>
       route.fulfill({
         status: 500,
-        json: { code: 'internal_error', message: 'Something went wrong on our side.' },
+        json: {
+          code: 'internal_error',
+          message: 'Something went wrong on our side.',
+          fields: [],
+          current: null,
+        },
       });
     const page = await openScreen(openApp, screen, (newPage) =>
       newPage.route(

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { createApi, unwrapData, type Api, type Schemas } from './api';
+import { createApi, unwrapData, type Api } from './api';
 import { getEnvironmentValue } from './environment';
 
 export type DemoRole = 'guest' | 'staff' | 'manager' | 'agent';
@@ -19,19 +19,13 @@ export function getDemoUser(role: DemoRole): TestUser {
   return { token, api: createApi(token) };
 }
 
+export function createEmail(): string {
+  return `user-${randomUUID().slice(0, 8)}@example.com`;
+}
+
 export async function createUser(name = 'Sofia Marchetti'): Promise<TestUser & { email: string }> {
-  const email = `user-${randomUUID().slice(0, 8)}@example.com`;
+  const email = createEmail();
   const body = { name, email, password: TEST_PASSWORD };
   const { token } = await unwrapData(createApi().POST('/api/v1/auth/sign-up', { body }));
   return { token, email, api: createApi(token) };
-}
-
-export function getProfile(user: TestUser): Promise<Schemas['ProfileReply']> {
-  return unwrapData(user.api.GET('/api/v1/me'));
-}
-
-/** The property that the demo staff member and manager open. */
-export async function getDemoPropertyId(): Promise<string> {
-  const { memberships } = await getProfile(getDemoUser('manager'));
-  return memberships[0]!.propertyId;
 }
