@@ -13,8 +13,12 @@ const NARROW_VIEWPORT = { width: 360, height: 740 };
 const ANIMATION_DURATION_MS = 500;
 const PROGRESS_DELAY_MS = 1200;
 const RETRY_TIMEOUT_MS = 30_000;
-// Keyboard focus rules of a browser, which do not apply to a phone.
-const BROWSER_ONLY_RULES = ['scrollable-region-focusable', 'aria-hidden-focus'];
+// A phone has no tab order, and allows the selected state on a button.
+const BROWSER_ONLY_RULES = [
+  'scrollable-region-focusable',
+  'aria-hidden-focus',
+  'aria-allowed-attr',
+];
 
 export interface ScreenDefinition {
   name: string;
