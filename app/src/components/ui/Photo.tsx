@@ -23,7 +23,7 @@ export function Photo({ url, artwork, alt = '', ...imageProps }: PhotoProps) {
   return (
     <Image
       {...imageProps}
-      alt={alt}
+      accessibilityLabel={alt}
       source={url ? getImageSource(url) : bundledSource}
       recyclingKey={url ?? artwork}
       transition={url ? duration.fast : 0}
