@@ -15,6 +15,7 @@ from tamiu.invitations.models import Invitation, TeamRole
 from tamiu.partners.service import get_property
 from tamiu.properties.models import StaffMembership
 from tamiu.properties.recipients import select_staff_ids
+from tamiu.service_requests.assignment import unassign_open_requests
 from tamiu.teams.service import get_active_membership, refuse_if_last_agent, refuse_if_last_manager
 
 
@@ -30,6 +31,9 @@ async def end_membership(context: Context, membership: StaffMembership) -> None:
     property_id, user_id = membership.property_id, membership.user_id
     await refuse_if_last_manager(context, property_id, user_id)
     membership.active = False
+    # Waits for an assignment that holds the row, so that it is unassigned too.
+    await context.db.flush()
+    await unassign_open_requests(context, user_id, property_id)
     await sending.revoke_sent_invitations(context, user_id, property_id)
     await sending.revoke_received_invitation(context, user_id, property_id)
     disconnect_sockets(context, user_id)

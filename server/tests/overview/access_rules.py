@@ -1,0 +1,3 @@
+from tests.support.access import AccessRule
+
+RULES = {"getOverview": AccessRule(("manager",))}
