@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
-from tamiu.analytics.periods import Comparison, Period
+from tamiu.analytics.periods import Period
 from tamiu.analytics.schemas import AnalyticsRange, RatingCommentReply, RatingTrendPointReply
 from tamiu.context import Context
 from tamiu.core.clock import get_wita_date

@@ -20,7 +20,9 @@ from tamiu.ratings.models import Rating, RatingTag
 from tamiu.service_requests.models import RequestChannel, ServiceRequest
 
 HOURS_OF_DAY = range(24)
-HOUR = cast(func.date_part("hour", convert_to_wita(ServiceRequest.created_at)), Integer).label("hour")
+HOUR = cast(func.date_part("hour", convert_to_wita(ServiceRequest.created_at)), Integer).label(
+    "hour"
+)
 TAG = func.unnest(Rating.tags).label("tag")
 
 

@@ -35,7 +35,9 @@ async def get_overview(context: Context, property_id: UUID) -> OverviewReply:
     return OverviewReply(
         setup=await get_setup_progress(context, property_id),
         open_follow_up_count=open_follow_up_count,
-        arrivals=[StayMovementReply.model_validate(stay) for stay in stays if stay.check_in == today],
+        arrivals=[
+            StayMovementReply.model_validate(stay) for stay in stays if stay.check_in == today
+        ],
         departures=[
             StayMovementReply.model_validate(stay) for stay in stays if stay.check_out == today
         ],
