@@ -67,10 +67,17 @@ async def seed_history(context: Context, people: DemoPeople) -> None:
                 [hour] = random.choices(range(24), HOUR_WEIGHTS)
                 created_at = combine_wita(day, time(hour, random.randrange(50)))
                 times = draw_status_times(random, created_at, progress)
-                request = build_request(random, draw_item(random, items), random.choice(staff), times)
+                request = build_request(
+                    random, draw_item(random, items), random.choice(staff), times
+                )
                 context.db.add(request)
                 events += [
-                    {"request_id": request.id, "status": status, "actor_id": request.created_by, "created_at": at}
+                    {
+                        "request_id": request.id,
+                        "status": status,
+                        "actor_id": request.created_by,
+                        "created_at": at,
+                    }
                     for status, at in times.items()
                 ]
                 if request.channel is RequestChannel.APP and random.random() < 0.45:
@@ -90,7 +97,9 @@ def draw_item(random: Random, items: Sequence[CatalogItem]) -> CatalogItem:
 def draw_status_times(random: Random, created_at: datetime, progress: float) -> StatusTimes:
     """`progress` runs from 0 on the first day to 1 today."""
     is_overdue = random.random() < 0.1 - 0.09 * progress
-    response_minutes = random.uniform(31, 45) if is_overdue else random.uniform(1, 22 - 14 * progress)
+    response_minutes = (
+        random.uniform(31, 45) if is_overdue else random.uniform(1, 22 - 14 * progress)
+    )
     accepted_at = created_at + timedelta(minutes=response_minutes)
     return {
         RequestStatus.NEW: created_at,
@@ -100,7 +109,9 @@ def draw_status_times(random: Random, created_at: datetime, progress: float) -> 
     }
 
 
-def build_request(random: Random, item: CatalogItem, staff: User, times: StatusTimes) -> ServiceRequest:
+def build_request(
+    random: Random, item: CatalogItem, staff: User, times: StatusTimes
+) -> ServiceRequest:
     line = build_line(item, random.choice([1, 2]) if item.price_idr else 1)
     request = ServiceRequest(
         id=uuid4(),
@@ -127,6 +138,10 @@ def rate_request(random: Random, request: ServiceRequest, progress: float) -> Ra
         property_id=request.property_id,
         stars=stars,
         comment=random.choice(COMMENTS_BY_STARS[stars]) if random.random() < 0.15 else "",
-        tags=[tag for tag, share in zip(RatingTag, (0.4, 0.6, 0.3), strict=True) if random.random() < share],
+        tags=[
+            tag
+            for tag, share in zip(RatingTag, (0.4, 0.6, 0.3), strict=True)
+            if random.random() < share
+        ],
         created_at=request.completed_at,
     )

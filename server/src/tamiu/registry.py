@@ -7,6 +7,7 @@ from fastapi import APIRouter
 from pydantic import BaseModel
 
 import tamiu.accounts.router
+import tamiu.analytics.router
 import tamiu.bookings.closures.router
 import tamiu.bookings.invoices.page
 import tamiu.bookings.invoices.router
@@ -19,6 +20,7 @@ import tamiu.health.router
 import tamiu.invitations.router
 import tamiu.media.router
 import tamiu.notifications.router
+import tamiu.overview.router
 import tamiu.partners.router
 import tamiu.places.router
 import tamiu.properties.router
@@ -51,6 +53,7 @@ HOURLY = timedelta(hours=1)
 # Served under the API prefix.
 API_ROUTERS: list[APIRouter] = [
     tamiu.accounts.router.router,
+    tamiu.analytics.router.router,
     tamiu.bookings.router.router,
     tamiu.bookings.closures.router.router,
     tamiu.bookings.invoices.router.router,
@@ -61,6 +64,7 @@ API_ROUTERS: list[APIRouter] = [
     tamiu.invitations.router.router,
     tamiu.media.router.router,
     tamiu.notifications.router.router,
+    tamiu.overview.router.router,
     tamiu.partners.router.router,
     tamiu.places.router.router,
     tamiu.properties.router.router,
