@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { YStack } from 'tamagui';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { PIN_SIZE } from '@/services/map/layout';
+import { borderWidth, discSize, shadow, size, type ColorToken } from '@/theme';
+
+interface PinDiscProps {
+  /** The accessible name. The map handles the press. */
+  label: string;
+  fill: ColorToken;
+  isSelected?: boolean;
+  children: ReactNode;
+}
+
+function PinDisc({ label, fill, isSelected = false, children }: PinDiscProps) {
+  const diameter = isSelected ? discSize.md : PIN_SIZE;
+  return (
+    <YStack
+      accessible
+      role="button"
+      aria-label={label}
+      aria-selected={isSelected}
+      width={size.touchTarget}
+      height={size.touchTarget}
+      alignItems="center"
+      justifyContent="center"
+    >
+      <YStack
+        minWidth={diameter}
+        height={diameter}
+        paddingHorizontal="$xxs"
+        alignItems="center"
+        justifyContent="center"
+        borderRadius="$pill"
+        borderWidth={borderWidth.thick}
+        borderColor="$surface"
+        backgroundColor={fill}
+        boxShadow={shadow.floating}
+      >
+        {children}
+      </YStack>
+    </YStack>
+  );
+}
+
+interface MapPinProps {
+  label: string;
+  icon: IconName;
+  isSelected: boolean;
+}
+
+export function MapPin({ label, icon, isSelected }: MapPinProps) {
+  return (
+    <PinDisc label={label} fill={isSelected ? '$warning' : '$primary'} isSelected={isSelected}>
+      <Icon
+        name={icon}
+        size={isSelected ? 'lg' : 'sm'}
+        color={isSelected ? '$onStatus' : '$onPrimary'}
+      />
+    </PinDisc>
+  );
+}
+
+export function ClusterPin({ label, count }: { label: string; count: number }) {
+  return (
+    <PinDisc label={label} fill="$surface">
+      <Text variant="badge" color="$accent">
+        {`+${count}`}
+      </Text>
+    </PinDisc>
+  );
+}

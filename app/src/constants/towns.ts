@@ -1,0 +1,42 @@
+// From GeoNames (CC BY 4.0). Where labels would overlap, the earlier town wins.
+
+export const MAJOR_TOWNS = [
+  { name: 'Denpasar', lat: -8.65, lng: 115.2167 },
+  { name: 'Singaraja', lat: -8.112, lng: 115.0882 },
+  { name: 'Ubud', lat: -8.5098, lng: 115.2654 },
+  { name: 'Amlapura', lat: -8.45, lng: 115.6167 },
+  { name: 'Negara', lat: -8.3569, lng: 114.6169 },
+  { name: 'Kuta', lat: -8.7233, lng: 115.1723 },
+  { name: 'Tabanan', lat: -8.5413, lng: 115.1252 },
+  { name: 'Semarapura', lat: -8.5346, lng: 115.4022 },
+  { name: 'Sampalan', lat: -8.6736, lng: 115.5586 },
+  { name: 'Nusa Dua', lat: -8.8005, lng: 115.2334 },
+  { name: 'Lovina', lat: -8.1493, lng: 115.04 },
+  { name: 'Bangli', lat: -8.4542, lng: 115.3545 },
+  { name: 'Sanur', lat: -8.675, lng: 115.2611 },
+  { name: 'Munduk', lat: -8.2687, lng: 115.0795 },
+  { name: 'Jimbaran', lat: -8.7909, lng: 115.1601 },
+  { name: 'Gianyar', lat: -8.5435, lng: 115.3272 },
+];
+
+export const MINOR_TOWNS = [
+  { name: 'Abang', lat: -8.3866, lng: 115.6013 },
+  { name: 'Banjar', lat: -8.19, lng: 114.9675 },
+  { name: 'Batubulan', lat: -8.6238, lng: 115.262 },
+  { name: 'Baturiti', lat: -8.3248, lng: 115.1859 },
+  { name: 'Bebandem', lat: -8.4391, lng: 115.5609 },
+  { name: 'Benoa', lat: -8.7548, lng: 115.2184 },
+  { name: 'Busungbiu', lat: -8.2565, lng: 114.9672 },
+  { name: 'Dalung', lat: -8.6255, lng: 115.1704 },
+  { name: 'Kubu', lat: -8.2524, lng: 115.5666 },
+  { name: 'Legian', lat: -8.7042, lng: 115.1703 },
+  { name: 'Mangupura', lat: -8.5439, lng: 115.17 },
+  { name: 'Pekutatan', lat: -8.4207, lng: 114.8228 },
+  { name: 'Seririt', lat: -8.1928, lng: 114.9388 },
+  { name: 'Sidemen', lat: -8.4842, lng: 115.4452 },
+  { name: 'Sukasada', lat: -8.1395, lng: 115.1031 },
+  { name: 'Tegalalang', lat: -8.4366, lng: 115.2792 },
+  { name: 'Tembuku', lat: -8.4521, lng: 115.3846 },
+  { name: 'Tuban', lat: -8.7427, lng: 115.1724 },
+  { name: 'Ulakan', lat: -8.4978, lng: 115.5129 },
+];
