@@ -5,6 +5,7 @@ import { links } from '@/services/device/links';
 import { location } from '@/services/device/location';
 import type { DeviceAdapters } from '@/services/device/types';
 
+import { BrowserMapView } from './BrowserMapView';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeScannerView } from './FakeScannerView';
 import { createFakeNotifications } from './notifications';
@@ -23,6 +24,7 @@ export function createPreviewDevice(): DeviceAdapters {
     qrScanner: { ...grantedPermission, ScannerView: FakeScannerView },
     DateTimePicker: FakeDateTimePicker,
     location,
+    MapView: BrowserMapView,
     haptics,
     alertSound: {
       // A browser refuses to play audio before the first click.

@@ -8,6 +8,8 @@ import type {
   SecureStorage,
 } from '@/services/device/types';
 
+import { FakeMapView } from './FakeMapView';
+
 export const FAKE_PHOTO = { uri: 'file:///cache/photo.jpg', width: 1600, height: 1200 };
 export const FAKE_POSITION = { lat: -8.5069, lng: 115.2625 };
 
@@ -75,6 +77,7 @@ export function createFakeDevice(overrides: Partial<DeviceAdapters> = {}): FakeD
     },
     DateTimePicker: () => <View testID="date-time-picker" />,
     location: { ...createGrantedPermission(), getPosition: jest.fn(async () => FAKE_POSITION) },
+    MapView: FakeMapView,
     haptics: { triggerHaptic: jest.fn() },
     alertSound: { playSound: jest.fn(async () => {}) },
     keepAwake: { acquireLock: jest.fn(() => jest.fn()) },

@@ -1,6 +1,10 @@
 export { account } from './account';
 export { auth } from './auth';
 export { common } from './common';
+export { content } from './content';
+export { events } from './events';
+export { explore } from './explore';
+export { map } from './map';
 export { notifications } from './notifications';
 export { ui } from './ui';
 export { validation } from './validation';

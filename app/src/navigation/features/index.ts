@@ -1,2 +1,3 @@
 export { accountRoutes } from './account';
 export { authRoutes } from './auth';
+export { contentRoutes } from './content';

@@ -24,6 +24,15 @@ export async function uploadPhoto(uri: string): Promise<Schema<'PhotoReply'>> {
   );
 }
 
+/** Returns the `photoId` for a `PhotoField` value, and uploads it unless it is `storedPhoto`. */
+export async function resolvePhotoId(
+  photoUrl: string | null,
+  storedPhoto?: Schema<'PhotoReply'> | null,
+): Promise<string | null> {
+  if (photoUrl === null) return null;
+  return photoUrl === storedPhoto?.url ? storedPhoto.id : (await uploadPhoto(photoUrl)).id;
+}
+
 /** An expo-image source. Only a server-relative `url` gets the bearer token. */
 export function getImageSource(url: string): ImageSource {
   if (!url.startsWith('/')) return { uri: url };

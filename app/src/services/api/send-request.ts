@@ -8,6 +8,7 @@ import { ApiError, createConnectionError } from './errors';
 import type { Schema } from './types';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+const BODYLESS_STATUSES = [204, 304];
 
 interface Reply {
   response: Response;
@@ -27,7 +28,7 @@ async function fetchReply(request: Request, timeoutMs: number): Promise<Reply> {
   const timer = setTimeout(() => controller.abort(), timeoutMs);
   try {
     const response = await getRuntime().transport.fetch(request, { signal: controller.signal });
-    if (response.status === 204) return { response, text: null, refusal: null };
+    if (BODYLESS_STATUSES.includes(response.status)) return { response, text: null, refusal: null };
     if (!isJsonResponse(response)) throw new TypeError('The reply is not JSON.');
     const text = await response.text();
     return { response, text, refusal: response.ok ? null : parseRefusal(text) };
@@ -40,7 +41,7 @@ async function fetchReply(request: Request, timeoutMs: number): Promise<Reply> {
   }
 }
 
-/** The client's `fetch`. It resolves only with a 2xx reply of the API, and else throws `ApiError`. */
+/** The client's `fetch`. It resolves only with the API's 2xx or 304, and else throws `ApiError`. */
 export async function sendRequest(
   request: Request,
   timeoutMs = REQUEST_TIMEOUT_MS,
@@ -60,5 +61,5 @@ export async function sendRequest(
     if (token && response.status === 401) clearSession('expired');
     throw new ApiError(response.status, refusal);
   }
-  return new Response(text, { status: response.status });
+  return new Response(text, { status: response.status, headers: response.headers });
 }

@@ -5,6 +5,7 @@ import { keepAwake } from './keepAwake';
 import { createKeyValueStorage } from './keyValueStorage';
 import { links } from './links';
 import { location } from './location';
+import { MapView } from './MapView';
 import { createNotifications } from './notifications';
 import { photos } from './photos';
 import { qrScanner } from './qrScanner';
@@ -20,6 +21,7 @@ export function createNativeDevice(): DeviceAdapters {
     qrScanner,
     DateTimePicker,
     location,
+    MapView,
     haptics,
     alertSound: createAlertSound(),
     keepAwake,

@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import type { MapViewProps } from '../map/types';
+
 /** `denied` can be requested again; `blocked` changes only in the system settings. */
 export type PermissionStatus = 'granted' | 'undetermined' | 'denied' | 'blocked';
 
@@ -140,6 +142,8 @@ export interface DeviceAdapters {
   /** Mount it while the field is open: a dialog on Android, an inline picker on iOS. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
   location: LocationAdapter;
+  /** Fills its parent. */
+  MapView: ComponentType<MapViewProps>;
   haptics: HapticsAdapter;
   alertSound: AlertSoundAdapter;
   keepAwake: KeepAwakeAdapter;

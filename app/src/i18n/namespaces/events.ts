@@ -1,0 +1,36 @@
+import { defineNamespace } from '../define-namespace';
+
+export const events = defineNamespace({
+  en: {
+    title: 'Events',
+    subtitle: 'Holy days, ceremonies and shows',
+    duringStay: 'During your stay',
+    everyDay: 'Every day',
+    daily: 'Daily',
+    allDay: '{{day}}, all day',
+    nextEvent: 'Coming up in Bali',
+    seeAll: 'All events',
+    howToVisit: 'How to visit respectfully',
+    dress: 'Dress',
+    behaviour: 'Behaviour',
+    photography: 'Photography',
+    empty: 'No events coming up',
+    emptyHint: 'Ask your front desk about ceremonies in the village.',
+  },
+  id: {
+    title: 'Acara',
+    subtitle: 'Hari raya, upacara, dan pertunjukan',
+    duringStay: 'Selama Anda menginap',
+    everyDay: 'Setiap hari',
+    daily: 'Harian',
+    allDay: '{{day}}, sepanjang hari',
+    nextEvent: 'Segera di Bali',
+    seeAll: 'Semua acara',
+    howToVisit: 'Cara berkunjung dengan hormat',
+    dress: 'Pakaian',
+    behaviour: 'Perilaku',
+    photography: 'Fotografi',
+    empty: 'Belum ada acara mendatang',
+    emptyHint: 'Tanyakan upacara di desa kepada resepsionis.',
+  },
+});

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { TabHeader } from '@/components/ui/TabHeader';
+import type { TabScreenProps } from '@/navigation/types';
+
+export function ContentScreen({ navigation }: TabScreenProps<'Content'>) {
+  const { t } = useTranslation(['content', 'common']);
+  return (
+    <Screen header={<TabHeader title={t('common:tabs.content')} subtitle={t('subtitle')} />}>
+      <ScrollBody>
+        <ListGroup>
+          <ListRow
+            icon="place"
+            title={t('places')}
+            subtitle={t('placesHint')}
+            onPress={() => navigation.navigate('ManagePlaces')}
+          />
+          <ListRow
+            icon="event"
+            title={t('events')}
+            subtitle={t('eventsHint')}
+            onPress={() => navigation.navigate('ManageEvents')}
+          />
+        </ListGroup>
+      </ScrollBody>
+    </Screen>
+  );
+}

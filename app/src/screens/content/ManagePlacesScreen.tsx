@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import { ContentList } from '@/components/content/ContentList';
+import { useAllPlaces } from '@/hooks/places/usePlaces';
+import type { ScreenProps } from '@/navigation/types';
+
+export function ManagePlacesScreen({ navigation }: ScreenProps<'ManagePlaces'>) {
+  const { t } = useTranslation(['content', 'explore']);
+  const query = useAllPlaces();
+  return (
+    <ContentList
+      title={t('places')}
+      searchLabel={t('explore:search')}
+      addLabel={t('newPlace')}
+      emptyTitle={t('noPlaces')}
+      query={query}
+      getTitle={(place) => place.name}
+      getSubtitle={(place) => `${t(`explore:categories.${place.category}`)} · ${place.area}`}
+      onEdit={(place) => navigation.navigate('EditPlace', { place })}
+    />
+  );
+}

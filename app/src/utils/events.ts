@@ -1,0 +1,46 @@
+import { i18n } from '@/i18n';
+import type { CalendarEvent } from '@/services/queries/events';
+
+import { formatDate, formatDateTime, formatDay, formatTime, formatZonedTime, toPlainDate } from './dates';
+
+export interface StayDates {
+  checkIn: string;
+  checkOut: string;
+}
+
+/** An all-day event runs from midnight to midnight in WITA. */
+export function isAllDay({ startAt, endAt }: CalendarEvent): boolean {
+  return formatTime(startAt) === '00:00' && formatTime(endAt) === '00:00';
+}
+
+/** An event that ends at midnight has the day before as its last. */
+export function getLastDate({ endAt }: CalendarEvent): string {
+  return toPlainDate(Date.parse(endAt) - 1);
+}
+
+/** A daily event is listed once and goes on after that occurrence. */
+export function hasEnded(event: CalendarEvent, now: number): boolean {
+  return event.recurrence !== 'daily' && Date.parse(event.endAt) <= now;
+}
+
+export function isDuringStay(event: CalendarEvent, stay: StayDates | null): boolean {
+  if (!stay || toPlainDate(event.startAt) > stay.checkOut) return false;
+  return event.recurrence === 'daily' || getLastDate(event) >= stay.checkIn;
+}
+
+/** "Wednesday, all day", "Saturday, 09:00–17:00 WITA" or "Tue 2 Feb – Fri 5 Feb". */
+export function formatEventTime(event: CalendarEvent): string {
+  const { startAt, endAt } = event;
+  const timeRange = `${formatTime(startAt)}–${formatZonedTime(endAt)}`;
+  if (event.recurrence === 'daily') {
+    const everyDay = i18n.t('events:everyDay');
+    return isAllDay(event) ? everyDay : `${everyDay}, ${timeRange}`;
+  }
+  if (toPlainDate(startAt) === getLastDate(event)) {
+    const day = formatDate(startAt, 'EEEE');
+    return isAllDay(event) ? i18n.t('events:allDay', { day }) : `${day}, ${timeRange}`;
+  }
+  return isAllDay(event)
+    ? `${formatDay(startAt)} – ${formatDay(getLastDate(event))}`
+    : `${formatDay(startAt)}, ${formatTime(startAt)} – ${formatDateTime(endAt)}`;
+}
