@@ -68,10 +68,9 @@ export function BrowserMapView({ mapStyle, camera, markers, ...handlers }: MapVi
   }, [map, mapStyle]);
 
   useEffect(() => {
-    if (camera === initialCamera) return;
     const { center, zoom } = camera;
     map?.easeTo({ center: toLngLat(center), zoom, duration: CAMERA_ANIMATION_MS });
-  }, [map, camera, initialCamera]);
+  }, [map, camera]);
 
   return (
     <div ref={containerRef} style={{ flex: 1 }}>

@@ -1,7 +1,14 @@
 import { i18n } from '@/i18n';
 import type { CalendarEvent } from '@/services/queries/events';
 
-import { formatDate, formatDateTime, formatDay, formatTime, formatZonedTime, toPlainDate } from './dates';
+import {
+  formatDate,
+  formatDateTime,
+  formatDay,
+  formatTime,
+  formatZonedTime,
+  toPlainDate,
+} from './dates';
 
 export interface StayDates {
   checkIn: string;

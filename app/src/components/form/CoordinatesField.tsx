@@ -34,7 +34,13 @@ export function CoordinatesField<Values extends FieldValues, Output>(
         autoCapitalize="none"
         autoCorrect={false}
         labelAccessory={
-          <Button label={t('pickOnMap')} icon="map" variant="tonal" size="small" onPress={openMap} />
+          <Button
+            label={t('pickOnMap')}
+            icon="map"
+            variant="tonal"
+            size="small"
+            onPress={openMap}
+          />
         }
       />
       <MapPinSheet

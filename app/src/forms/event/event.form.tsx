@@ -67,7 +67,11 @@ export function EventForm({ event, onSubmit }: EventFormProps) {
           hint={t('fields.recurrenceHint')}
           options={RECURRENCES.map((value) => ({ value, label: t(`recurrences.${value}`) }))}
         />
-        <LocalizedTextField control={control} name="locationName" label={t('fields.locationName')} />
+        <LocalizedTextField
+          control={control}
+          name="locationName"
+          label={t('fields.locationName')}
+        />
         <CoordinatesField
           control={control}
           name="location"

@@ -4,7 +4,12 @@ import { api } from '@/services/api/client';
 import { resolvePhotoId } from '@/services/api/media';
 import type { Schema } from '@/services/api/types';
 import { queryClient } from '@/services/cache/query-client';
-import { allEventsQuery, eventListQuery, EVENTS_KEY, type CalendarEvent } from '@/services/queries/events';
+import {
+  allEventsQuery,
+  eventListQuery,
+  EVENTS_KEY,
+  type CalendarEvent,
+} from '@/services/queries/events';
 
 export type EventDraft = Omit<Schema<'EventInput'>, 'photoId'> & { photoUrl: string | null };
 

@@ -9,13 +9,15 @@ import type { MapCamera, MapViewProps } from '../map/types';
 function FollowingCamera({ camera }: { camera: MapCamera }) {
   const cameraRef = useRef<CameraRef>(null);
   const [initialCamera] = useState(camera);
+  const appliedCameraRef = useRef(camera);
   const duration = useReducedMotion() ? 0 : CAMERA_ANIMATION_MS;
 
   // The declarative props are compared by value, so they could not recentre after a gesture.
   useEffect(() => {
-    if (camera === initialCamera) return;
+    if (camera === appliedCameraRef.current) return;
+    appliedCameraRef.current = camera;
     cameraRef.current?.easeTo({ center: toLngLat(camera.center), zoom: camera.zoom, duration });
-  }, [camera, initialCamera, duration]);
+  }, [camera, duration]);
 
   return (
     <Camera
