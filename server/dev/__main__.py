@@ -14,6 +14,7 @@ from sqlalchemy.exc import DBAPIError
 from dev.databases import create_database_if_missing, migrate_database
 from dev.demo.people import LOGINS
 from dev.demo.seed import seed_demo_data
+from dev.demo.stays import renew_login_stay
 from dev.fakes import payment_page
 from dev.fakes.sms import FakeSmsSender
 from dev.fakes.smtp import SmtpCatcher
@@ -23,6 +24,7 @@ from tamiu.app import create_app
 from tamiu.context import Runtime
 from tamiu.http_server import get_uvicorn_options
 from tamiu.main import build_adapters
+from tamiu.stays.models import Stay
 
 
 def bind_port(settings: DevSettings) -> socket.socket:
@@ -44,10 +46,12 @@ async def prepare_database(settings: DevSettings) -> None:
     await migrate_database(settings.database_url)
 
 
-def print_instructions(settings: DevSettings) -> None:
+def print_instructions(settings: DevSettings, stay: Stay | None) -> None:
     print(f"API: {settings.public_url}")
     for login in LOGINS:
         print(f"  {login['role']:<8} {login['email']} / {login['password']}")
+    if stay:
+        print(f"Active stay code: {stay.code} (room {stay.room})")
     print(f"SMS codes and e-mail appear here, and at {settings.public_url}/dev/sms and /dev/emails")
 
 
@@ -63,7 +67,8 @@ async def run_dev_server() -> None:
     runtime = Runtime(settings, adapters)
     async with runtime.begin() as context:
         await seed_demo_data(context)
-    print_instructions(settings)
+        stay = await renew_login_stay(context)
+    print_instructions(settings, stay)
     sys.stdout.flush()
 
     dev_routers = [create_sent_messages_router(sms_sender, smtp_catcher), payment_page.router]

@@ -3,12 +3,17 @@ from collections.abc import Awaitable, Callable
 from dev.demo.bookings import seed_bookings
 from dev.demo.people import LOGIN_BY_ROLE, DemoPeople, seed_people
 from dev.demo.providers import seed_providers
+from dev.demo.service_requests import seed_service_requests
+from dev.demo.stays import seed_catalogs, seed_stays
 from tamiu.accounts.service import find_user
 from tamiu.context import Context
 from tamiu.use_cases.reference_data import import_reference_data
 
 # Run in order, once per database.
 SEED_STEPS: list[Callable[[Context, DemoPeople], Awaitable[None]]] = [
+    seed_catalogs,
+    seed_stays,
+    seed_service_requests,
     seed_providers,
     seed_bookings,
 ]
