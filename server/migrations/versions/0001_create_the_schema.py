@@ -10,6 +10,15 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "compliance_criteria",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("name", postgresql.JSONB(), nullable=False),
+        sa.Column("standard", postgresql.JSONB(), nullable=False),
+        sa.Column("guidance", postgresql.JSONB(), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_compliance_criteria")),
+    )
+    op.create_table(
         "issued_stay_codes",
         sa.Column("code", sa.Text(), nullable=False),
         sa.PrimaryKeyConstraint("code", name=op.f("pk_issued_stay_codes")),
@@ -122,6 +131,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_throttle_counters")),
     )
     op.create_table(
+        "training_videos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_training_videos")),
+    )
+    op.create_table(
         "transfer_zones",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("import_key", sa.Text(), nullable=True),
@@ -226,6 +241,31 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
     )
     op.create_index(op.f("ix_photos_uploader_id"), "photos", ["uploader_id"], unique=False)
+    op.create_table(
+        "training_modules",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reference_key", sa.Text(), nullable=True),
+        sa.Column("title", postgresql.JSONB(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("guide", "video", name="modulekind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("criterion", sa.Text(), nullable=False),
+        sa.Column("body", postgresql.JSONB(), nullable=False),
+        sa.Column("video_id", sa.Uuid(), nullable=True),
+        sa.Column("duration_minutes", sa.Integer(), nullable=False),
+        sa.Column("published", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["criterion"], ["compliance_criteria.key"], name=op.f("fk_training_modules_criterion")
+        ),
+        sa.ForeignKeyConstraint(
+            ["video_id"], ["training_videos.id"], name=op.f("fk_training_modules_video_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_training_modules")),
+        sa.UniqueConstraint("reference_key", name=op.f("uq_training_modules_reference_key")),
+    )
     op.create_table(
         "device_tokens",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -350,6 +390,42 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_properties_photo_id"), "properties", ["photo_id"], unique=False)
     op.create_table(
+        "training_progress",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("module_id", sa.Uuid(), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["module_id"], ["training_modules.id"], name=op.f("fk_training_progress_module_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_training_progress_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", "module_id", name=op.f("pk_training_progress")),
+    )
+    op.create_table(
+        "audits",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column("auditor_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("scores", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("overall", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["auditor_id"], ["users.id"], name=op.f("fk_audits_auditor_id")),
+        sa.ForeignKeyConstraint(
+            ["property_id"], ["properties.id"], name=op.f("fk_audits_property_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audits")),
+        sa.UniqueConstraint("auditor_id", "client_id", name=op.f("uq_audits_auditor_id_client_id")),
+    )
+    op.create_index(
+        op.f("ix_audits_property_id_date_created_at"),
+        "audits",
+        ["property_id", "date", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "catalog_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("property_id", sa.Uuid(), nullable=False),
@@ -445,6 +521,55 @@ def upgrade() -> None:
     op.create_index(op.f("ix_catalog_items_photo_id"), "catalog_items", ["photo_id"], unique=False)
     op.create_index(
         op.f("ix_catalog_items_property_id"), "catalog_items", ["property_id"], unique=False
+    )
+    op.create_table(
+        "consultations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column("requester_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("topic", sa.Text(), nullable=False),
+        sa.Column("requested_slot", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "requested",
+                "scheduled",
+                "done",
+                "cancelled",
+                name="consultationstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("agent_id", sa.Uuid(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["agent_id"], ["users.id"], name=op.f("fk_consultations_agent_id")),
+        sa.ForeignKeyConstraint(
+            ["property_id"], ["properties.id"], name=op.f("fk_consultations_property_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["requester_id"], ["users.id"], name=op.f("fk_consultations_requester_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_consultations")),
+        sa.UniqueConstraint(
+            "requester_id", "client_id", name=op.f("uq_consultations_requester_id_client_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_consultations_property_id_created_at_id"),
+        "consultations",
+        ["property_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_consultations_status_created_at_id"),
+        "consultations",
+        ["status", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "invitations",
@@ -650,6 +775,52 @@ def upgrade() -> None:
         "chat_threads",
         ["property_id", "is_closed", "last_message_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "compliance_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column("month", sa.Date(), nullable=True),
+        sa.Column("audit_id", sa.Uuid(), nullable=True),
+        sa.Column("content", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["audit_id"], ["audits.id"], name=op.f("fk_compliance_reports_audit_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["property_id"], ["properties.id"], name=op.f("fk_compliance_reports_property_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_compliance_reports")),
+        sa.UniqueConstraint("audit_id", name=op.f("uq_compliance_reports_audit_id")),
+        sa.UniqueConstraint(
+            "property_id", "month", name=op.f("uq_compliance_reports_property_id_month")
+        ),
+    )
+    op.create_table(
+        "improvement_actions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("audit_id", sa.Uuid(), nullable=False),
+        sa.Column("criterion", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("done_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("done_by_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["audit_id"], ["audits.id"], name=op.f("fk_improvement_actions_audit_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["criterion"],
+            ["compliance_criteria.key"],
+            name=op.f("fk_improvement_actions_criterion"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["done_by_id"], ["users.id"], name=op.f("fk_improvement_actions_done_by_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_improvement_actions")),
+    )
+    op.create_index(
+        op.f("ix_improvement_actions_audit_id"), "improvement_actions", ["audit_id"], unique=False
     )
     op.create_table(
         "service_requests",
@@ -1304,6 +1475,9 @@ def downgrade() -> None:
         postgresql_where=sa.text("alert_due_at IS NOT NULL"),
     )
     op.drop_table("service_requests")
+    op.drop_index(op.f("ix_improvement_actions_audit_id"), table_name="improvement_actions")
+    op.drop_table("improvement_actions")
+    op.drop_table("compliance_reports")
     op.drop_index(
         op.f("ix_chat_threads_property_id_is_closed_last_message_at_id"), table_name="chat_threads"
     )
@@ -1346,9 +1520,15 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_invitations_inviter_id"), table_name="invitations")
     op.drop_index(op.f("ix_invitations_email"), table_name="invitations")
     op.drop_table("invitations")
+    op.drop_index(op.f("ix_consultations_status_created_at_id"), table_name="consultations")
+    op.drop_index(op.f("ix_consultations_property_id_created_at_id"), table_name="consultations")
+    op.drop_table("consultations")
     op.drop_index(op.f("ix_catalog_items_property_id"), table_name="catalog_items")
     op.drop_index(op.f("ix_catalog_items_photo_id"), table_name="catalog_items")
     op.drop_table("catalog_items")
+    op.drop_index(op.f("ix_audits_property_id_date_created_at"), table_name="audits")
+    op.drop_table("audits")
+    op.drop_table("training_progress")
     op.drop_index(op.f("ix_properties_photo_id"), table_name="properties")
     op.drop_table("properties")
     op.drop_index(op.f("ix_places_photo_id"), table_name="places")
@@ -1359,6 +1539,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
     op.drop_index(op.f("ix_device_tokens_session_id"), table_name="device_tokens")
     op.drop_table("device_tokens")
+    op.drop_table("training_modules")
     op.drop_index(op.f("ix_photos_uploader_id"), table_name="photos")
     op.drop_table("photos")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
@@ -1380,6 +1561,7 @@ def downgrade() -> None:
     op.drop_index("ix_users_agents", table_name="users", postgresql_where=sa.text("is_agent"))
     op.drop_table("users")
     op.drop_table("transfer_zones")
+    op.drop_table("training_videos")
     op.drop_table("throttle_counters")
     op.drop_table("tariffs")
     op.drop_index(op.f("ix_socket_connections_user_id"), table_name="socket_connections")
@@ -1390,3 +1572,4 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_outgoing_messages_due_at"), table_name="outgoing_messages")
     op.drop_table("outgoing_messages")
     op.drop_table("issued_stay_codes")
+    op.drop_table("compliance_criteria")

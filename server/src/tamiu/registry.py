@@ -15,6 +15,8 @@ import tamiu.bookings.router
 import tamiu.bookings.tariffs.router
 import tamiu.catalog.router
 import tamiu.chat.router
+import tamiu.compliance.router
+import tamiu.consultations.router
 import tamiu.events.router
 import tamiu.health.router
 import tamiu.invitations.router
@@ -30,6 +32,7 @@ import tamiu.ratings.router
 import tamiu.service_requests.router
 import tamiu.stays.router
 import tamiu.teams.router
+import tamiu.training.router
 import tamiu.use_cases.deactivation.router
 import tamiu.use_cases.own_account.router
 import tamiu.use_cases.stay_editing.router
@@ -40,6 +43,7 @@ from tamiu.adapters.push import PushMessage
 from tamiu.bookings.invoices.jobs import expire_due_invoices
 from tamiu.catalog.schemas import CatalogChangedEvent
 from tamiu.chat.alerts import send_due_chat_alerts
+from tamiu.compliance.jobs import create_due_monthly_reports
 from tamiu.media.service import delete_abandoned_photos
 from tamiu.notifications.jobs import delete_old_notifications, send_due_messages, send_due_pushes
 from tamiu.scheduler import Job
@@ -47,6 +51,7 @@ from tamiu.service_requests.jobs import send_due_request_alerts
 from tamiu.stays.jobs import start_and_end_due_stays
 from tamiu.stays.schemas import StayChangedEvent
 from tamiu.throttling.service import delete_expired_counters
+from tamiu.training.videos import delete_abandoned_videos
 
 HOURLY = timedelta(hours=1)
 
@@ -59,8 +64,10 @@ API_ROUTERS: list[APIRouter] = [
     tamiu.bookings.invoices.router.router,
     tamiu.bookings.tariffs.router.router,
     tamiu.catalog.router.router,
-    tamiu.events.router.router,
     tamiu.chat.router.router,
+    tamiu.compliance.router.router,
+    tamiu.consultations.router.router,
+    tamiu.events.router.router,
     tamiu.invitations.router.router,
     tamiu.media.router.router,
     tamiu.notifications.router.router,
@@ -74,6 +81,7 @@ API_ROUTERS: list[APIRouter] = [
     tamiu.service_requests.router.router,
     tamiu.stays.router.router,
     tamiu.teams.router.router,
+    tamiu.training.router.router,
     tamiu.use_cases.deactivation.router.router,
     tamiu.use_cases.own_account.router.router,
     tamiu.use_cases.stay_editing.router.router,
@@ -107,7 +115,9 @@ JOBS: list[Job] = [
     Job(send_due_request_alerts),
     Job(start_and_end_due_stays),
     Job(send_due_chat_alerts),
+    Job(create_due_monthly_reports, HOURLY),
     Job(delete_abandoned_photos, HOURLY),
+    Job(delete_abandoned_videos, HOURLY),
     Job(delete_expired_codes, HOURLY),
     Job(delete_expired_counters, HOURLY),
     Job(delete_expired_sessions, HOURLY),

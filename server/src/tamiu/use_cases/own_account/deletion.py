@@ -7,6 +7,7 @@ from tamiu.accounts.models import User
 from tamiu.accounts.sessions import revoke_all_sessions
 from tamiu.bookings.erasure import erase_bookings
 from tamiu.chat.deletion import erase_chat_data
+from tamiu.consultations.service import erase_consultation_notes
 from tamiu.context import Context
 from tamiu.media.models import Photo
 from tamiu.media.service import delete_unreferenced_photos
@@ -14,6 +15,7 @@ from tamiu.notifications.inbox import erase_notifications
 from tamiu.ratings.service import anonymize_ratings
 from tamiu.service_requests.erasure import erase_service_requests
 from tamiu.stays.membership import erase_stay_memberships
+from tamiu.training.service import erase_training_progress
 from tamiu.use_cases.deactivation.service import end_all_roles
 
 DeletionStep = Callable[[Context, User], Awaitable[None]]
@@ -26,6 +28,8 @@ DELETION_STEPS: list[DeletionStep] = [
     erase_stay_memberships,
     erase_chat_data,
     erase_bookings,
+    erase_training_progress,
+    erase_consultation_notes,
     erase_notifications,
 ]
 

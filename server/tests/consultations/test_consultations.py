@@ -1,0 +1,66 @@
+from uuid import uuid4
+
+import pytest
+
+from tests.consultations.factories import build_request, request_consultation
+
+
+@pytest.fixture
+async def consultation(agent, manager, villa):
+    return await request_consultation(manager, villa)
+
+
+async def transition(actor, consultation, status, **fields):
+    path = f"/consultations/{consultation['id']}/transitions"
+    return await actor.client.post(path, json={"status": status, **fields})
+
+
+async def list_notification_titles(actor):
+    notifications = (await actor.client.get("/notifications")).json()["items"]
+    return [notification["title"]["en"] for notification in notifications]
+
+
+async def test_request_notifies_the_agents(agent, consultation):
+    assert await list_notification_titles(agent) == ["Consultation requested"]
+
+
+async def test_scheduling_notifies_the_manager(agent, manager, consultation):
+    await transition(agent, consultation, "scheduled")
+
+    assert await list_notification_titles(manager) == ["Consultation scheduled"]
+
+
+async def test_scheduling_defaults_to_the_requested_slot(agent, consultation):
+    scheduled = (await transition(agent, consultation, "scheduled")).json()
+
+    assert scheduled["scheduledAt"] == consultation["requestedSlot"]
+
+
+async def test_past_slot_is_refused_at_its_field(manager, villa):
+    reply = await request_consultation(manager, villa, requestedSlot="2020-01-01T00:00:00Z")
+
+    assert reply["fields"][0]["field"] == "requestedSlot"
+
+
+async def test_manager_cannot_schedule(manager, consultation):
+    assert (await transition(manager, consultation, "scheduled")).status_code == 403
+
+
+async def test_cancelled_consultation_cannot_be_completed(agent, manager, consultation):
+    await transition(manager, consultation, "cancelled")
+
+    assert (await transition(agent, consultation, "done")).status_code == 409
+
+
+async def test_replay_returns_the_original(manager, villa):
+    request = build_request(clientId=str(uuid4()))
+
+    replies = [await request_consultation(manager, villa, **request) for _ in range(2)]
+
+    assert replies[0] == replies[1]
+
+
+async def test_agent_filters_by_status(agent, consultation):
+    response = await agent.client.get("/consultations", params={"status": "scheduled"})
+
+    assert response.json()["items"] == []
