@@ -2,6 +2,7 @@
 
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass, field
+from typing import Any
 
 from tamiu.properties.models import Property
 from tamiu.stays.models import Stay
@@ -30,11 +31,11 @@ class World:
 class Call:
     """A valid call. `propertyId` and `stayId` default to those of the world."""
 
-    path: dict = field(default_factory=dict)
+    path: dict[str, object] = field(default_factory=dict)
     json: object = None
-    params: dict | None = None
-    files: dict | None = None
-    data: dict | None = None
+    params: dict[str, Any] | None = None
+    files: dict[str, Any] | None = None
+    data: dict[str, Any] | None = None
 
 
 @dataclass(frozen=True)
