@@ -1,17 +1,20 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render } from '@testing-library/react-native';
+import { loadAsync } from 'expo-font';
 import type { ReactNode } from 'react';
 
 import { ToastHost } from '@/components/ui/Toast';
 import { DeviceContext } from '@/hooks/useDevice';
 import '@/i18n';
-import { ThemeProvider } from '@/theme';
+import { fontAssets, ThemeProvider } from '@/theme';
 
 import { createFakeDevice, type FakeDevice } from './fakeDevice';
 
 const Stack = createNativeStackNavigator();
 const INITIAL_STATE = { routes: [{ name: 'Previous' }, { name: 'Subject' }] };
+
+beforeAll(() => loadAsync(fontAssets));
 
 /** Renders a shared component as a pushed screen, without the rest of the app. */
 export function renderComponent(element: ReactNode, device = createFakeDevice()): FakeDevice {

@@ -1,3 +1,6 @@
 export { seedAccounts } from './fixtures/accounts';
+export { seedCatalog } from './fixtures/catalog';
 export { seedExplore } from './fixtures/explore';
 export { seedNotifications } from './fixtures/notifications';
+export { seedStayRequests } from './fixtures/serviceRequests';
+export { seedGuestStays } from './fixtures/stays';

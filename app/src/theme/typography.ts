@@ -1,9 +1,15 @@
 import { Quicksand_500Medium } from '@expo-google-fonts/quicksand/500Medium';
 import { Quicksand_600SemiBold } from '@expo-google-fonts/quicksand/600SemiBold';
 import { Quicksand_700Bold } from '@expo-google-fonts/quicksand/700Bold';
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 
 /** The argument for expo-font's `useFonts`. */
-export const fontAssets = { Quicksand_500Medium, Quicksand_600SemiBold, Quicksand_700Bold };
+export const fontAssets = {
+  Quicksand_500Medium,
+  Quicksand_600SemiBold,
+  Quicksand_700Bold,
+  ...MaterialIcons.font,
+};
 
 export const fontFamily = {
   medium: 'Quicksand_500Medium',

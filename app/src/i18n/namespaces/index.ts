@@ -1,10 +1,13 @@
 export { account } from './account';
 export { auth } from './auth';
+export { catalog } from './catalog';
 export { common } from './common';
 export { content } from './content';
 export { events } from './events';
 export { explore } from './explore';
 export { map } from './map';
 export { notifications } from './notifications';
+export { requests } from './requests';
+export { stay } from './stay';
 export { ui } from './ui';
 export { validation } from './validation';

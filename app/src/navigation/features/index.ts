@@ -1,3 +1,5 @@
 export { accountRoutes } from './account';
 export { authRoutes } from './auth';
 export { contentRoutes } from './content';
+export { guestRequestRoutes } from './guest-requests';
+export { guestStayRoutes } from './guest-stay';

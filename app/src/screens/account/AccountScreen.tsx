@@ -41,6 +41,12 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>) {
             onPress={() => navigation.navigate('Notifications')}
           />
           {listWorkspaces(profile).length > 1 && <WorkspaceRow />}
+          <ListRow
+            icon="add-home"
+            title={t('joinStay')}
+            subtitle={t('joinStayHint')}
+            onPress={() => navigation.navigate('JoinStay')}
+          />
         </ListGroup>
         <SectionHeader title={t('settings')} size="small" />
         <SettingsGroup />

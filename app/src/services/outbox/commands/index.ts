@@ -1,1 +1,2 @@
-export {};
+export { createRequestCommand } from './create-request';
+export { withdrawRequestCommand } from './withdraw-request';

@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { XStack, YStack } from 'tamagui';
+
+import { RequestThumbnail } from '@/components/requests/RequestThumbnail';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Stepper } from '@/components/ui/Stepper';
+import { Text } from '@/components/ui/Text';
+import { MAX_QUANTITY } from '@/constants/service-requests';
+import { localizeText } from '@/i18n';
+import type { CatalogItem } from '@/services/queries/catalog';
+import { formatPrice } from '@/utils/money';
+
+interface CatalogItemCardProps {
+  item: CatalogItem;
+  quantity: number;
+  /** Without it the card is read-only. */
+  onQuantityChange?: (quantity: number) => void;
+}
+
+function QuantityControl({ item, quantity, onQuantityChange }: CatalogItemCardProps) {
+  const { t } = useTranslation(['catalog', 'common']);
+  const name = localizeText(item.name);
+  if (!item.available) return <Badge icon="block" label={t('soldOut')} />;
+  if (!onQuantityChange) return null;
+  if (quantity > 0)
+    return <Stepper label={name} value={quantity} max={MAX_QUANTITY} onChange={onQuantityChange} />;
+  return (
+    <Button
+      label={t('common:actions.add')}
+      aria-label={t('addItem', { name })}
+      icon="add"
+      variant="tonal"
+      size="compact"
+      onPress={() => onQuantityChange(1)}
+    />
+  );
+}
+
+export function CatalogItemCard(props: CatalogItemCardProps) {
+  const { t } = useTranslation('catalog');
+  const { item } = props;
+  const textColor = item.available ? '$text' : '$textSecondary';
+  const description = localizeText(item.description);
+
+  return (
+    <Card padding="$md" flexDirection="row">
+      <RequestThumbnail
+        category={item.category}
+        item={item}
+        size={item.photo || item.artwork ? 'xl' : 'md'}
+        isDimmed={!item.available}
+      />
+      <YStack flex={1} gap="$xs" justifyContent="space-between">
+        <YStack gap="$xxs">
+          <Text variant="rowTitle" color={textColor}>
+            {localizeText(item.name)}
+          </Text>
+          {description ? (
+            <Text variant="label" color="$textSecondary">
+              {description}
+            </Text>
+          ) : null}
+          {item.dietaryTags.length > 0 && (
+            <Text variant="caption" color={item.available ? '$accent' : '$textSecondary'}>
+              {item.dietaryTags.map((tag) => t(`dietaryTags.${tag}`)).join(' · ')}
+            </Text>
+          )}
+        </YStack>
+        <XStack
+          minHeight="$controlCompact"
+          columnGap="$xs"
+          flexWrap="wrap"
+          alignItems="center"
+          alignContent="center"
+          justifyContent="space-between"
+        >
+          <Text variant="rowTitle" color={textColor}>
+            {formatPrice(item.priceIdr)}
+          </Text>
+          <QuantityControl {...props} />
+        </XStack>
+      </YStack>
+    </Card>
+  );
+}

@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { YStack } from 'tamagui';
+
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { showErrorToast, showToast } from '@/components/ui/Toast';
+import { CATEGORY_ICONS } from '@/constants/service-requests';
+import { useCatalog } from '@/hooks/catalog/useCatalog';
+import { useStayRequests } from '@/hooks/requests/useServiceRequest';
+import { useUnsentOrders } from '@/hooks/requests/useUnsentOrders';
+import { useIsStayActive } from '@/hooks/stays/useGuestStays';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { localizeText } from '@/i18n';
+import type { RouteParams } from '@/navigation/types';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { sendOrder, withdrawOrder } from '@/services/orders';
+import type { CatalogItem } from '@/services/queries/catalog';
+import type { GuestStay } from '@/services/queries/stays';
+import { buildRequestLine } from '@/utils/catalog';
+import { isOpenRequest, type RequestContent } from '@/utils/service-requests';
+
+interface QuickRequestsProps {
+  stay: GuestStay;
+  heading: ReactNode;
+}
+
+/** One touch sends an item. While that request is open, the chip opens it instead of repeating it. */
+export function QuickRequests({ stay, heading }: QuickRequestsProps) {
+  const { t } = useTranslation(['requests', 'common']);
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const isStayActive = useIsStayActive(stay);
+  const { data: catalog } = useCatalog(stay.propertyId);
+  const { data: requests = [] } = useStayRequests(stay.id);
+  const unsentOrders = useUnsentOrders(stay.id, requests);
+  const quickItems = catalog?.items.filter((item) => item.quickRequest && item.available) ?? [];
+  if (!isStayActive || quickItems.length === 0) return null;
+
+  function findOpenRequest(itemId: string): RouteParams['RequestDetail'] | undefined {
+    const hasItem = ({ items }: RequestContent) => items.some((line) => line.itemId === itemId);
+    const order = unsentOrders.find(({ payload }) => hasItem(payload));
+    const request = requests.find((candidate) => isOpenRequest(candidate) && hasItem(candidate));
+    return order ? { clientId: order.clientId } : request && { requestId: request.id };
+  }
+
+  async function requestItem(item: CatalogItem) {
+    const items = [buildRequestLine(item, 1)];
+    const clientId = await sendOrder({
+      stayId: stay.id,
+      category: item.category,
+      items,
+      note: '',
+      preferredAt: null,
+    });
+    const undoRequest = () =>
+      withdrawOrder(stay.id, clientId).then(
+        () => showToast({ message: t('headlines.cancelled') }),
+        showErrorToast,
+      );
+    showToast({
+      message: t(isOnline ? 'oneTouch.requested' : 'oneTouch.queued', {
+        name: localizeText(item.name),
+      }),
+      action: { label: t('common:actions.undo'), onPress: undoRequest },
+    });
+  }
+
+  return (
+    <YStack gap="$sm">
+      {heading}
+      <ChipRow>
+        {quickItems.map((item) => {
+          const openRequest = findOpenRequest(item.id);
+          return (
+            <Chip
+              key={item.id}
+              size="medium"
+              label={localizeText(item.name)}
+              icon={openRequest ? 'schedule' : (item.icon ?? CATEGORY_ICONS[item.category])}
+              isSelected={openRequest !== undefined}
+              onPress={() =>
+                openRequest
+                  ? navigation.navigate('RequestDetail', openRequest)
+                  : void requestItem(item)
+              }
+            />
+          );
+        })}
+      </ChipRow>
+    </YStack>
+  );
+}

@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { XStack, YStack } from 'tamagui';
+
+import { Card } from '@/components/ui/Card';
+import { ProgressSegments } from '@/components/ui/ProgressSegments';
+import { Text } from '@/components/ui/Text';
+import { useNow } from '@/hooks/useNow';
+import { countDays, formatRelativeDay, formatTime, TIME_ZONE_LABEL } from '@/utils/dates';
+import type { RequestContent } from '@/utils/service-requests';
+
+import type { RequestProgress } from './requestProgress';
+import { RequestThumbnail } from './RequestThumbnail';
+
+function PromisedTime({ promisedAt }: { promisedAt: string }) {
+  const { t } = useTranslation('requests');
+  const now = useNow();
+  const daySuffix =
+    countDays(now, promisedAt) === 0 ? '' : ` · ${formatRelativeDay(promisedAt, now)}`;
+  return (
+    <>
+      <Text variant="label" color="$activeRequestTextSecondary">
+        {t('promisedBy') + daySuffix}
+      </Text>
+      <XStack gap="$inline" alignItems="baseline">
+        <Text variant="score">{formatTime(promisedAt)}</Text>
+        <Text variant="label" color="$activeRequestTextSecondary">
+          {TIME_ZONE_LABEL}
+        </Text>
+      </XStack>
+    </>
+  );
+}
+
+interface RequestProgressCardProps {
+  content: RequestContent;
+  progress: RequestProgress;
+}
+
+export function RequestProgressCard({ content, progress }: RequestProgressCardProps) {
+  const isStopped = progress.filledSegments === 0;
+  return (
+    <Card
+      padding="$xl"
+      gap="$lg"
+      backgroundColor={isStopped ? '$surface' : '$activeRequestSurface'}
+    >
+      <XStack gap="$md" alignItems="center">
+        <YStack flex={1} gap="$xxs" aria-live="polite">
+          {progress.promisedAt === null ? (
+            <Text role="heading" variant="title">
+              {progress.headline}
+            </Text>
+          ) : (
+            <PromisedTime promisedAt={progress.promisedAt} />
+          )}
+          <Text variant="value">{progress.message}</Text>
+        </YStack>
+        <RequestThumbnail
+          category={content.category}
+          item={content.items[0]}
+          size="lg"
+          isDimmed={isStopped}
+        />
+      </XStack>
+      {!isStopped && <ProgressSegments value={progress.filledSegments} />}
+    </Card>
+  );
+}

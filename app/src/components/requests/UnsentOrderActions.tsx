@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionBar } from '@/components/ui/ActionBar';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { showErrorToast } from '@/components/ui/Toast';
+import { useWithdrawOrder, type UnsentOrder } from '@/hooks/requests/useUnsentOrders';
+import { useCurrentStay, useIsStayActive } from '@/hooks/stays/useGuestStays';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { retryEntry } from '@/services/outbox/outbox';
+import { copyOrderToCart, updateCart } from '@/stores/cart.store';
+
+export function UnsentOrderActions({ order }: { order: UnsentOrder }) {
+  const { t } = useTranslation(['requests', 'common']);
+  const navigation = useAppNavigation();
+  const { clientId, status, payload } = order;
+  const { stayId, category, preferredAt } = payload;
+  const stay = useCurrentStay();
+  const isEditable = useIsStayActive(stay) && stay?.id === stayId && status === 'refused';
+  const withdrawal = useWithdrawOrder(stayId);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  // The entry stays in the outbox until its replacement is sent, so leaving Review loses nothing.
+  function editOrder() {
+    copyOrderToCart({ stayId, category }, payload);
+    updateCart({ stayId, category }, { preferredAt, replacedClientId: clientId });
+    navigation.replace('ReviewOrder', { category });
+  }
+
+  const hasMainAction = isEditable || status === 'needsConfirmation';
+  return (
+    <ActionBar>
+      <Button
+        label={t(hasMainAction ? 'common:actions.remove' : 'unsent.remove')}
+        variant="dangerOutline"
+        flex={hasMainAction ? undefined : 1}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isEditable && <Button label={t('unsent.edit')} flex={1} onPress={editOrder} />}
+      {status === 'needsConfirmation' && (
+        <Button label={t('unsent.sendNow')} flex={1} onPress={() => retryEntry(clientId)} />
+      )}
+      <ConfirmSheet
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title={t('unsent.removeTitle')}
+        message={t('unsent.removeMessage')}
+        confirmLabel={t('unsent.confirmRemoval')}
+        cancelLabel={t('cancel.keep')}
+        isDestructive
+        isLoading={withdrawal.isPending}
+        onConfirm={() => withdrawal.mutateAsync(clientId).catch(showErrorToast)}
+      />
+    </ActionBar>
+  );
+}

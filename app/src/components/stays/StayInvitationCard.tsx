@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { QrCode } from '@/components/ui/QrCode';
+import { Text } from '@/components/ui/Text';
+import { useDevice } from '@/hooks/useDevice';
+import type { GuestStay } from '@/services/queries/stays';
+
+export function StayInvitationCard({ stay }: { stay: GuestStay }) {
+  const { t } = useTranslation('stay');
+  const { links } = useDevice();
+  const invitation = t('members.invitation', {
+    property: stay.property.name,
+    code: stay.code,
+    url: stay.joinUrl,
+  });
+  return (
+    <Card>
+      <QrCode value={stay.joinUrl} label={t('members.qrLabel')} />
+      <Text variant="score" textAlign="center" selectable>
+        {stay.code}
+      </Text>
+      <Text variant="bodySmall" color="$textSecondary" textAlign="center">
+        {t('members.explanation')}
+      </Text>
+      <Button
+        label={t('members.share')}
+        icon="share"
+        onPress={() => void links.shareText(invitation)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,147 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { CartCard } from '@/components/catalog/CartCard';
+import { ChoiceField } from '@/components/form/ChoiceField';
+import { DateTimeField } from '@/components/form/DateTimeField';
+import { FormScreen } from '@/components/form/FormScreen';
+import { PhotoField } from '@/components/form/PhotoField';
+import { TextField } from '@/components/form/TextField';
+import { StayStatusNotice } from '@/components/stays/StayStatusNotice';
+import { CATEGORIES_WITH_OPTIONAL_ITEMS, MAX_NOTE_LENGTH } from '@/constants/service-requests';
+import { useCart } from '@/hooks/catalog/useCart';
+import { useUnsentOrder } from '@/hooks/requests/useUnsentOrders';
+import { useIsStayActive } from '@/hooks/stays/useGuestStays';
+import { useNow } from '@/hooks/useNow';
+import { sendOrder } from '@/services/orders';
+import { getEntryPhotoUri } from '@/services/outbox/entries';
+import { removeEntry } from '@/services/outbox/outbox';
+import type { Catalog, ServiceCategory } from '@/services/queries/catalog';
+import type { GuestStay } from '@/services/queries/stays';
+import { clearCart, updateCart } from '@/stores/cart.store';
+import { isWithinHours } from '@/utils/catalog';
+import { formatRupiah } from '@/utils/money';
+
+import { createOrderSchema, type OrderValues } from './order.schema';
+
+interface OrderFormProps {
+  stay: GuestStay;
+  catalog: Catalog;
+  category: ServiceCategory;
+  onQueued: (clientId: string) => void;
+}
+
+function getPreferredAt({ timing, preferredAt }: OrderValues): string | null {
+  return timing === 'later' ? preferredAt : null;
+}
+
+export function OrderForm({ stay, catalog, category, onQueued }: OrderFormProps) {
+  const { t } = useTranslation(['catalog', 'requests', 'common']);
+  const now = useNow();
+  const isStayActive = useIsStayActive(stay);
+  const { id: stayId, scheduledEndAt } = stay;
+  const cart = useCart({ stayId, category }, catalog.items);
+  const replacedOrder = useUnsentOrder(cart.replacedClientId);
+  const hours = catalog.serviceHours.find((candidate) => candidate.category === category);
+  const hasItems = cart.lines.length > 0;
+  const areItemsOptional = CATEGORIES_WITH_OPTIONAL_ITEMS.includes(category);
+
+  const form = useForm<OrderValues>({
+    resolver: zodResolver(createOrderSchema({ hasItems, hours, scheduledEndAt })),
+    defaultValues: {
+      timing: cart.preferredAt === null && isWithinHours(hours, now) ? 'now' : 'later',
+      preferredAt: cart.preferredAt,
+      note: cart.note,
+      photoUri: replacedOrder ? getEntryPhotoUri(replacedOrder) : null,
+    },
+  });
+  const { control, subscribe } = form;
+  const [timing, photoUri] = useWatch({ control, name: ['timing', 'photoUri'] });
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ name, values }) {
+          // The reset that follows a submit has no field name, and must not refill the cart.
+          if (name)
+            updateCart(
+              { stayId, category },
+              { note: values.note, preferredAt: getPreferredAt(values) },
+            );
+        },
+      }),
+    [subscribe, stayId, category],
+  );
+
+  async function submitOrder(values: OrderValues) {
+    const order = {
+      stayId,
+      category,
+      items: cart.lines,
+      note: values.note,
+      preferredAt: getPreferredAt(values),
+    };
+    const clientId = await sendOrder(order, values.photoUri);
+    if (replacedOrder) await removeEntry(replacedOrder.clientId);
+    onQueued(clientId);
+    clearCart({ stayId, category });
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      onSubmit={submitOrder}
+      title={t(areItemsOptional ? 'review.requestTitle' : 'review.title')}
+      subtitle={`${t(`requests:categories.${category}`)} · ${t('common:room', { room: stay.room })}`}
+      summary={
+        cart.totalIdr > 0
+          ? { title: formatRupiah(cart.totalIdr), caption: t('review.chargedToRoom') }
+          : undefined
+      }
+      submitLabel={t('review.submit')}
+      isSubmitDisabled={!isStayActive || (!hasItems && !areItemsOptional)}
+      isDraftSaved={photoUri === null}
+      offlineMessage={t('review.offline')}
+    >
+      <StayStatusNotice stay={stay} />
+      <CartCard cartId={{ stayId, category }} cart={cart} />
+      <TextField
+        control={control}
+        name="note"
+        label={t('review.note')}
+        placeholder={t(`review.notePlaceholders.${category}`)}
+        isOptional={hasItems}
+        multiline
+        characterLimit={MAX_NOTE_LENGTH}
+      />
+      {areItemsOptional && (
+        <PhotoField control={control} name="photoUri" label={t('review.photo')} isOptional />
+      )}
+      <ChoiceField
+        control={control}
+        name="timing"
+        label={t('review.when')}
+        options={[
+          { value: 'now', label: t('review.now') },
+          { value: 'later', label: t('review.later') },
+        ]}
+      />
+      {timing === 'later' && (
+        <DateTimeField
+          control={control}
+          name="preferredAt"
+          mode="datetime"
+          label={t('review.preferredTime')}
+          hint={
+            hours && t('review.outsideHours', { opensAt: hours.opensAt, closesAt: hours.closesAt })
+          }
+          minimumDate={new Date(now)}
+          maximumDate={new Date(scheduledEndAt)}
+        />
+      )}
+    </FormScreen>
+  );
+}
