@@ -6,7 +6,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useOutboxEntries } from '@/hooks/useOutbox';
 import { signOut } from '@/services/session';
 
-export function SignOutButton() {
+export function SignOutButton({ onSignedOut }: { onSignedOut?: () => void }) {
   const { t } = useTranslation('account');
   const [isConfirming, setIsConfirming] = useState(false);
   const unsentCount = useOutboxEntries().length;
@@ -27,7 +27,10 @@ export function SignOutButton() {
         message={hasUnsent ? t('signOut.unsent', { count: unsentCount }) : t('signOut.message')}
         confirmLabel={t(hasUnsent ? 'signOut.confirmUnsent' : 'signOut.action')}
         isDestructive={hasUnsent}
-        onConfirm={signOut}
+        onConfirm={() => {
+          signOut();
+          onSignedOut?.();
+        }}
       />
     </>
   );

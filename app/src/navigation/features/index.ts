@@ -3,3 +3,5 @@ export { authRoutes } from './auth';
 export { contentRoutes } from './content';
 export { guestRequestRoutes } from './guest-requests';
 export { guestStayRoutes } from './guest-stay';
+export { partnerRoutes } from './partners';
+export { teamRoutes } from './team';

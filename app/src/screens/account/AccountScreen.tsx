@@ -20,7 +20,7 @@ import type { TabScreenProps } from '@/navigation/types';
 import { listWorkspaces } from '@/stores/workspace.store';
 
 export function AccountScreen({ navigation }: TabScreenProps<'Account'>) {
-  const { t } = useTranslation(['account', 'notifications']);
+  const { t } = useTranslation(['account', 'invitation', 'notifications']);
   const profile = useProfile();
   const unreadCount = useUnreadNotificationCount();
 
@@ -46,6 +46,11 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>) {
             title={t('joinStay')}
             subtitle={t('joinStayHint')}
             onPress={() => navigation.navigate('JoinStay')}
+          />
+          <ListRow
+            icon="badge"
+            title={t('invitation:entry')}
+            onPress={() => navigation.navigate('Invitation')}
           />
         </ListGroup>
         <SectionHeader title={t('settings')} size="small" />

@@ -18,7 +18,7 @@ import type { ScreenProps } from '@/navigation/types';
 const METHODS = ['email', 'phone'] as const;
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
-  const { t } = useTranslation(['auth', 'common']);
+  const { t } = useTranslation(['auth', 'common', 'invitation']);
   const [selectedMethod, setSelectedMethod] = useState<(typeof METHODS)[number]>('email');
   const isPhoneAvailable = useIsPhoneSignInAvailable();
   const method = isPhoneAvailable ? selectedMethod : 'email';
@@ -72,6 +72,13 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           onPress={() => navigation.navigate('SignUp')}
         />
       </XStack>
+      <Button
+        label={t('invitation:entry')}
+        icon="badge"
+        variant="tonal"
+        size="medium"
+        onPress={() => navigation.navigate('Invitation')}
+      />
     </HeroScreen>
   );
 }

@@ -5,7 +5,7 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 from sqlalchemy import Select, SQLColumnExpression, column, func, select, true
-from sqlalchemy.dialects.postgresql import JSONB, aggregate_order_by, array_agg
+from sqlalchemy.dialects.postgresql import JSONB, aggregate_order_by
 
 from tamiu.analytics.periods import Comparison
 from tamiu.analytics.schemas import ComparedCountReply, TopItemReply
@@ -51,7 +51,8 @@ async def list_top_items(
 ) -> list[TopItemReply]:
     lines = func.jsonb_array_elements(ServiceRequest.items).table_valued(column("value", JSONB))
     item_id = lines.c.value["itemId"].astext
-    latest_line = array_agg(aggregate_order_by(lines.c.value, ServiceRequest.created_at.desc()))[1]
+    newest_first = aggregate_order_by(lines.c.value, ServiceRequest.created_at.desc())
+    latest_line = func.array_agg(newest_first)[1]
     counts = select_compared_counts(ServiceRequest, property_id, comparison)
     current_count = counts.selected_columns["count"]
     rows = await context.db.execute(

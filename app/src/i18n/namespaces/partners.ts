@@ -1,0 +1,83 @@
+import { defineNamespace } from '../define-namespace';
+
+export const partners = defineNamespace({
+  en: {
+    properties: 'Properties',
+    agents: 'Agents',
+    add: 'Add property',
+    search: 'Search by name or area',
+    types: { hotel: 'Hotel', villa: 'Villa', other: 'Other' },
+    noManager: 'No manager yet',
+    deactivated: 'Deactivated',
+    empty: {
+      title: 'No partners yet',
+      message: 'Add the first hotel or villa, then invite its manager.',
+    },
+    noMatch: { title: 'No property found', message: 'Try another name or area.' },
+    form: {
+      editTitle: 'Edit property',
+      name: 'Property name',
+      type: 'Type',
+      area: 'Area',
+      areaHint: 'The town or district that guests know, such as Ubud.',
+      location: 'Location',
+    },
+    detail: {
+      title: 'Partner',
+      since: 'Partner since',
+      phone: 'Front desk',
+      address: 'Address',
+      sla: 'Accepts requests within',
+      managers: 'Managers',
+      inviteManager: 'Invite manager',
+      firstManagerTitle: 'Invite the first manager',
+      firstManagerMessage: 'The manager sets up the catalogue, the stays and the staff.',
+      deactivatedMessage: 'Its team has no access, and guests cannot join or order.',
+      deactivate: 'Deactivate property',
+      deactivateTitle: 'Deactivate {{name}}?',
+      deactivateMessage:
+        'Its team loses access at once, open invitations are revoked, and guests can no longer join or order. Its data is kept, and you can reactivate it.',
+      reactivate: 'Reactivate property',
+    },
+  },
+  id: {
+    properties: 'Properti',
+    agents: 'Agen',
+    add: 'Tambah properti',
+    search: 'Cari nama atau daerah',
+    types: { hotel: 'Hotel', villa: 'Vila', other: 'Lainnya' },
+    noManager: 'Belum ada manajer',
+    deactivated: 'Nonaktif',
+    empty: {
+      title: 'Belum ada mitra',
+      message: 'Tambahkan hotel atau vila pertama, lalu undang manajernya.',
+    },
+    noMatch: { title: 'Properti tidak ditemukan', message: 'Coba nama atau daerah lain.' },
+    form: {
+      editTitle: 'Ubah properti',
+      name: 'Nama properti',
+      type: 'Jenis',
+      area: 'Daerah',
+      areaHint: 'Kota atau kawasan yang dikenal tamu, misalnya Ubud.',
+      location: 'Lokasi',
+    },
+    detail: {
+      title: 'Mitra',
+      since: 'Mitra sejak',
+      phone: 'Resepsionis',
+      address: 'Alamat',
+      sla: 'Batas menerima permintaan',
+      managers: 'Manajer',
+      inviteManager: 'Undang manajer',
+      firstManagerTitle: 'Undang manajer pertama',
+      firstManagerMessage: 'Manajer menyiapkan katalog, data tamu, dan staf.',
+      deactivatedMessage:
+        'Timnya tidak memiliki akses, dan tamu tidak dapat bergabung atau memesan.',
+      deactivate: 'Nonaktifkan properti',
+      deactivateTitle: 'Nonaktifkan {{name}}?',
+      deactivateMessage:
+        'Akses timnya langsung berakhir, undangan dibatalkan, dan tamu tidak dapat lagi bergabung atau memesan. Datanya tetap tersimpan dan dapat diaktifkan kembali.',
+      reactivate: 'Aktifkan kembali',
+    },
+  },
+});

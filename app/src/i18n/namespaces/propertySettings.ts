@@ -1,0 +1,36 @@
+import { defineNamespace } from '../define-namespace';
+
+export const propertySettings = defineNamespace({
+  en: {
+    title: 'Property settings',
+    name: 'Property name',
+    photo: 'Photo',
+    phone: 'Front-desk phone',
+    address: 'Address',
+    addressHint: 'Write it in Indonesian: guests show it to their driver.',
+    service: 'Service',
+    slaMinutes: 'Minutes to accept a request',
+    slaMinutesHint: 'After this time a request is overdue, and managers are alerted.',
+    guide: 'Stay guide',
+    guideCaption: 'Guests see this on Home',
+    wifiName: 'Wi-Fi name',
+    wifiPassword: 'Wi-Fi password',
+    houseNotes: 'House notes',
+  },
+  id: {
+    title: 'Pengaturan properti',
+    name: 'Nama properti',
+    photo: 'Foto',
+    phone: 'Telepon resepsionis',
+    address: 'Alamat',
+    addressHint: 'Tulis dalam bahasa Indonesia: tamu menunjukkannya kepada sopir.',
+    service: 'Layanan',
+    slaMinutes: 'Batas menerima permintaan (menit)',
+    slaMinutesHint: 'Setelah waktu ini permintaan dianggap terlambat dan manajer diberi tahu.',
+    guide: 'Panduan menginap',
+    guideCaption: 'Tampil di Beranda tamu',
+    wifiName: 'Nama Wi-Fi',
+    wifiPassword: 'Kata sandi Wi-Fi',
+    houseNotes: 'Catatan untuk tamu',
+  },
+});

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+
+import { PartnerActivation } from '@/components/partners/PartnerActivation';
+import { PartnerFacts } from '@/components/partners/PartnerFacts';
+import { PartnerManagers } from '@/components/partners/PartnerManagers';
+import { BackButton } from '@/components/ui/BackButton';
+import { Banner } from '@/components/ui/Banner';
+import { HeroScreen } from '@/components/ui/HeroScreen';
+import { IconButton } from '@/components/ui/IconButton';
+import { QueryState } from '@/components/ui/QueryState';
+import { Screen } from '@/components/ui/Screen';
+import { DetailSkeleton } from '@/components/ui/Skeleton';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { Text } from '@/components/ui/Text';
+import { usePartner, refetchPartners } from '@/hooks/partners/usePartners';
+import type { ScreenProps } from '@/navigation/types';
+import { getPropertyArtwork } from '@/utils/stays';
+
+export function PartnerScreen({ route, navigation }: ScreenProps<'Partner'>) {
+  const { t } = useTranslation('partners');
+  const partnerQuery = usePartner(route.params.propertyId);
+  const partner = partnerQuery.data;
+
+  if (!partner) {
+    return (
+      <Screen header={<StackHeader title={t('detail.title')} />}>
+        <QueryState query={partnerQuery} skeleton={<DetailSkeleton />}>
+          {() => null}
+        </QueryState>
+      </Screen>
+    );
+  }
+
+  return (
+    <HeroScreen
+      height="home"
+      artwork={getPropertyArtwork(partner.type)}
+      leading={<BackButton />}
+      trailing={
+        <IconButton
+          icon="edit"
+          label={t('form.editTitle')}
+          onPress={() => navigation.navigate('PartnerEditor', { partner })}
+        />
+      }
+      caption={
+        <>
+          <Text role="heading" variant="display" color="$onArtwork">
+            {partner.name}
+          </Text>
+          <Text variant="label" color="$onArtwork">
+            {`${t(`types.${partner.type}`)} · ${partner.area}`}
+          </Text>
+        </>
+      }
+      onRefresh={refetchPartners}
+    >
+      {!partner.active && (
+        <Banner icon="block" title={t('deactivated')} message={t('detail.deactivatedMessage')} />
+      )}
+      <PartnerFacts partner={partner} />
+      {partner.active && <PartnerManagers propertyId={partner.id} />}
+      <PartnerActivation partner={partner} />
+    </HeroScreen>
+  );
+}

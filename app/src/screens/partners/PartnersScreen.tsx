@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AGENT_SCOPE, AgentList } from '@/components/partners/AgentList';
+import { PartnerList } from '@/components/partners/PartnerList';
+import { InviteButton } from '@/components/team/InviteButton';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { TabHeader } from '@/components/ui/TabHeader';
+import type { TabScreenProps } from '@/navigation/types';
+
+const SECTIONS = ['properties', 'agents'] as const;
+
+export function PartnersScreen({ navigation }: TabScreenProps<'Partners'>) {
+  const { t } = useTranslation(['partners', 'common']);
+  const [section, setSection] = useState<(typeof SECTIONS)[number]>('properties');
+  const [search, setSearch] = useState('');
+  const isProperties = section === 'properties';
+
+  const headerAction = isProperties ? (
+    <Button
+      label={t('common:actions.add')}
+      icon="add"
+      variant="surface"
+      size="compact"
+      onPress={() => navigation.navigate('PartnerEditor', {})}
+    />
+  ) : (
+    <InviteButton scope={AGENT_SCOPE} />
+  );
+
+  return (
+    <Screen
+      header={<TabHeader title={t('common:tabs.partners')} trailing={headerAction} />}
+      toolbar={
+        <>
+          <SegmentedControl
+            options={SECTIONS.map((value) => ({ value, label: t(value) }))}
+            value={section}
+            onChange={setSection}
+          />
+          {isProperties && (
+            <SearchField value={search} onChangeText={setSearch} placeholder={t('search')} />
+          )}
+        </>
+      }
+    >
+      {isProperties ? <PartnerList search={search.trim()} /> : <AgentList />}
+    </Screen>
+  );
+}
