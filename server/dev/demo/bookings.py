@@ -66,8 +66,8 @@ async def seed_bookings(context: Context, people: DemoPeople) -> None:
         update(TransferZone).values(van_price_idr=TransferZone.car_price_idr + VAN_SURCHARGE_IDR)
     )
     operator = await context.db.scalar(select(Provider.id).filter_by(kind=ProviderKind.TRANSPORT))
-    names = ("Lucas Moreau", "Priya Raman", "Jonas Weber", "Mei Ling Tan")
-    lucas, priya, jonas, mei_ling = [await create_demo_user(context, name) for name in names]
+    names = ("Lucas Moreau", "Anika Shah", "Jonas Weber", "Mei Ling Tan")
+    lucas, anika, jonas, mei_ling = [await create_demo_user(context, name) for name in names]
     car = await build_product(context, "car-with-driver", pickup=VILLA, day_count=1)
     tickets = await build_product(context, "uluwatu-kecak")
     guide = await build_product(context, "licensed-guide", pickup=HOTEL, day_count=1, language="de")
@@ -77,7 +77,7 @@ async def seed_bookings(context: Context, people: DemoPeople) -> None:
         await add_booking(context, lucas, build_transfer(VILLA, TEMPLE), 1, 9, "Wait two hours"),
         await add_booking(context, mei_ling, await build_product(context, "visa-extension"), 3, 10),
         reported := await add_booking(
-            context, priya, build_transfer(AIRPORT, HOTEL, "NV 217"), 1, 15
+            context, anika, build_transfer(AIRPORT, HOTEL, "NV 217"), 1, 15
         ),
         paid := await add_booking(context, jonas, guide, 2, 9),
         cancelled := await add_booking(context, mei_ling, tickets, 1, 18),
