@@ -4,11 +4,12 @@ from collections.abc import Collection, Mapping
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import Select, func, insert, literal, select
+from sqlalchemy import Insert, Select, bindparam, func, insert, select
 
 from tamiu.accounts.models import User
 from tamiu.context import Context
 from tamiu.core.clock import get_now
+from tamiu.core.database import Base
 from tamiu.core.i18n import LocalizedText
 from tamiu.notifications.mail import EmailContent, queue_email, queue_sms
 from tamiu.notifications.models import Notification
@@ -27,27 +28,38 @@ class NotificationContent:
     quoted_user_id: UUID | None = None
 
 
+def build_notification_insert(recipients: Recipients) -> Insert:
+    """A hot path builds this once, and executes it with `build_notification_parameters`."""
+    table = Base.metadata.tables[Notification.__tablename__]
+    names = ["kind", "title", "body", "data", "quoted_user_id", "created_at", "push_due_at"]
+    rows = select(
+        func.gen_random_uuid(),
+        User.id,
+        *(bindparam(f"notification_{name}", type_=table.columns[name].type) for name in names),
+    ).where(User.id.in_(recipients), User.auth_id.is_not(None))
+    return insert(table).from_select(["id", "user_id", *names], rows)
+
+
+def build_notification_parameters(content: NotificationContent) -> dict[str, object]:
+    now = get_now()
+    return {
+        "notification_kind": content.kind,
+        "notification_title": content.title,
+        "notification_body": content.body,
+        "notification_data": {key: str(value) for key, value in content.data.items()},
+        "notification_quoted_user_id": content.quoted_user_id,
+        "notification_created_at": now,
+        "notification_push_due_at": now,
+    }
+
+
 async def notify_users(
     context: Context, recipients: Recipients, content: NotificationContent
 ) -> None:
     """Store one notification per recipient, with one statement."""
-    now = get_now()
-    values = {
-        "kind": content.kind,
-        "title": content.title,
-        "body": content.body,
-        "data": {key: str(value) for key, value in content.data.items()},
-        "quoted_user_id": content.quoted_user_id,
-        "created_at": now,
-        "push_due_at": now,
-    }
-    columns = Notification.__table__.columns
-    rows = select(
-        func.gen_random_uuid(),
-        User.id,
-        *(literal(value, columns[name].type) for name, value in values.items()),
-    ).where(User.id.in_(recipients), User.auth_id.is_not(None))
-    await context.db.execute(insert(Notification).from_select(["id", "user_id", *values], rows))
+    await context.db.execute(
+        build_notification_insert(recipients), build_notification_parameters(content)
+    )
 
 
 async def alert_users(

@@ -1,12 +1,11 @@
 """Creates a request exactly once for each client id."""
 
 from collections.abc import Awaitable, Sequence
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 from hashlib import sha256
 from uuid import UUID, uuid4
 
-from sqlalchemy import null, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import select
 
 from tamiu.access.caller import Caller
 from tamiu.catalog.hours import require_within_hours
@@ -21,16 +20,12 @@ from tamiu.core.errors import (
 )
 from tamiu.core.i18n import LocalizedText
 from tamiu.media.service import require_own_photo
-from tamiu.notifications.service import notify_users
-from tamiu.properties.models import StaffMembership
-from tamiu.properties.recipients import select_staff_ids
 from tamiu.service_requests.errors import PriceChangedError, PropertyInactiveError
-from tamiu.service_requests.messages import describe_for_staff
+from tamiu.service_requests.insertion import insert_request
 from tamiu.service_requests.models import (
     AlertKind,
     RequestChannel,
     RequestStatus,
-    RequestStatusEvent,
     ServiceRequest,
 )
 from tamiu.service_requests.pricing import (
@@ -40,7 +35,6 @@ from tamiu.service_requests.pricing import (
     price_lines,
 )
 from tamiu.service_requests.queries import get_visible_request
-from tamiu.service_requests.replies import STORED_COLUMNS, build_request_reply, emit_request
 from tamiu.service_requests.schemas import (
     ManualRequestInput,
     OrderInput,
@@ -53,13 +47,6 @@ from tamiu.stays.models import compute_stay_status
 CATEGORIES_WITHOUT_ITEMS = (ServiceCategory.CLEANING, ServiceCategory.MAINTENANCE)
 # An order can wait this long in the app's outbox without the app asking again.
 PREFERRED_TIME_TOLERANCE = timedelta(minutes=30)
-
-INSERT_REQUEST = (
-    insert(ServiceRequest)
-    .on_conflict_do_nothing(index_elements=[ServiceRequest.created_by, ServiceRequest.client_id])
-    .returning(*STORED_COLUMNS, null().label("assignee_name"), null().label("accepted_by_name"))
-)
-INSERT_STATUS_EVENT = insert(RequestStatusEvent)
 
 
 async def replay_on_refusal(
@@ -100,7 +87,7 @@ async def create_guest_request(
         due_at = max(body.preferred_at or get_now(), get_now())
         require_within_hours(row.opens_at, row.closes_at, due_at)
     recipient = describe_stay(body.stay_id, row)
-    return await insert_request(context, caller, body, rows, RequestChannel.APP, recipient)
+    return await create_request(context, caller, body, rows, RequestChannel.APP, recipient)
 
 
 async def create_manual_request(
@@ -120,7 +107,7 @@ async def create_manual_request(
     else:
         message = LocalizedText(en="Choose a room.", id="Pilih kamar.")
         raise InvalidFieldsError({"room": message})
-    return await insert_request(context, caller, body, rows, body.channel, recipient)
+    return await create_request(context, caller, body, rows, body.channel, recipient)
 
 
 async def load_order_rows(context: Context, body: OrderInput, **scope: UUID) -> Sequence[OrderRow]:
@@ -161,7 +148,7 @@ def hash_body(body: OrderInput) -> str:
     return sha256(body.model_dump_json(exclude_defaults=True).encode()).hexdigest()
 
 
-async def insert_request(
+async def create_request(
     context: Context,
     caller: Caller,
     body: OrderInput,
@@ -186,6 +173,7 @@ async def insert_request(
     values = {
         **recipient,
         "id": uuid4(),
+        "version": 1,
         "property_id": rows[0].property_id,
         "created_by": caller.user_id,
         "client_id": body.client_id,
@@ -196,30 +184,11 @@ async def insert_request(
         "total_idr": total_idr,
         "note": body.note,
         "photo_id": body.photo_id,
-        "preferred_at": body.preferred_at,
+        "preferred_at": body.preferred_at and body.preferred_at.astimezone(UTC),
         "status": RequestStatus.NEW,
         "created_at": now,
         "overdue_at": overdue_at,
         "alert_kind": AlertKind.OVERDUE,
         "alert_due_at": overdue_at,
     }
-    connection = await context.db.connection()
-    inserted = (await connection.execute(INSERT_REQUEST, values)).mappings().one_or_none()
-    if inserted is None:
-        raise ClientIdReusedError
-    request = build_request_reply(inserted)
-    await connection.execute(
-        INSERT_STATUS_EVENT,
-        {
-            "request_id": request.id,
-            "status": request.status,
-            "actor_id": caller.user_id,
-            "created_at": now,
-        },
-    )
-    colleagues = select_staff_ids(request.property_id).where(
-        StaffMembership.user_id != caller.user_id
-    )
-    await notify_users(context, colleagues, describe_for_staff("request_created", request))
-    emit_request(context, "request:created", request)
-    return request
+    return await insert_request(context, values)

@@ -22,7 +22,7 @@ async def find_request(
     context: Context, condition: ColumnElement[bool]
 ) -> ServiceRequestReply | None:
     result = await context.db.execute(SELECT_REQUESTS.where(condition))
-    row = result.mappings().one_or_none()
+    row = result.one_or_none()
     return build_request_reply(row) if row else None
 
 
@@ -45,7 +45,7 @@ async def fetch_page(
     result = await context.db.execute(
         paginate(statement, query, requests.created_at, requests.id, descending=descending)
     )
-    replies = [build_request_reply(row) for row in result.mappings()]
+    replies = [build_request_reply(row) for row in result.all()]
     return build_page(replies, query, lambda reply: (reply.created_at, reply.id))
 
 

@@ -1,6 +1,6 @@
 """Reads, updates and publishes requests, all in their one reply shape."""
 
-from collections.abc import Mapping
+from collections.abc import Iterable
 from datetime import timedelta
 from typing import Any
 
@@ -20,22 +20,20 @@ requests = ServiceRequest.__table__.columns
 users = User.__table__.columns
 
 # Table columns rather than mapped attributes: the queue is read often, and this skips the ORM.
-STORED_COLUMNS = [
+REPLY_COLUMNS = [
     *(column for column in requests if column.key in ServiceRequestReply.model_fields),
     requests.photo_id,
-]
-REPLY_COLUMNS = [
-    *STORED_COLUMNS,
     select(users.name).where(users.id == requests.assigned_to).label("assignee_name"),
     select(users.name).where(users.id == requests.accepted_by).label("accepted_by_name"),
 ]
 SELECT_REQUESTS = select(*REPLY_COLUMNS)
+REPLY_KEYS = SELECT_REQUESTS.selected_columns.keys()
 
 
-def build_request_reply(row: Mapping[Any, Any]) -> ServiceRequestReply:
-    """`row` holds `REPLY_COLUMNS`."""
+def build_request_reply(row: Iterable[Any]) -> ServiceRequestReply:
+    """`row` holds the values of `REPLY_COLUMNS`, in order."""
     now = get_now()
-    fields = dict(row)
+    fields = dict(zip(REPLY_KEYS, row, strict=True))
     photo_id, promised_at = fields["photo_id"], fields["promised_at"]
     is_rateable = fields["completed_at"] and fields["rating_stars"] is None
     fields.update(
@@ -58,7 +56,7 @@ async def update_requests(
         .returning(*REPLY_COLUMNS)
         .execution_options(synchronize_session=False)
     )
-    replies = [build_request_reply(row) for row in result.mappings()]
+    replies = [build_request_reply(row) for row in result]
     for reply in replies:
         emit_request(context, "request:updated", reply)
     return replies
