@@ -3,7 +3,7 @@ import type { CalendarEvent } from '@/services/queries/events';
 
 import {
   formatDate,
-  formatDateTime,
+  formatDateRange, formatDateTime,
   formatDay,
   formatTime,
   formatZonedTime,
@@ -50,4 +50,13 @@ export function formatEventTime(event: CalendarEvent): string {
   return isAllDay(event)
     ? `${formatDay(startAt)} – ${formatDay(getLastDate(event))}`
     : `${formatDay(startAt)}, ${formatTime(startAt)} – ${formatDateTime(endAt)}`;
+}
+
+/** "Wed 13 Jan", "2–5 Feb 2027" or "Every day". */
+export function formatEventDates(event: CalendarEvent): string {
+  if (event.recurrence === 'daily') return i18n.t('events:everyDay');
+  const lastDate = getLastDate(event);
+  return toPlainDate(event.startAt) === lastDate
+    ? formatDay(lastDate)
+    : formatDateRange(event.startAt, lastDate);
 }

@@ -29,10 +29,10 @@ interface BaliMapProps {
   selectedId?: string | null;
   origin?: MapOrigin;
   /** Asks the parent to replace `camera`. */
-  onZoomTo: (camera: MapCamera) => void;
+  onZoomTo?: (camera: MapCamera) => void;
   onCameraChange?: (camera: MapCamera) => void;
-  onPlacePress: (place: Place) => void;
-  onPress: (location: Coordinates) => void;
+  onPlacePress?: (place: Place) => void;
+  onPress?: (location: Coordinates) => void;
 }
 
 function buildLabelMarker({ kind, id, text, location, offset }: PositionedLabel): MapMarker {
@@ -90,7 +90,7 @@ export function BaliMap({
         isSelected={id === selectedId}
       />
     );
-    return { id, location, content, onPress: () => onPlacePress(place) };
+    return { id, location, content, onPress: () => onPlacePress?.(place) };
   }
 
   function buildClusterMarker(firstPlace: Place, count: number, location: Coordinates): MapMarker {
@@ -101,7 +101,7 @@ export function BaliMap({
       id: `cluster-${firstPlace.id}`,
       location,
       content: <ClusterPin label={t('cluster', { count })} count={count} />,
-      onPress: () => (canZoom ? onZoomTo({ center: location, zoom }) : onPlacePress(firstPlace)),
+      onPress: () => (canZoom ? onZoomTo?.({ center: location, zoom }) : onPlacePress?.(firstPlace)),
     };
   }
 
@@ -133,7 +133,7 @@ export function BaliMap({
         mapStyle={mapStyle}
         camera={camera}
         markers={markers}
-        onPress={onPress}
+        onPress={(location) => onPress?.(location)}
         onCameraChange={(changedCamera) => {
           setVisibleCamera(changedCamera);
           onCameraChange?.(changedCamera);

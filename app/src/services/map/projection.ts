@@ -1,5 +1,5 @@
 import type { Coordinates } from '../device/types';
-import type { Point } from './types';
+import type { MapCamera, Point } from './types';
 
 export const MIN_ZOOM = 7;
 export const MAX_ZOOM = 17;
@@ -29,6 +29,17 @@ export function unprojectPoint({ x, y }: Point, zoom: number): Coordinates {
   return {
     lat: Math.atan(Math.sinh(-y / scale)) / RADIANS_PER_DEGREE,
     lng: x / scale / RADIANS_PER_DEGREE,
+  };
+}
+
+/** Centres two locations, as close as keeps them within `span` points of each other. */
+export function fitCamera(first: Coordinates, second: Coordinates, span: Point): MapCamera {
+  const start = projectLocation(first, 0);
+  const end = projectLocation(second, 0);
+  const scale = Math.min(span.x / Math.abs(end.x - start.x), span.y / Math.abs(end.y - start.y));
+  return {
+    center: unprojectPoint({ x: (start.x + end.x) / 2, y: (start.y + end.y) / 2 }, 0),
+    zoom: Math.max(MIN_ZOOM, Math.min(Math.log2(scale), MAX_ZOOM)),
   };
 }
 

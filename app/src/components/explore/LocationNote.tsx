@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import type { LocationFailure } from '@/hooks/places/useExploreOrigin';
+import { useDevice } from '@/hooks/useDevice';
+
+interface LocationNoteProps {
+  failure: LocationFailure | undefined;
+  isLocating: boolean;
+  /** What the places are sorted from instead. */
+  homeName: string;
+}
+
+export function LocationNote({ failure, isLocating, homeName }: LocationNoteProps) {
+  const { t } = useTranslation('explore');
+  const { links } = useDevice();
+  if (isLocating) return <Banner tone="accent" icon="my-location" message={t('locating')} />;
+  if (!failure) return null;
+  return (
+    <Banner
+      tone="accent"
+      icon="location-off"
+      message={t(`locationNotes.${failure}`, { name: homeName })}
+      action={
+        failure === 'blocked' && (
+          <Button
+            label={t('openSettings')}
+            variant="text"
+            size="small"
+            onPress={() => void links.openAppSettings()}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import type { Page } from '@playwright/test';
+
+import { navigateTo } from '../support/fixtures';
+import { defineScreens } from '../support/screens';
+
+const openExplore = (page: Page) => navigateTo(page, 'Explore');
+const openEvents = (page: Page) => navigateTo(page, 'Events');
+const openPlaceEditors = (page: Page) => navigateTo(page, 'ManagePlaces');
+const openEventEditors = (page: Page) => navigateTo(page, 'ManageEvents');
+
+function pressButtons(...names: (string | RegExp)[]) {
+  return async (page: Page) => {
+    for (const name of names) await page.getByRole('button', { name }).first().click();
+  };
+}
+
+function searchPlaces(text: string, ...buttonNames: RegExp[]) {
+  return async (page: Page) => {
+    await pressButtons('Search places')(page);
+    await page.getByRole('searchbox').fill(text);
+    await pressButtons(...buttonNames)(page);
+  };
+}
+
+defineScreens('explore', [
+  { name: 'map', user: 'guest', open: openExplore, dataPath: /\/places$/ },
+  {
+    name: 'map-selection',
+    user: 'guest',
+    open: openExplore,
+    interact: pressButtons(/^Culture/, 'Map pin: Pura Goa Lawah'),
+  },
+  { name: 'search', user: 'guest', open: openExplore, interact: searchPlaces('pura') },
+  { name: 'search-empty', user: 'guest', open: openExplore, interact: searchPlaces('paris') },
+  {
+    name: 'place',
+    user: 'guest',
+    open: openExplore,
+    interact: searchPlaces('tanah lot', /^Pura Tanah Lot/),
+  },
+  { name: 'events', user: 'guest', open: openEvents, dataPath: /\/events$/ },
+  { name: 'event', user: 'guest', open: openEvents, interact: pressButtons(/Galungan/) },
+  { name: 'event-daily', user: 'guest', open: openEvents, interact: pressButtons(/Kecak/) },
+]);
+
+defineScreens('content', [
+  { name: 'tab', user: 'agent', open: (page) => navigateTo(page, 'Content') },
+  { name: 'places', user: 'agent', open: openPlaceEditors, dataPath: /\/places\/all$/ },
+  { name: 'place-editor', user: 'agent', open: openPlaceEditors, interact: pressButtons(/Balangan/) },
+  {
+    name: 'map-pin',
+    user: 'agent',
+    open: openPlaceEditors,
+    interact: pressButtons(/Balangan/, 'Pick on map'),
+  },
+  { name: 'events', user: 'agent', open: openEventEditors, dataPath: /\/events\/all$/ },
+  { name: 'event-editor', user: 'agent', open: openEventEditors, interact: pressButtons(/Kecak/) },
+]);
