@@ -1,0 +1,71 @@
+import { createFakeServer } from '@dev/testing/fakeServer';
+import { buildEvent } from '@dev/testing/fixtures/explore';
+import { buildPage } from '@dev/testing/fixtures/pages';
+import { renderTab, type RenderedApp } from '@dev/testing/renderApp';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+function findButton(name: string | RegExp) {
+  return screen.findByRole('button', { name });
+}
+
+async function openEditor(buttonName: string | RegExp = /Galungan/, event = buildEvent()) {
+  const server = createFakeServer();
+  server.reply('get', '/api/v1/events/all', buildPage([event]));
+  server.reply('post', '/api/v1/events', event);
+  server.reply('put', '/api/v1/events/{eventId}', event);
+  const app = await renderTab('Content', { role: 'agent', server });
+  await app.user.press(await findButton(/^Events/));
+  await app.user.press(await findButton(buttonName));
+  return app;
+}
+
+async function saveChanges({ user, server }: RenderedApp) {
+  await user.press(await findButton('Save'));
+  await screen.findByText('Saved');
+  return server.getRequests('put', '/api/v1/events/{eventId}')[0]?.body;
+}
+
+beforeEach(() => jest.setSystemTime(new Date('2027-01-10T20:00:00Z')));
+
+it("creates an all-day event on today's date in Bali", async () => {
+  const app = await openEditor('New event');
+  await app.user.paste(screen.getByLabelText('Title, English'), 'Kite festival');
+  await app.user.paste(screen.getByLabelText('Location name, English'), 'Sanur');
+
+  await saveChanges(app);
+
+  expect(app.server.getRequests('post', '/api/v1/events')[0]?.body).toMatchObject({
+    startAt: '2027-01-10T16:00:00.000Z',
+    endAt: '2027-01-11T16:00:00.000Z',
+    location: null,
+  });
+});
+
+it.each([
+  ['2027-01-12T16:00:00.000Z', '2027-01-13T16:00:00.000Z'],
+  ['2027-03-07T22:00:00.000Z', '2027-03-08T22:00:00.000Z'],
+])('keeps the interval from %s to %s when it is not edited', async (startAt, endAt) => {
+  const app = await openEditor(/Galungan/, buildEvent({ startAt, endAt }));
+
+  expect(await saveChanges(app)).toMatchObject({ startAt, endAt });
+});
+
+it('refuses an end before the start at its field', async () => {
+  const { user } = await openEditor('New event');
+  await user.press(await findButton(/^End date/));
+  fireEvent(screen.getByTestId('date-time-picker'), 'change', new Date('2027-01-05T04:00:00Z'));
+  const doneButton = screen.queryByRole('button', { name: 'Done' });
+  // Android's dialog has no Done button of ours.
+  if (doneButton) await user.press(doneButton);
+
+  await user.press(await findButton('Save'));
+
+  expect(await screen.findByText('The end must be after the start')).toBeOnTheScreen();
+});
+
+it('hides an event', async () => {
+  const app = await openEditor();
+  await app.user.press(screen.getByRole('switch', { name: /Visible to guests/ }));
+
+  expect(await saveChanges(app)).toMatchObject({ isHidden: true });
+});
