@@ -46,7 +46,12 @@ defineScreens('explore', [
 defineScreens('content', [
   { name: 'tab', user: 'agent', open: (page) => navigateTo(page, 'Content') },
   { name: 'places', user: 'agent', open: openPlaceEditors, dataPath: /\/places\/all$/ },
-  { name: 'place-editor', user: 'agent', open: openPlaceEditors, interact: pressButtons(/Balangan/) },
+  {
+    name: 'place-editor',
+    user: 'agent',
+    open: openPlaceEditors,
+    interact: pressButtons(/Balangan/),
+  },
   {
     name: 'map-pin',
     user: 'agent',

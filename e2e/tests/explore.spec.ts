@@ -112,7 +112,8 @@ test('a place that an agent adds with a photo reaches guests', async ({ openApp 
 
   const guestPage = await openApp('guest');
   const photoReply = guestPage.waitForResponse(
-    (response) => /\/places\/.+\/photo/.test(response.url()) && response.request().method() === 'GET',
+    (response) =>
+      /\/places\/.+\/photo/.test(response.url()) && response.request().method() === 'GET',
   );
   await navigateTo(guestPage, 'Explore');
   await searchPlaces(guestPage, 'medewi');

@@ -3,8 +3,10 @@ import { getServerTime } from '@/services/clock';
 import type { CalendarEvent } from '@/services/queries/events';
 
 import {
-  countDays, formatDate,
-  formatDateRange, formatDateTime,
+  countDays,
+  formatDate,
+  formatDateRange,
+  formatDateTime,
   formatDay,
   formatTime,
   formatZonedTime,

@@ -23,7 +23,12 @@ export function EventCard({ event }: { event: CalendarEvent }) {
       <XStack gap="$md" alignItems="center">
         <Thumbnail url={event.photo?.thumbnailUrl} artwork={event.artwork} icon="event" size="lg" />
         <YStack flex={1} gap="$xxs">
-          <XStack columnGap="$sm" flexWrap="wrap" alignItems="center" justifyContent="space-between">
+          <XStack
+            columnGap="$sm"
+            flexWrap="wrap"
+            alignItems="center"
+            justifyContent="space-between"
+          >
             <Text variant="labelStrong" color="$accent">
               {formatEventDates(event)}
             </Text>

@@ -41,7 +41,9 @@ export function ListSheet({
     .withTestId('list-sheet-drag')
     .activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .runOnJS(true)
-    .onChange(({ changeY }) => position.set(clamp(position.get() + changeY / collapsedOffset, 0, 1)))
+    .onChange(({ changeY }) =>
+      position.set(clamp(position.get() + changeY / collapsedOffset, 0, 1)),
+    )
     .onEnd(({ velocityY }) => {
       const shouldExpand = position.get() + (velocityY * FLICK_SECONDS) / collapsedOffset < 0.5;
       position.set(animateTo(shouldExpand ? 0 : 1));

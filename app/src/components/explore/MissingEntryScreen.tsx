@@ -18,7 +18,9 @@ export function MissingEntryScreen({ title, query }: MissingEntryScreenProps) {
   return (
     <Screen header={<StackHeader title={title} />}>
       <QueryState query={query} skeleton={<DetailSkeleton />}>
-        {() => <EmptyState icon="explore-off" title={t('notListed')} message={t('notListedHint')} />}
+        {() => (
+          <EmptyState icon="explore-off" title={t('notListed')} message={t('notListedHint')} />
+        )}
       </QueryState>
     </Screen>
   );

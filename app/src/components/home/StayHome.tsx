@@ -1,12 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { NextEventSection } from '@/components/events/NextEventSection';
 import { QuickRequests } from '@/components/requests/QuickRequests';
 import { StayStatusNotice } from '@/components/stays/StayStatusNotice';
 import { StaySwitcher } from '@/components/stays/StaySwitcher';
 import { HeroScreen } from '@/components/ui/HeroScreen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useProfile } from '@/hooks/account/useProfile';
+import { usePrefetchPlaces } from '@/hooks/places/usePlaces';
 import type { GuestStay } from '@/services/queries/stays';
 import { getPropertyArtwork } from '@/utils/stays';
 
@@ -19,6 +21,7 @@ export function StayHome({ stay }: { stay: GuestStay }) {
   const { t } = useTranslation('requests');
   const queryClient = useQueryClient();
   const [firstName] = useProfile().name.split(' ');
+  usePrefetchPlaces();
 
   return (
     <HeroScreen
@@ -42,6 +45,7 @@ export function StayHome({ stay }: { stay: GuestStay }) {
         }
       />
       <ServiceGrid />
+      <NextEventSection />
       <StayLinks stay={stay} />
     </HeroScreen>
   );

@@ -20,6 +20,11 @@ const CATEGORY_TILES = CATEGORIES.map((category): HomeTile => ({
 export const HOME_TILES: HomeTile[] = [
   ...CATEGORY_TILES,
   {
+    icon: 'explore',
+    getLabel: (t) => t('tabs.explore'),
+    openScreen: (navigation) => navigation.navigate('Tabs', { screen: 'Explore' }),
+  },
+  {
     icon: 'receipt-long',
     getLabel: (t) => t('requests:title'),
     openScreen: (navigation) => navigation.navigate('Tabs', { screen: 'Requests' }),

@@ -101,7 +101,8 @@ export function BaliMap({
       id: `cluster-${firstPlace.id}`,
       location,
       content: <ClusterPin label={t('cluster', { count })} count={count} />,
-      onPress: () => (canZoom ? onZoomTo?.({ center: location, zoom }) : onPlacePress?.(firstPlace)),
+      onPress: () =>
+        canZoom ? onZoomTo?.({ center: location, zoom }) : onPlacePress?.(firstPlace),
     };
   }
 

@@ -26,7 +26,11 @@ export function PlaceMapCard({ place, home }: { place: Place; home: HomeOrigin }
           camera={camera}
           places={[place]}
           selectedId={place.id}
-          origin={{ location: home.location, label: t(`origins.${home.kind}.marker`), icon: 'home' }}
+          origin={{
+            location: home.location,
+            label: t(`origins.${home.kind}.marker`),
+            icon: 'home',
+          }}
         />
       </YStack>
       <YStack position="absolute" left="$lg" bottom="$sm">

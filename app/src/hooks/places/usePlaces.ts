@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, usePrefetchQuery, useQuery } from '@tanstack/react-query';
 
 import { api } from '@/services/api/client';
 import { resolvePhotoId } from '@/services/api/media';
@@ -10,6 +10,11 @@ export type PlaceDraft = Omit<Schema<'PlaceInput'>, 'photoId'> & { photoUrl: str
 
 export function usePlaces() {
   return useQuery(placeListQuery);
+}
+
+/** Caches the places early, so that Explore works offline before its first visit. */
+export function usePrefetchPlaces(): void {
+  usePrefetchQuery(placeListQuery);
 }
 
 export function useAllPlaces() {

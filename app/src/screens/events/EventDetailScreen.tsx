@@ -34,7 +34,8 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>) {
   const query = useEvents();
   const occurrences = query.data?.filter(({ id }) => id === route.params.eventId) ?? [];
   // The start changes when an agent moves the event.
-  const event = occurrences.find(({ startAt }) => startAt === route.params.startAt) ?? occurrences[0];
+  const event =
+    occurrences.find(({ startAt }) => startAt === route.params.startAt) ?? occurrences[0];
   if (!event) return <MissingEntryScreen title={t('title')} query={query} />;
 
   const { location } = event;

@@ -33,7 +33,9 @@ export function PlaceDetailScreen({ route }: ScreenProps<'PlaceDetail'>) {
       url={place.photo?.url}
       artwork={place.artwork}
       leading={<BackButton />}
-      trailing={<ShareButton lines={[place.name, description, formatCoordinates(place.location)]} />}
+      trailing={
+        <ShareButton lines={[place.name, description, formatCoordinates(place.location)]} />
+      }
       caption={
         <YStack gap="$xxs">
           <Text role="heading" variant="display" color="$onArtwork" numberOfLines={3}>

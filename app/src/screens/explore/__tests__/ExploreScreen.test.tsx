@@ -15,7 +15,12 @@ const PLACES = [
   buildPlace({ id: 'pool', name: "Angel's Billabong", location: { lat: -8.7335, lng: 115.449 } }),
   buildPlace({ id: 'arch', name: 'Broken Beach', location: { lat: -8.7328, lng: 115.4508 } }),
 ];
-const ORDER_FROM_VILLA = ['Tegenungan Waterfall', 'Kuta Beach', "Angel's Billabong", 'Broken Beach'];
+const ORDER_FROM_VILLA = [
+  'Tegenungan Waterfall',
+  'Kuta Beach',
+  "Angel's Billabong",
+  'Broken Beach',
+];
 
 interface PhoneState {
   permission?: PermissionStatus;

@@ -12,7 +12,10 @@ it('keeps the cached list when the server answers 304 to its ETag', async () => 
 it('takes a changed list with its new ETag', async () => {
   const response = new Response('', { headers: { ETag: '"second"' } });
 
-  const list = await fetchTaggedList(CACHED, async () => ({ response, data: { items: ['Sanur'] } }));
+  const list = await fetchTaggedList(CACHED, async () => ({
+    response,
+    data: { items: ['Sanur'] },
+  }));
 
   expect(list).toEqual({ etag: '"second"', items: ['Sanur'] });
 });

@@ -60,7 +60,9 @@ it('takes the selected place out of its cluster', () => {
 it('leaves out places beyond the edges', () => {
   const camera = { center: UBUD, zoom: 15 };
 
-  expect(computeMapLayout({ ...ISLAND_VIEW, camera, places: [buildPlace('a')] }).groups).toEqual([]);
+  expect(computeMapLayout({ ...ISLAND_VIEW, camera, places: [buildPlace('a')] }).groups).toEqual(
+    [],
+  );
 });
 
 it("moves a town's label from under a pin", () => {
