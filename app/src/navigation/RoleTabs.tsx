@@ -19,13 +19,13 @@ function renderTabBar(props: BottomTabBarProps) {
 
 interface BadgeObserverProps {
   name: TabName;
+  useBadgeCount?: () => number;
   onChange: (name: TabName, count: number) => void;
 }
 
 /** Runs a tab's badge hook outside the tab's screen, which mounts only at its first visit. */
-function BadgeObserver({ name, onChange }: BadgeObserverProps) {
-  const getBadgeCount = registry.tabs[name]?.useBadgeCount;
-  const count = getBadgeCount?.() ?? 0;
+function BadgeObserver({ name, useBadgeCount = () => 0, onChange }: BadgeObserverProps) {
+  const count = useBadgeCount();
   useEffect(() => onChange(name, count), [name, count, onChange]);
   return null;
 }
@@ -62,7 +62,12 @@ export function RoleTabs() {
         ))}
       </Tab.Navigator>
       {tabNames.map((name) => (
-        <BadgeObserver key={name} name={name} onChange={setBadgeCount} />
+        <BadgeObserver
+          key={name}
+          name={name}
+          useBadgeCount={registry.tabs[name]?.useBadgeCount}
+          onChange={setBadgeCount}
+        />
       ))}
     </>
   );

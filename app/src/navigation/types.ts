@@ -61,7 +61,6 @@ export interface FeatureRoutes {
 }
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- this types `useNavigation()`.
   namespace ReactNavigation {
     interface RootParamList extends RouteParams {}
   }
