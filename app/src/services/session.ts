@@ -9,6 +9,7 @@ import {
   setProfile,
   useProfileStore,
   useSessionStore,
+  type EndReason,
   type Profile,
 } from '@/stores/session.store';
 
@@ -60,8 +61,8 @@ export function eraseSessionData(): void {
   ]).catch(reportError);
 }
 
-function forgetUser(userId: string | null): void {
-  clearSession('signedOut');
+function forgetUser(userId: string | null, endReason: EndReason): void {
+  clearSession(endReason);
   deleteEntries((entry) => entry.userId === userId);
   clearUserStores();
   setIntent(null);
@@ -70,7 +71,7 @@ function forgetUser(userId: string | null): void {
 /** Works offline too: the phone forgets the token, and the server's row then expires unused. */
 export function signOut(): void {
   const authorization = getAuthorization(getToken());
-  forgetUser(getUserId());
+  forgetUser(getUserId(), 'signedOut');
   api.POST('/api/v1/auth/sign-out', authorization).catch(() => undefined);
 }
 
@@ -78,5 +79,5 @@ export async function deleteAccount(): Promise<void> {
   const userId = getUserId();
   // The server closes the socket first, which can end the session before this reply arrives.
   await api.DELETE('/api/v1/me', getAuthorization(getToken()));
-  forgetUser(userId);
+  forgetUser(userId, 'accountDeleted');
 }

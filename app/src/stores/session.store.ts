@@ -6,10 +6,12 @@ import { createPersistedStore } from './persisted-store';
 
 export type Profile = Schema<'ProfileReply'>;
 
+export type EndReason = 'signedOut' | 'expired' | 'accountDeleted';
+
 interface SessionState {
   token: string | null;
-  /** Why the last session ended. Sign in explains `expired`. */
-  endReason: 'signedOut' | 'expired' | null;
+  /** Why the last session ended. Sign in shows it. */
+  endReason: EndReason | null;
 }
 
 /** The token's only durable copy is in secure storage. */
@@ -37,6 +39,6 @@ export function setProfile(profile: Profile): void {
 }
 
 /** `services/session.ts` reacts by closing the socket and erasing the user's data. */
-export function clearSession(endReason: 'signedOut' | 'expired'): void {
+export function clearSession(endReason: EndReason): void {
   useSessionStore.setState({ token: null, endReason });
 }

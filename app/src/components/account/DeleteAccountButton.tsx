@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { showToast } from '@/components/ui/Toast';
 import { useDeleteAccount } from '@/hooks/account/useAccountMutations';
 
 export function DeleteAccountButton() {
   const { t } = useTranslation('account');
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useDeleteAccount(() => showToast({ message: t('deletion.done') }));
+  const deletion = useDeleteAccount();
 
   function openConfirmation() {
     deletion.reset();

@@ -11,6 +11,6 @@ export function useSyncProfile() {
   return useMutation({ mutationFn: syncProfile });
 }
 
-export function useDeleteAccount(onDeleted: () => void) {
-  return useMutation({ mutationFn: deleteAccount, onSuccess: onDeleted });
+export function useDeleteAccount() {
+  return useMutation({ mutationFn: deleteAccount });
 }

@@ -39,7 +39,6 @@ export const account = defineNamespace({
       message:
         'This erases your name, contact details, notes and photos. Amounts and stars stay, without your name. It cannot be undone.',
       confirm: 'Delete my account',
-      done: 'Your account has been deleted',
     },
     version: 'Tamiu {{version}}',
   },
@@ -82,7 +81,6 @@ export const account = defineNamespace({
       message:
         'Nama, kontak, catatan, dan foto Anda akan dihapus. Nominal dan bintang tetap tersimpan tanpa nama Anda. Tindakan ini tidak dapat dibatalkan.',
       confirm: 'Hapus akun saya',
-      done: 'Akun Anda telah dihapus',
     },
     version: 'Tamiu {{version}}',
   },

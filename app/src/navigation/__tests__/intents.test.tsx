@@ -19,8 +19,8 @@ registry.notifications.profile_changed = (getValue) => ({
 });
 
 function openUrl(url: string) {
-  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall!;
-  act(() => listener({ url }));
+  const { calls } = jest.mocked(Linking.addEventListener).mock;
+  act(() => calls.forEach(([, listener]) => listener({ url })));
 }
 
 function waitForRoute(name: string) {
