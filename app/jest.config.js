@@ -27,7 +27,8 @@ function createProject(platform) {
       '^@assets/(.*)$': '<rootDir>/assets/$1',
       '^@dev/(.*)$': '<rootDir>/dev/$1',
     },
-    fakeTimers: { enableGlobally: true },
+    // React's scheduler captures setImmediate at import, and Testing Library then replaces the clock.
+    fakeTimers: { enableGlobally: true, doNotFake: ['setImmediate'] },
     clearMocks: true,
   };
 }

@@ -34,7 +34,7 @@ export function EmptyState({
   return (
     <YStack flexGrow={1} paddingVertical="$xxl" gap="$xl" justifyContent="center">
       <YStack paddingHorizontal="$xxl" gap="$sm" alignItems="center">
-        {artwork && <Image source={ARTWORK[artwork]} style={styles.artwork} />}
+        {artwork && <Image alt="" source={ARTWORK[artwork]} style={styles.artwork} />}
         <YStack
           marginTop={artwork ? -(discSize.xxl / 2 + space.lg) : 0}
           padding="$inline"

@@ -4,9 +4,10 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { XStack, YStack } from 'tamagui';
 
-import { applyAlpha, heroHeight, space, usePalette } from '@/theme';
+import { applyAlpha, space, usePalette, type heroHeight } from '@/theme';
 
 import { Photo, type PhotoSource } from './Photo';
+import { useHeroHeight } from './useHeroHeight';
 
 const TOP_SCRIM_HEIGHT = 88;
 /** An uploaded photo can be brighter than the artwork, so its scrim is darker. */
@@ -31,13 +32,14 @@ export function Hero({
   children,
 }: HeroProps) {
   const insets = useSafeAreaInsets();
+  const minHeight = useHeroHeight(height);
   const { scrim } = usePalette();
   const cornerRadius = isRounded ? '$sheet' : '$none';
   const captionAlpha = CAPTION_SCRIM_ALPHA[url ? 'photo' : 'artwork'];
 
   return (
     <YStack
-      minHeight={heroHeight[height]}
+      minHeight={minHeight}
       paddingTop={insets.top}
       justifyContent="space-between"
       overflow="hidden"

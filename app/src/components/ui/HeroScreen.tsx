@@ -5,12 +5,13 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { YStack } from 'tamagui';
 
-import { heroHeight, radius, size } from '@/theme';
+import { radius, size } from '@/theme';
 
 import { Hero, type HeroProps } from './Hero';
 import { OfflineBanner } from './OfflineBanner';
 import { Screen } from './Screen';
 import { ScrollBody } from './ScrollBody';
+import { useHeroHeight } from './useHeroHeight';
 import type { RefreshHandler } from './useRefreshControl';
 
 interface HeroScreenProps extends Omit<HeroProps, 'children' | 'isRounded'> {
@@ -37,7 +38,7 @@ export function HeroScreen({
   const isFocused = useIsFocused();
   const [isPastHero, setIsPastHero] = useState(false);
   const isSheet = variant === 'sheet';
-  const heroScrollDistance = heroHeight[height] - insets.top - size.actionBar;
+  const heroScrollDistance = useHeroHeight(height) - insets.top - size.actionBar;
 
   return (
     <Screen footer={footer}>
