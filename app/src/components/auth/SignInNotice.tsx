@@ -10,7 +10,8 @@ export function SignInNotice() {
   const endReason = useSessionStore((state) => state.endReason);
   const hasIntent = useIntentStore(({ intent }) => intent !== null);
 
-  if (endReason === 'accountDeleted') return <Banner tone="success" message={t('accountDeleted')} />;
+  if (endReason === 'accountDeleted')
+    return <Banner tone="success" message={t('accountDeleted')} />;
   if (endReason === 'expired') return <Banner tone="info" message={t('sessionExpired')} />;
   return hasIntent ? <Banner tone="info" message={t('linkWaiting')} /> : null;
 }
