@@ -49,7 +49,6 @@ export const analytics = defineNamespace({
     channels: 'Requests by channel',
     tags: 'What ratings mention',
     comments: 'Recent comments',
-    stars: '{{stars}} of 5 stars',
   },
   id: {
     title: 'Analitik',
@@ -99,6 +98,5 @@ export const analytics = defineNamespace({
     channels: 'Permintaan per saluran',
     tags: 'Yang disebut dalam penilaian',
     comments: 'Komentar terbaru',
-    stars: '{{stars}} dari 5 bintang',
   },
 });
