@@ -46,8 +46,7 @@ async def start_deployment(**setting_overrides: Any) -> AsyncIterator[Deployment
             database_url=await exit_stack.enter_async_context(create_temporary_database()),
             media_directory=directory / "media",
             port=find_free_port(),
-            browser_origin_pattern=None,
-            **setting_overrides,
+            **{"browser_origin_pattern": None, **setting_overrides},
         )
         runtime = Runtime(settings, build_adapters(settings))
         exit_stack.push_async_callback(runtime.engine.dispose)
