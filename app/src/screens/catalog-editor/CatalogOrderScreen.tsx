@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import { EditableCatalogGate } from '@/components/catalog-editor/EditableCatalogGate';
+import { CatalogOrderForm } from '@/forms/catalog-order/catalog-order.form';
+import { useMembership } from '@/hooks/account/useWorkspace';
+import { useReorderCatalog } from '@/hooks/catalog/useCatalogEditor';
+import type { ScreenProps } from '@/navigation/types';
+
+export function CatalogOrderScreen({ route, navigation }: ScreenProps<'CatalogOrder'>) {
+  const { t } = useTranslation('catalogEditor');
+  const reordering = useReorderCatalog(useMembership().propertyId);
+  return (
+    <EditableCatalogGate title={t('order.title')}>
+      {({ items }) => (
+        <CatalogOrderForm
+          items={items.filter(({ category }) => category === route.params.category)}
+          onSubmit={async ({ itemIds }) => {
+            await reordering.mutateAsync(itemIds);
+            navigation.goBack();
+          }}
+        />
+      )}
+    </EditableCatalogGate>
+  );
+}

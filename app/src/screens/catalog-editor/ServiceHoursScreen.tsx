@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import { EditableCatalogGate } from '@/components/catalog-editor/EditableCatalogGate';
+import { ServiceHoursForm } from '@/forms/service-hours/service-hours.form';
+import { useMembership } from '@/hooks/account/useWorkspace';
+import { useSaveServiceHours } from '@/hooks/catalog/useCatalogEditor';
+import type { ScreenProps } from '@/navigation/types';
+
+export function ServiceHoursScreen({ route, navigation }: ScreenProps<'ServiceHours'>) {
+  const { t } = useTranslation('catalogEditor');
+  const { category } = route.params;
+  const saving = useSaveServiceHours(useMembership().propertyId, category);
+  return (
+    <EditableCatalogGate title={t('hours.title')}>
+      {({ serviceHours }) => (
+        <ServiceHoursForm
+          category={category}
+          hours={serviceHours.find((hours) => hours.category === category)}
+          onSubmit={async (hours) => {
+            await saving.mutateAsync(hours);
+            navigation.goBack();
+          }}
+        />
+      )}
+    </EditableCatalogGate>
+  );
+}

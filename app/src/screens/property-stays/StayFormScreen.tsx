@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+
+import { QueryState } from '@/components/ui/QueryState';
+import { Screen } from '@/components/ui/Screen';
+import { DetailSkeleton } from '@/components/ui/Skeleton';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { StayForm } from '@/forms/stay/stay.form';
+import { useMembership } from '@/hooks/account/useWorkspace';
+import { useCreateStay, useStay, useUpdateStay } from '@/hooks/stays/usePropertyStays';
+import type { ScreenProps } from '@/navigation/types';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+function NewStay() {
+  const navigation = useAppNavigation();
+  const { propertyId, propertyName } = useMembership();
+  const creation = useCreateStay(propertyId);
+  return (
+    <StayForm
+      propertyName={propertyName}
+      onSubmit={async (values) => {
+        const { id } = await creation.mutateAsync(values);
+        navigation.replace('StayDetail', { stayId: id });
+      }}
+    />
+  );
+}
+
+function ExistingStay({ stayId }: { stayId: string }) {
+  const { t } = useTranslation('propertyStays');
+  const navigation = useAppNavigation();
+  const { propertyName } = useMembership();
+  const query = useStay(stayId);
+  const update = useUpdateStay(stayId);
+
+  if (!query.data) {
+    return (
+      <Screen header={<StackHeader title={t('detail.edit')} />}>
+        <QueryState query={query} skeleton={<DetailSkeleton />}>
+          {() => null}
+        </QueryState>
+      </Screen>
+    );
+  }
+  return (
+    <StayForm
+      stay={query.data}
+      propertyName={propertyName}
+      onSubmit={async (values) => {
+        await update.mutateAsync(values);
+        navigation.goBack();
+      }}
+    />
+  );
+}
+
+export function StayFormScreen({ route }: ScreenProps<'StayForm'>) {
+  const { stayId } = route.params;
+  return stayId ? <ExistingStay stayId={stayId} /> : <NewStay />;
+}
