@@ -4,7 +4,7 @@ import { i18n } from '@/i18n';
 
 export const EMPTY_LOCALIZED_TEXT = { en: '', id: '' };
 
-function createLocalizedSchema(maxLength: number) {
+export function createLocalizedSchema(maxLength: number) {
   const translation = z.string().trim().max(maxLength);
   return z.object({ en: translation, id: translation });
 }

@@ -7,14 +7,16 @@ import { Text } from '@/components/ui/Text';
 import { useDevice } from '@/hooks/useDevice';
 import type { GuestStay } from '@/services/queries/stays';
 
-export function StayInvitationCard({ stay }: { stay: GuestStay }) {
+interface StayInvitationCardProps {
+  stay: Pick<GuestStay, 'code' | 'joinUrl'>;
+  explanation: string;
+  /** The text to share. */
+  invitation: string;
+}
+
+export function StayInvitationCard({ stay, explanation, invitation }: StayInvitationCardProps) {
   const { t } = useTranslation('stay');
   const { links } = useDevice();
-  const invitation = t('members.invitation', {
-    property: stay.property.name,
-    code: stay.code,
-    url: stay.joinUrl,
-  });
   return (
     <Card>
       <QrCode value={stay.joinUrl} label={t('members.qrLabel')} />
@@ -22,7 +24,7 @@ export function StayInvitationCard({ stay }: { stay: GuestStay }) {
         {stay.code}
       </Text>
       <Text variant="bodySmall" color="$textSecondary" textAlign="center">
-        {t('members.explanation')}
+        {explanation}
       </Text>
       <Button
         label={t('members.share')}

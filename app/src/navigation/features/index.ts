@@ -1,8 +1,10 @@
 export { accountRoutes } from './account';
 export { authRoutes } from './auth';
+export { catalogEditorRoutes } from './catalog-editor';
 export { contentRoutes } from './content';
 export { exploreRoutes } from './explore';
 export { guestRequestRoutes } from './guest-requests';
 export { guestStayRoutes } from './guest-stay';
 export { partnerRoutes } from './partners';
+export { propertyStayRoutes } from './property-stays';
 export { teamRoutes } from './team';
