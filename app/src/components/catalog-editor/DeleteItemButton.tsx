@@ -7,7 +7,13 @@ import { useDeleteCatalogItem } from '@/hooks/catalog/useCatalogEditor';
 import { localizeText } from '@/i18n';
 import type { CatalogItem } from '@/services/queries/catalog';
 
-export function DeleteItemButton({ item, onDeleted }: { item: CatalogItem; onDeleted: () => void }) {
+export function DeleteItemButton({
+  item,
+  onDeleted,
+}: {
+  item: CatalogItem;
+  onDeleted: () => void;
+}) {
   const { t } = useTranslation(['catalogEditor', 'common']);
   const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useDeleteCatalogItem(item.id);

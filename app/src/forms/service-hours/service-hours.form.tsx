@@ -49,7 +49,12 @@ export function ServiceHoursForm({ category, hours, onSubmit }: ServiceHoursForm
       {isLimited && (
         <FieldRow>
           <DateTimeField control={control} name="opensAt" mode="time" label={t('hours.opensAt')} />
-          <DateTimeField control={control} name="closesAt" mode="time" label={t('hours.closesAt')} />
+          <DateTimeField
+            control={control}
+            name="closesAt"
+            mode="time"
+            label={t('hours.closesAt')}
+          />
         </FieldRow>
       )}
       {isLimited && closesAt < opensAt && (

@@ -35,7 +35,10 @@ function getDefaultValues(stay: Stay | undefined): StayValues {
 
 export function StayForm({ stay, propertyName, onSubmit }: StayFormProps) {
   const { t } = useTranslation(['propertyStays', 'common']);
-  const form = useForm({ resolver: zodResolver(staySchema), defaultValues: getDefaultValues(stay) });
+  const form = useForm({
+    resolver: zodResolver(staySchema),
+    defaultValues: getDefaultValues(stay),
+  });
   const { control } = form;
   const occupancy = useWatch({ control, name: ['checkIn', 'checkOut', 'room'] });
   const [checkIn, checkOut] = occupancy;

@@ -72,7 +72,8 @@ export const propertyStays = defineNamespace({
     rotate: {
       title: 'Issue a new code',
       hint: 'If the code reached the wrong person',
-      message: '{{code}} and its QR stop working. Guests who have already joined keep their access.',
+      message:
+        '{{code}} and its QR stop working. Guests who have already joined keep their access.',
       confirm: 'Issue new code',
       done: 'The new code is {{code}}',
     },
@@ -94,7 +95,8 @@ export const propertyStays = defineNamespace({
       active: 'Belum ada tamu menginap',
       pending: 'Belum ada kedatangan',
       ended: 'Belum ada riwayat',
-      manager: 'Tambahkan masa inap untuk tiap reservasi. Dengan kodenya, tamu memesan dari ponsel.',
+      manager:
+        'Tambahkan masa inap untuk tiap reservasi. Dengan kodenya, tamu memesan dari ponsel.',
       staff: 'Masa inap tampil di sini setelah ditambahkan manajer Anda.',
       endedMessage: 'Masa inap pindah ke sini setelah check-out, beserta tagihannya.',
     },
@@ -157,7 +159,8 @@ export const propertyStays = defineNamespace({
     rotate: {
       title: 'Buat kode baru',
       hint: 'Jika kode sampai ke orang yang salah',
-      message: '{{code}} dan QR-nya tidak berlaku lagi. Tamu yang sudah bergabung tetap punya akses.',
+      message:
+        '{{code}} dan QR-nya tidak berlaku lagi. Tamu yang sudah bergabung tetap punya akses.',
       confirm: 'Ganti kode',
       done: 'Kode barunya {{code}}',
     },
@@ -165,7 +168,8 @@ export const propertyStays = defineNamespace({
       title: 'Akhiri masa inap',
       hint: 'Untuk check-out lebih awal atau pembatalan',
       confirmTitle: 'Akhiri masa inap di kamar {{room}}?',
-      message: 'Tamu tidak dapat memesan lagi dan kodenya tidak berlaku. Ini tidak dapat diurungkan.',
+      message:
+        'Tamu tidak dapat memesan lagi dan kodenya tidak berlaku. Ini tidak dapat diurungkan.',
       openRequests_one: '{{count}} permintaan masih berjalan dan tetap ada di antrean.',
       openRequests_other: '{{count}} permintaan masih berjalan dan tetap ada di antrean.',
       charges: 'Perlu dibayar',

@@ -22,7 +22,17 @@ export function StayMembersScreen() {
         return (
           <Screen header={<StackHeader title={t('members.title')} subtitle={stay.property.name} />}>
             <ScrollBody>
-              {stay.status !== 'ended' && <StayInvitationCard stay={stay} explanation={t('members.explanation')} invitation={t('members.invitation', { property: stay.property.name, code: stay.code, url: stay.joinUrl })} />}
+              {stay.status !== 'ended' && (
+                <StayInvitationCard
+                  stay={stay}
+                  explanation={t('members.explanation')}
+                  invitation={t('members.invitation', {
+                    property: stay.property.name,
+                    code: stay.code,
+                    url: stay.joinUrl,
+                  })}
+                />
+              )}
               <SectionHeader title={t('members.section')} />
               <ListGroup>
                 {stay.members.map((member) => (
