@@ -30,6 +30,7 @@ defineScreens('explore', [
     open: openExplore,
     interact: pressButtons(/^Culture/, 'Map pin: Pura Goa Lawah'),
   },
+  { name: 'map-location-denied', user: 'guest', open: openExplore, interact: pressButtons('Near me') },
   { name: 'search', user: 'guest', open: openExplore, interact: searchPlaces('pura') },
   { name: 'search-empty', user: 'guest', open: openExplore, interact: searchPlaces('paris') },
   {
@@ -37,6 +38,15 @@ defineScreens('explore', [
     user: 'guest',
     open: openExplore,
     interact: searchPlaces('tanah lot', /^Pura Tanah Lot/),
+  },
+  {
+    name: 'place-map',
+    user: 'guest',
+    open: openExplore,
+    async interact(page) {
+      await searchPlaces('tanah lot', /^Pura Tanah Lot/)(page);
+      await page.getByText('GSHHG').last().scrollIntoViewIfNeeded();
+    },
   },
   { name: 'events', user: 'guest', open: openEvents, dataPath: /\/events$/ },
   { name: 'event', user: 'guest', open: openEvents, interact: pressButtons(/Galungan/) },

@@ -9,7 +9,6 @@ export const MAJOR_TOWNS = [
   { name: 'Kuta', lat: -8.7233, lng: 115.1723 },
   { name: 'Tabanan', lat: -8.5413, lng: 115.1252 },
   { name: 'Semarapura', lat: -8.5346, lng: 115.4022 },
-  { name: 'Sampalan', lat: -8.6736, lng: 115.5586 },
   { name: 'Nusa Dua', lat: -8.8005, lng: 115.2334 },
   { name: 'Lovina', lat: -8.1493, lng: 115.04 },
   { name: 'Bangli', lat: -8.4542, lng: 115.3545 },
@@ -20,6 +19,7 @@ export const MAJOR_TOWNS = [
 ];
 
 export const MINOR_TOWNS = [
+  { name: 'Sampalan', lat: -8.6736, lng: 115.5586 },
   { name: 'Abang', lat: -8.3866, lng: 115.6013 },
   { name: 'Banjar', lat: -8.19, lng: 114.9675 },
   { name: 'Batubulan', lat: -8.6238, lng: 115.262 },

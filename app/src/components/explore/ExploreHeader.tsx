@@ -45,7 +45,7 @@ export function ExploreHeader({
     >
       <LinearGradient
         colors={[mapWater, mapWater, applyAlpha(mapWater, 0)]}
-        locations={[0, 0.6, 1]}
+        locations={[0, 0.75, 1]}
         style={StyleSheet.absoluteFill}
       />
       <YStack position="relative">

@@ -6,7 +6,7 @@ import type { Origin } from '@/hooks/places/useExploreOrigin';
 import type { MapCamera } from '@/services/map/types';
 import type { Place } from '@/services/queries/places';
 
-const REGION_ZOOM = 8.5;
+const REGION_ZOOM = 8.3;
 const NEIGHBOURHOOD_ZOOM = 11;
 
 interface ExploreMapProps {

@@ -93,36 +93,50 @@ export function BaliMap({
     return { id, location, content, onPress: () => onPlacePress?.(place) };
   }
 
-  function buildClusterMarker(firstPlace: Place, count: number, location: Coordinates): MapMarker {
-    const zoom = Math.min(visibleCamera.zoom + CLUSTER_ZOOM_STEP, MAX_ZOOM);
+  function openCluster(firstPlace: Place, center: Coordinates) {
     // Neighbours a few metres apart stay clustered at the closest zoom.
-    const canZoom = Math.round(visibleCamera.zoom) < MAX_ZOOM;
+    if (Math.round(visibleCamera.zoom) >= MAX_ZOOM) return onPlacePress?.(firstPlace);
+    onZoomTo?.({ center, zoom: Math.min(visibleCamera.zoom + CLUSTER_ZOOM_STEP, MAX_ZOOM) });
+  }
+
+  function buildClusterMarker(firstPlace: Place, count: number): MapMarker {
+    const { id, location, category } = firstPlace;
+    const icon = PLACE_CATEGORY_ICONS[category];
     return {
-      id: `cluster-${firstPlace.id}`,
+      id: `cluster-${id}`,
       location,
-      content: <ClusterPin label={t('cluster', { count })} count={count} />,
-      onPress: () =>
-        canZoom ? onZoomTo?.({ center: location, zoom }) : onPlacePress?.(firstPlace),
+      content: <ClusterPin label={t('cluster', { count })} count={count} icon={icon} />,
+      onPress: () => openCluster(firstPlace, location),
     };
   }
 
+  function buildOriginMarkers({ location, label, icon }: MapOrigin): MapMarker[] {
+    const marker = { id: 'origin', location, content: <OriginMarker label={label} icon={icon} /> };
+    const [firstPlace] = coveredPlaces;
+    if (!firstPlace) return [marker];
+    const count = coveredPlaces.length;
+    return [
+      marker,
+      {
+        id: 'origin-cluster',
+        location,
+        offset: COVERED_CLUSTER_OFFSET,
+        content: <ClusterPin label={t('cluster', { count })} count={count} />,
+        onPress: () => openCluster(firstPlace, location),
+      },
+    ];
+  }
+
   // Later markers are drawn on top, and the selected place is the first group.
-  const markers = labels.map(buildLabelMarker);
-  if (origin) {
-    const { location, ...markerProps } = origin;
-    markers.push({ id: 'origin', location, content: <OriginMarker {...markerProps} /> });
-    if (coveredPlaces[0]) {
-      const marker = buildClusterMarker(coveredPlaces[0], coveredPlaces.length, location);
-      markers.push({ ...marker, offset: COVERED_CLUSTER_OFFSET });
-    }
-  }
-  for (const [place, ...others] of [...groups].reverse()) {
-    markers.push(
-      others.length === 0
-        ? buildPinMarker(place)
-        : buildClusterMarker(place, others.length + 1, place.location),
-    );
-  }
+  const markers = [
+    ...labels.map(buildLabelMarker),
+    ...(origin ? buildOriginMarkers(origin) : []),
+    ...groups
+      .map((group) =>
+        group.length === 1 ? buildPinMarker(group[0]) : buildClusterMarker(group[0], group.length),
+      )
+      .reverse(),
+  ];
 
   return (
     <YStack

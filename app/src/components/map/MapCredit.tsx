@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { YStack } from 'tamagui';
 
 import { Text } from '@/components/ui/Text';
 
@@ -6,8 +7,10 @@ import { Text } from '@/components/ui/Text';
 export function MapCredit() {
   const { t } = useTranslation('map');
   return (
-    <Text variant="caption" color="$mapLabel">
-      {t('credit')}
-    </Text>
+    <YStack paddingHorizontal="$inline" borderRadius="$pill" backgroundColor="$background">
+      <Text variant="caption" color="$textSecondary">
+        {t('credit')}
+      </Text>
+    </YStack>
   );
 }

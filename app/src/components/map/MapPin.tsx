@@ -11,10 +11,11 @@ interface PinDiscProps {
   label: string;
   fill: ColorToken;
   isSelected?: boolean;
+  badge?: ReactNode;
   children: ReactNode;
 }
 
-function PinDisc({ label, fill, isSelected = false, children }: PinDiscProps) {
+function PinDisc({ label, fill, isSelected = false, badge, children }: PinDiscProps) {
   const diameter = isSelected ? discSize.md : PIN_SIZE;
   return (
     <YStack
@@ -41,6 +42,7 @@ function PinDisc({ label, fill, isSelected = false, children }: PinDiscProps) {
       >
         {children}
       </YStack>
+      {badge}
     </YStack>
   );
 }
@@ -63,12 +65,46 @@ export function MapPin({ label, icon, isSelected }: MapPinProps) {
   );
 }
 
-export function ClusterPin({ label, count }: { label: string; count: number }) {
+interface ClusterPinProps {
+  label: string;
+  count: number;
+  /** With an icon, the count moves to the pin's corner. */
+  icon?: IconName;
+}
+
+export function ClusterPin({ label, count, icon }: ClusterPinProps) {
+  const countText = (
+    <Text variant="badge" color="$accent">
+      {icon ? String(count) : `+${count}`}
+    </Text>
+  );
+  if (!icon) {
+    return (
+      <PinDisc label={label} fill="$surface">
+        {countText}
+      </PinDisc>
+    );
+  }
+  const badge = (
+    <YStack
+      position="absolute"
+      top="$xxs"
+      right={0}
+      minWidth="$count"
+      minHeight="$count"
+      paddingHorizontal="$xs"
+      alignItems="center"
+      justifyContent="center"
+      borderRadius="$pill"
+      backgroundColor="$surface"
+      boxShadow={shadow.floating}
+    >
+      {countText}
+    </YStack>
+  );
   return (
-    <PinDisc label={label} fill="$surface">
-      <Text variant="badge" color="$accent">
-        {`+${count}`}
-      </Text>
+    <PinDisc label={label} fill="$primary" badge={badge}>
+      <Icon name={icon} size="sm" color="$onPrimary" />
     </PinDisc>
   );
 }

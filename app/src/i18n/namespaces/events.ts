@@ -22,7 +22,7 @@ export const events = defineNamespace({
   id: {
     title: 'Acara',
     subtitle: 'Hari raya, upacara, dan pertunjukan',
-    duringStay: 'Selama Anda menginap',
+    duringStay: 'Saat menginap',
     everyDay: 'Setiap hari',
     everyDayFrom: 'Setiap hari mulai {{day}}',
     daily: 'Harian',
