@@ -20,6 +20,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'tests', testDir: 'e2e/tests' },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', testMatch: '*.benchmark.ts' },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

@@ -30,7 +30,12 @@ defineScreens('explore', [
     open: openExplore,
     interact: pressButtons(/^Culture/, 'Map pin: Pura Goa Lawah'),
   },
-  { name: 'map-location-denied', user: 'guest', open: openExplore, interact: pressButtons('Near me') },
+  {
+    name: 'map-location-denied',
+    user: 'guest',
+    open: openExplore,
+    interact: pressButtons('Near me'),
+  },
   { name: 'search', user: 'guest', open: openExplore, interact: searchPlaces('pura') },
   { name: 'search-empty', user: 'guest', open: openExplore, interact: searchPlaces('paris') },
   {
