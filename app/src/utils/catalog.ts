@@ -3,6 +3,7 @@ import type { CatalogItem, ServiceHours } from '@/services/queries/catalog';
 import type { RequestLine } from '@/services/queries/service-requests';
 
 import { formatTime, type DateInput } from './dates';
+import { filterBySearch } from './search';
 
 export function buildRequestLine(item: CatalogItem, qty: number): RequestLine {
   const { id: itemId, priceIdr, name, photo, artwork, icon } = item;
@@ -19,25 +20,13 @@ export function isWithinHours(hours: ServiceHours | undefined, instant: DateInpu
     : opensAt <= time || time < closesAt;
 }
 
-/** Drops case, accents and punctuation, so that "gado gado" finds "Gado-Gado". */
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\p{M}\p{P}]/gu, '')
-    .toLowerCase();
-}
-
-/** Keeps the items whose name, description or section has every typed word, in either language. */
+/** Searches the name, description and section, in both languages. */
 export function searchItems(items: readonly CatalogItem[], searchText: string): CatalogItem[] {
-  const words = normalizeText(searchText).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return [...items];
-  return items.filter(({ name, description, section }) => {
-    const texts = LANGUAGES.flatMap((language) => [
+  return filterBySearch([...items], searchText, ({ name, description, section }) =>
+    LANGUAGES.flatMap((language) => [
       name[language],
       description[language],
       section[language],
-    ]);
-    const itemText = normalizeText(texts.join(' '));
-    return words.every((word) => itemText.includes(word));
-  });
+    ]).join(' '),
+  );
 }
