@@ -1,0 +1,143 @@
+import { createFakeServer } from '@dev/testing/fakeServer';
+import { PROPERTY_ID } from '@dev/testing/fixtures/accounts';
+import { buildCatalogItem, seedCatalog } from '@dev/testing/fixtures/catalog';
+import { seedStayRequests } from '@dev/testing/fixtures/serviceRequests';
+import { renderScreen, type RenderedApp } from '@dev/testing/renderApp';
+import { screen } from '@testing-library/react-native';
+
+const CREATE_PATH = '/api/v1/service-requests';
+
+async function pressButton({ user }: RenderedApp, name: string | RegExp) {
+  await user.press(await screen.findByRole('button', { name }));
+}
+
+async function reviewOrder(server = createFakeServer()) {
+  const app = await renderScreen('Catalog', { category: 'food' }, { server });
+  await pressButton(app, 'Add Nasi Goreng');
+  await pressButton(app, 'Increase Nasi Goreng');
+  await pressButton(app, 'Review order');
+  return app;
+}
+
+async function sendOrder(app: RenderedApp, expectedHeadline = 'Sent to the team') {
+  await pressButton(app, 'Send request');
+  await screen.findByRole('heading', { name: expectedHeadline });
+}
+
+function getSentBodies({ server }: RenderedApp) {
+  return server.getRequests('post', CREATE_PATH).map(({ body }) => body);
+}
+
+describe('review', () => {
+  it('sends the lines, the note and the total that the guest saw', async () => {
+    const app = await reviewOrder();
+    await app.user.paste(screen.getByLabelText('Note'), ' No chilli ');
+    await sendOrder(app);
+    expect(getSentBodies(app)).toMatchObject([
+      {
+        items: [{ itemId: 'nasi-goreng', qty: 2 }],
+        note: 'No chilli',
+        expectedTotalIdr: 90_000,
+        preferredAt: null,
+      },
+    ]);
+  });
+
+  it('empties the cart once the order is sent', async () => {
+    const app = await reviewOrder();
+    await app.user.paste(screen.getByLabelText('Note'), 'No chilli');
+    await sendOrder(app);
+    await pressButton(app, 'Back');
+    await pressButton(app, 'Food & Drink');
+    await pressButton(app, 'Add Nasi Goreng');
+    await pressButton(app, 'Review order');
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
+  });
+
+  it('keeps the note when the guest goes back to the menu', async () => {
+    const app = await reviewOrder();
+    await app.user.paste(screen.getByLabelText('Note'), 'No chilli');
+    await pressButton(app, /Add more/);
+    await pressButton(app, 'Review order');
+    expect(screen.getByDisplayValue('No chilli')).toBeOnTheScreen();
+  });
+
+  it('leaves out an item that has sold out', async () => {
+    const { server } = await reviewOrder();
+    seedCatalog(server, { items: [buildCatalogItem({ available: false })] });
+    await server.emit('catalog:updated', { propertyId: PROPERTY_ID });
+    expect(await screen.findByText('Sold out and left out: Nasi Goreng.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Send request' })).toBeDisabled();
+  });
+
+  it('asks for a description of a fault', async () => {
+    const app = await renderScreen('ReviewOrder', { category: 'maintenance' });
+    await pressButton(app, 'Send request');
+    expect(
+      await screen.findByText('Write a note, add a photo or choose an item.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('sends a fault with only a photo', async () => {
+    const app = await renderScreen('ReviewOrder', { category: 'maintenance' });
+    await pressButton(app, 'Add a photo');
+    await pressButton(app, /Take a photo/);
+    await sendOrder(app);
+    expect(getSentBodies(app)).toMatchObject([{ items: [], photoId: 'photo-1' }]);
+  });
+});
+
+describe('unsent order', () => {
+  it.each(['offline', 'loginPage'] as const)(
+    'waits while the network is %s, then is sent once',
+    async (networkState) => {
+      const app = await reviewOrder();
+      await app.server.setNetwork(networkState);
+      await sendOrder(app, 'Sending…');
+      await app.server.setNetwork('online');
+      await screen.findByRole('heading', { name: 'Sent to the team' });
+      expect(getSentBodies(app)).toHaveLength(1);
+    },
+  );
+
+  it('asks before it is sent after more than 30 minutes', async () => {
+    const app = await reviewOrder();
+    await app.server.setNetwork('offline');
+    await sendOrder(app, 'Sending…');
+    jest.setSystemTime(Date.now() + 31 * 60_000);
+    await app.server.setNetwork('online');
+    await screen.findByRole('heading', { name: 'Still want this?' });
+    expect(getSentBodies(app)).toEqual([]);
+
+    await pressButton(app, 'Send now');
+    expect(await screen.findByRole('heading', { name: 'Sent to the team' })).toBeOnTheScreen();
+  });
+
+  it('can be removed', async () => {
+    const app = await reviewOrder();
+    await app.server.setNetwork('offline');
+    await sendOrder(app, 'Sending…');
+    await pressButton(app, 'Remove request');
+    await pressButton(app, 'Yes, remove it');
+    await screen.findByText('Request removed');
+    await app.server.setNetwork('online');
+    expect(getSentBodies(app)).toEqual([]);
+  });
+
+  it('shows the reason for a refusal, and is replaced by the changed order', async () => {
+    const app = await reviewOrder();
+    app.server.refuse('post', CREATE_PATH, {
+      status: 409,
+      code: 'price_changed',
+      message: 'A price has changed.',
+    });
+    await sendOrder(app, 'Not sent');
+    expect(screen.getByText('A price has changed.')).toBeOnTheScreen();
+
+    seedStayRequests(app.server);
+    await pressButton(app, 'Change order');
+    await sendOrder(app);
+    await pressButton(app, 'Back');
+    expect(screen.queryByText('Not sent')).toBeNull();
+  });
+});
