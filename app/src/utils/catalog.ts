@@ -1,13 +1,26 @@
-import { LANGUAGES } from '@/i18n';
+import { i18n, LANGUAGES } from '@/i18n';
 import type { CatalogItem, ServiceHours } from '@/services/queries/catalog';
 import type { RequestLine } from '@/services/queries/service-requests';
 
 import { formatTime, type DateInput } from './dates';
 import { filterBySearch } from './search';
 
+const ALLERGENS = ['nuts', 'gluten', 'shellfish'] as const;
+
 export function buildRequestLine(item: CatalogItem, qty: number): RequestLine {
   const { id: itemId, priceIdr, name, photo, artwork, icon } = item;
   return { itemId, qty, priceIdr, name, photo, artwork, icon };
+}
+
+/** "Spicy · Contains nuts, shellfish". */
+export function formatDietaryTags(tags: CatalogItem['dietaryTags']): string {
+  const allergens = ALLERGENS.filter((allergen) => tags.includes(allergen));
+  const labels = tags
+    .filter((tag) => !allergens.some((allergen) => allergen === tag))
+    .map((tag): string => i18n.t(`catalog:dietaryTags.${tag}`));
+  const names = allergens.map((allergen) => i18n.t(`catalog:allergens.${allergen}`)).join(', ');
+  if (names) labels.push(i18n.t('catalog:contains', { names }));
+  return labels.join(' · ');
 }
 
 /** A category without hours is always open. A `closesAt` before `opensAt` is on the next day. */

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
 import { RequestThumbnail } from '@/components/requests/RequestThumbnail';
@@ -10,7 +11,11 @@ import { Text } from '@/components/ui/Text';
 import { MAX_QUANTITY } from '@/constants/service-requests';
 import { localizeText } from '@/i18n';
 import type { CatalogItem } from '@/services/queries/catalog';
+import { formatDietaryTags } from '@/utils/catalog';
 import { formatPrice } from '@/utils/money';
+
+/** Below this window width, the price and the stepper need the room of the larger picture. */
+const NARROW_WIDTH = 384;
 
 interface CatalogItemCardProps {
   item: CatalogItem;
@@ -39,8 +44,8 @@ function QuantityControl({ item, quantity, onQuantityChange }: CatalogItemCardPr
 }
 
 export function CatalogItemCard(props: CatalogItemCardProps) {
-  const { t } = useTranslation('catalog');
   const { item } = props;
+  const pictureSize = useWindowDimensions().width < NARROW_WIDTH ? 'lg' : 'xl';
   const textColor = item.available ? '$text' : '$textSecondary';
   const description = localizeText(item.description);
 
@@ -49,7 +54,7 @@ export function CatalogItemCard(props: CatalogItemCardProps) {
       <RequestThumbnail
         category={item.category}
         item={item}
-        size={item.photo || item.artwork ? 'xl' : 'md'}
+        size={item.photo || item.artwork ? pictureSize : 'md'}
         isDimmed={!item.available}
       />
       <YStack flex={1} gap="$xs" justifyContent="space-between">
@@ -64,7 +69,7 @@ export function CatalogItemCard(props: CatalogItemCardProps) {
           ) : null}
           {item.dietaryTags.length > 0 && (
             <Text variant="caption" color={item.available ? '$accent' : '$textSecondary'}>
-              {item.dietaryTags.map((tag) => t(`dietaryTags.${tag}`)).join(' · ')}
+              {formatDietaryTags(item.dietaryTags)}
             </Text>
           )}
         </YStack>

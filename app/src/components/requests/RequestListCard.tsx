@@ -21,7 +21,6 @@ import {
 } from '@/utils/service-requests';
 
 import { describeRequest, describeUnsentOrder } from './requestProgress';
-import { RequestStatusBadge } from './RequestStatusBadge';
 import { RequestThumbnail } from './RequestThumbnail';
 import { useFollowUpActions } from './useFollowUpActions';
 
@@ -38,7 +37,7 @@ function SummaryCard({ content, createdAt, badges, actions = [], onPress }: Summ
   const totalIdr = calculateTotal(content.items);
   const time = `${formatRelativeDay(createdAt, now)}, ${formatTime(createdAt)}`;
   return (
-    <Card padding="$md">
+    <Card padding="$md" gap="$xs">
       <PressableScale scale="card" onPress={onPress}>
         <XStack gap="$md" alignItems="center">
           <RequestThumbnail category={content.category} item={content.items[0]} size="md" />
@@ -57,9 +56,9 @@ function SummaryCard({ content, createdAt, badges, actions = [], onPress }: Summ
         </XStack>
       </PressableScale>
       {actions.length > 0 && (
-        <XStack gap="$sm">
+        <XStack gap="$sm" justifyContent="flex-end" flexWrap="wrap">
           {actions.map((action) => (
-            <Button key={action.label} {...action} size="compact" flex={1} />
+            <Button key={action.label} {...action} size="small" />
           ))}
         </XStack>
       )}
@@ -80,7 +79,6 @@ export function RequestListCard({ request }: { request: ServiceRequest }) {
       onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}
       badges={
         <>
-          <RequestStatusBadge status={request.status} />
           {promisedAt !== null && (
             <Badge
               icon="schedule"

@@ -46,7 +46,7 @@ export function StatementBody({ stayId }: { stayId: string }) {
               <StatementSummary statement={statement} />
               {statement.openTotalIdr > 0 && (
                 <Banner
-                  tone="info"
+                  tone="accent"
                   message={t('statement.open', { amount: formatRupiah(statement.openTotalIdr) })}
                 />
               )}

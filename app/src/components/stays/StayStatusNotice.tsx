@@ -13,11 +13,11 @@ export function StayStatusNotice({ stay }: { stay: GuestStay }) {
   if (status === 'active') return null;
   return status === 'pending' ? (
     <Banner
-      tone="info"
+      tone="accent"
       icon="event"
       message={t('pendingNotice', { date: formatDay(stay.checkIn) })}
     />
   ) : (
-    <Banner tone="info" icon="waving-hand" message={t('endedNotice')} />
+    <Banner tone="accent" icon="waving-hand" message={t('endedNotice')} />
   );
 }

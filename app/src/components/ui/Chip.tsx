@@ -6,7 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 
-const HORIZONTAL_PADDING = 14;
+const HORIZONTAL_PADDING = { small: 14, medium: 11 };
 
 interface ChipProps {
   label: string;
@@ -40,20 +40,14 @@ export function Chip({
     >
       <XStack
         minHeight={height}
-        paddingHorizontal={chipSize === 'small' ? HORIZONTAL_PADDING : '$md'}
-        gap="$inline"
+        paddingHorizontal={HORIZONTAL_PADDING[chipSize]}
+        gap={chipSize === 'small' ? '$inline' : '$xs'}
         alignItems="center"
         borderRadius="$pill"
         backgroundColor={isSelected ? '$primary' : '$surface'}
         opacity={disabled ? opacity.disabled : 1}
       >
-        {icon && (
-          <Icon
-            name={icon}
-            size={chipSize === 'small' ? 'sm' : 'md'}
-            color={isSelected ? '$onPrimary' : '$accent'}
-          />
-        )}
+        {icon && <Icon name={icon} size="sm" color={isSelected ? '$onPrimary' : '$accent'} />}
         <Text variant={chipSize === 'small' ? 'label' : 'labelStrong'} color={foreground}>
           {label}
         </Text>

@@ -25,7 +25,7 @@ export function Overlay({ isOpen, onClose, label, children }: OverlayProps) {
     >
       <GestureHandlerRootView>
         {children}
-        {isOpen && <ToastHost />}
+        {isOpen && <ToastHost position="top" />}
       </GestureHandlerRootView>
     </Modal>
   );

@@ -9,6 +9,7 @@ import { getHitSlop, shadow, size, space } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
+import { useTabBarOffset } from './useBottomClearance';
 
 const VISIBLE_MS = 3500;
 const VISIBLE_WITH_ACTION_MS = 7000;
@@ -88,8 +89,20 @@ const toastConfig: ToastConfig = {
   notice: ({ props, isVisible }) => (isVisible ? <ToastCard {...props} /> : null),
 };
 
-/** Mount it last in the app's root. */
-export function ToastHost() {
+/**
+ * Mount it last in the app's root. At the bottom it is within reach of the thumb and clear of the
+ * header's buttons; a sheet has its buttons there, so its host is at the top.
+ */
+export function ToastHost({ position = 'bottom' }: { position?: 'top' | 'bottom' }) {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} type="notice" topOffset={insets.top + space.sm} />;
+  const bottomOffset = useTabBarOffset() + size.tabBar + space.md;
+  return (
+    <Toast
+      config={toastConfig}
+      type="notice"
+      position={position}
+      topOffset={insets.top + space.sm}
+      bottomOffset={bottomOffset}
+    />
+  );
 }
