@@ -24,18 +24,17 @@ class Deployment:
     server: ServerProcess
     # Reaches the server's database from this process.
     runtime: Runtime
+    # One connection pool for all clients.
+    transport: httpx.AsyncHTTPTransport
     exit_stack: AsyncExitStack
 
     def create_client(self, token: str | None = None) -> httpx.AsyncClient:
-        client = httpx.AsyncClient(
+        return httpx.AsyncClient(
             base_url=f"{self.server.url}{API_PREFIX}",
             headers={"Authorization": f"Bearer {token}"} if token else {},
             timeout=CLIENT_TIMEOUT_SECONDS,
-            # Loading the certificate store is slow, and loopback has no TLS.
-            verify=False,
+            transport=self.transport,
         )
-        self.exit_stack.push_async_callback(client.aclose)
-        return client
 
 
 @asynccontextmanager
@@ -51,4 +50,6 @@ async def start_deployment(**setting_overrides: Any) -> AsyncIterator[Deployment
         runtime = Runtime(settings, build_adapters(settings))
         exit_stack.push_async_callback(runtime.engine.dispose)
         server = ServerProcess.from_settings(settings, directory / "server.log")
-        yield Deployment(await exit_stack.enter_async_context(server), runtime, exit_stack)
+        await exit_stack.enter_async_context(server)
+        transport = await exit_stack.enter_async_context(httpx.AsyncHTTPTransport())
+        yield Deployment(server, runtime, transport, exit_stack)

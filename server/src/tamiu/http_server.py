@@ -3,6 +3,7 @@ from typing import Any
 from tamiu.adapters.realtime import MAX_SOCKET_MESSAGE_BYTES
 from tamiu.core.settings import Settings
 
+KEEP_ALIVE_SECONDS = 130
 SHUTDOWN_TIMEOUT_SECONDS = 20
 
 
@@ -20,5 +21,7 @@ def get_uvicorn_options(settings: Settings) -> dict[str, Any]:
         "access_log": False,
         "log_config": None,
         "server_header": False,
+        # Longer than the idle timeout of clients and proxies, so that they close first.
+        "timeout_keep_alive": KEEP_ALIVE_SECONDS,
         "timeout_graceful_shutdown": SHUTDOWN_TIMEOUT_SECONDS,
     }

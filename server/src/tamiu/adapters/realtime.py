@@ -8,6 +8,7 @@ import socketio
 from pydantic import BaseModel
 from starlette.types import ASGIApp
 
+from tamiu.adapters.redis_manager import RedisManager
 from tamiu.core.settings import Settings
 
 MAX_SOCKET_MESSAGE_BYTES = 64 * 1024
@@ -22,9 +23,7 @@ class Realtime:
             async_mode="asgi",
             # Polling would need sticky sessions.
             transports=["websocket"],
-            client_manager=(
-                socketio.AsyncRedisManager(settings.redis_url) if settings.redis_url else None
-            ),
+            client_manager=RedisManager(settings.redis_url) if settings.redis_url else None,
             cors_allowed_origins=self._is_origin_allowed,
             max_http_buffer_size=MAX_SOCKET_MESSAGE_BYTES,
         )

@@ -101,7 +101,7 @@ async def list_summaries(context: Context) -> list[ComplianceSummaryReply]:
         .lateral()
     )
     rows = await context.db.execute(
-        select(Property.id, current.c.overall, current.c.date)
+        select(Property.id, Property.name, current.c.overall, current.c.date)
         .outerjoin_from(Property, current, true())
         .where(Property.active)
         .order_by(current.c.overall.desc().nulls_last(), Property.name)
@@ -110,10 +110,11 @@ async def list_summaries(context: Context) -> list[ComplianceSummaryReply]:
     return [
         ComplianceSummaryReply(
             property_id=property_id,
+            property_name=name,
             overall=overall,
             band=None if overall is None else get_band(overall),
             audit_date=audit_date,
             is_audit_due=audit_date is None or today - audit_date >= AUDIT_INTERVAL,
         )
-        for property_id, overall, audit_date in rows
+        for property_id, name, overall, audit_date in rows
     ]

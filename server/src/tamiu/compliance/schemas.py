@@ -74,6 +74,7 @@ class ComplianceReply(ApiModel):
 
 class ComplianceSummaryReply(ApiModel):
     property_id: UUID
+    property_name: str
     overall: int | None
     band: ScoreBand | None
     audit_date: dt.date | None
