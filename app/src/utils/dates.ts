@@ -83,3 +83,9 @@ export function formatZonedTime(value: DateInput): string {
 export function formatDateTime(value: DateInput): string {
   return `${formatDay(value)}, ${formatZonedTime(value)}`;
 }
+
+/** "19:00" on the WITA day of `now`, and "13 Jan, 19:00" on any other. */
+export function formatShortDateTime(value: DateInput, now: DateInput): string {
+  const dayPrefix = countDays(now, value) === 0 ? '' : `${formatDate(value, 'd MMM')}, `;
+  return dayPrefix + formatTime(value);
+}

@@ -7,4 +7,5 @@ export { guestRequestRoutes } from './guest-requests';
 export { guestStayRoutes } from './guest-stay';
 export { partnerRoutes } from './partners';
 export { propertyStayRoutes } from './property-stays';
+export { queueRoutes } from './queue';
 export { teamRoutes } from './team';

@@ -7,6 +7,7 @@ import type { Schema } from '../api/types';
 import { storeEntity, updateQueries, upsertEntity } from '../cache/entities';
 import { queryClient } from '../cache/query-client';
 import { markDelivered } from '../outbox/entries';
+import { OPEN_QUEUE_KEY, storeQueuedRequest } from './queue';
 import { getStatementQuery } from './stays';
 
 export type ServiceRequest = Schema<'ServiceRequestReply'>;
@@ -32,8 +33,8 @@ export function getStayRequestsQuery(stayId: string) {
 }
 
 function findListedRequest(requestId: string): ServiceRequest | undefined {
-  return queryClient
-    .getQueriesData<ServiceRequest[]>({ queryKey: STAY_REQUESTS_KEY })
+  return [STAY_REQUESTS_KEY, OPEN_QUEUE_KEY]
+    .flatMap((queryKey) => queryClient.getQueriesData<ServiceRequest[]>({ queryKey }))
     .flatMap(([, requests]) => requests ?? [])
     .find(({ id }) => id === requestId);
 }
@@ -58,6 +59,7 @@ export function storeRequest(request: ServiceRequest): void {
     );
     void queryClient.invalidateQueries({ queryKey: getStatementQuery(request.stayId).queryKey });
   }
+  storeQueuedRequest(request);
   markDelivered(request.clientId, request.id);
 }
 

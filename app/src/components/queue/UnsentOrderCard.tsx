@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { XStack } from 'tamagui';
+
+import { Badge } from '@/components/ui/Badge';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import type { ManualOrder } from '@/services/outbox/commands/create-manual-request';
+import { removeEntry } from '@/services/outbox/outbox';
+import type { OutboxEntry } from '@/services/outbox/types';
+
+import { QueueCardSummary } from './QueueCardSummary';
+
+/** A manual request that is still in the outbox. */
+export function UnsentOrderCard({ entry }: { entry: OutboxEntry<ManualOrder> }) {
+  const { t } = useTranslation(['requests', 'common']);
+  const navigation = useNavigation();
+  const [isRemoving, setIsRemoving] = useState(false);
+  const { clientId, payload, refusal } = entry;
+  const isPending = entry.status === 'pending';
+
+  return (
+    <Card>
+      <QueueCardSummary
+        room={payload.recipient.room}
+        guestName={payload.recipient.guestName}
+        content={payload}
+      />
+      {!isPending && <Banner tone="danger" message={refusal?.message ?? t('unsent.stale')} />}
+      <XStack gap="$lg" alignItems="center">
+        <XStack flex={1}>
+          {isPending ? (
+            <Badge tone="warning" icon="schedule" label={t('common:sending')} />
+          ) : (
+            <Badge tone="danger" icon="error" label={t('common:notSent')} />
+          )}
+        </XStack>
+        <Button
+          label={t('common:actions.remove')}
+          variant="dangerText"
+          size="small"
+          onPress={() => setIsRemoving(true)}
+        />
+        {!isPending && (
+          <Button
+            label={t('common:actions.edit')}
+            size="small"
+            onPress={() => navigation.navigate('ManualRequest', { unsentClientId: clientId })}
+          />
+        )}
+      </XStack>
+      <ConfirmSheet
+        isOpen={isRemoving}
+        onClose={() => setIsRemoving(false)}
+        title={t('unsent.removeTitle')}
+        message={t('unsent.removeMessage')}
+        confirmLabel={t('unsent.remove')}
+        isDestructive
+        onConfirm={() => void removeEntry(clientId)}
+      />
+    </Card>
+  );
+}

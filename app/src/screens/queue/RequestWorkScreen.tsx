@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { RequestStatusBadge } from '@/components/requests/RequestStatusBadge';
+import { QueryState } from '@/components/ui/QueryState';
+import { Screen } from '@/components/ui/Screen';
+import { DetailSkeleton } from '@/components/ui/Skeleton';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { RequestWorkForm } from '@/forms/request-work/request-work.form';
+import { useServiceRequest } from '@/hooks/requests/useServiceRequest';
+import { useNow } from '@/hooks/useNow';
+import type { ScreenProps } from '@/navigation/types';
+import { formatTimeAgo } from '@/utils/durations';
+
+export function RequestWorkScreen({ route }: ScreenProps<'RequestWork'>) {
+  const { t } = useTranslation(['requestWork', 'requests']);
+  const now = useNow();
+  const requestQuery = useServiceRequest(route.params.requestId);
+  const request = requestQuery.data;
+
+  if (!request) {
+    return (
+      <Screen header={<StackHeader title={t('requests:detailTitle')} />}>
+        <QueryState query={requestQuery} skeleton={<DetailSkeleton />}>
+          {() => null}
+        </QueryState>
+      </Screen>
+    );
+  }
+
+  return (
+    <RequestWorkForm
+      // A notification can open another request on this screen, which must not inherit the note.
+      key={request.id}
+      request={request}
+      onRefresh={requestQuery.refetch}
+      header={
+        <StackHeader
+          title={t(`requests:categories.${request.category}`)}
+          subtitle={`${t(`origins.${request.channel}`)} · ${formatTimeAgo(request.createdAt, now)}`}
+          trailing={<RequestStatusBadge status={request.status} />}
+        />
+      }
+    />
+  );
+}
