@@ -1,15 +1,18 @@
-from datetime import timedelta
-from uuid import uuid4
+from datetime import datetime, timedelta
+from typing import Any
+from uuid import UUID, uuid4
 
 from tamiu.catalog.models import ServiceCategory
 from tamiu.core.clock import get_now
+from tamiu.properties.models import Property
 from tamiu.ratings.models import Rating
 from tamiu.service_requests.models import RequestChannel, RequestStatus, ServiceRequest
+from tests.support.factory import Actor, Factory
 
 SLA = timedelta(minutes=30)
 
 
-def build_line(name, item_id=None):
+def build_line(name: str, item_id: UUID | None = None) -> dict[str, Any]:
     return {
         "itemId": str(item_id or uuid4()),
         "qty": 1,
@@ -24,12 +27,17 @@ def build_line(name, item_id=None):
 class History:
     """Inserts a property's past requests and ratings."""
 
-    def __init__(self, factory, partner, author):
+    def __init__(self, factory: Factory, partner: Property, author: Actor) -> None:
         self.factory = factory
         self.partner = partner
         self.author = author
 
-    async def add_request(self, created_at=None, response_minutes=None, **columns):
+    async def add_request(
+        self,
+        created_at: datetime | None = None,
+        response_minutes: float | None = None,
+        **columns: Any,
+    ) -> ServiceRequest:
         """By default a request from two hours ago, accepted if `response_minutes` is given."""
         created_at = created_at or get_now() - timedelta(hours=2)
         defaults = {
@@ -50,7 +58,9 @@ class History:
             defaults["accepted_at"] = created_at + timedelta(minutes=response_minutes)
         return await self.factory.save(ServiceRequest(**defaults | columns))
 
-    async def add_rating(self, stars, created_at=None, **columns):
+    async def add_rating(
+        self, stars: int, created_at: datetime | None = None, **columns: Any
+    ) -> Rating:
         request = await self.add_request(created_at, response_minutes=1)
         defaults = {
             "request_id": request.id,
