@@ -40,7 +40,7 @@ export function InvitationCodeForm({ initialCode, onSubmit }: InvitationCodeForm
         control={form.control}
         name="code"
         label={t('code')}
-        placeholder="ABCD-EFGH-JKMN-PQRS"
+        placeholder="XXXX-XXXX-XXXX-XXXX"
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -5,6 +5,7 @@ export { contentRoutes } from './content';
 export { exploreRoutes } from './explore';
 export { guestRequestRoutes } from './guest-requests';
 export { guestStayRoutes } from './guest-stay';
+export { manageRoutes } from './manage';
 export { partnerRoutes } from './partners';
 export { propertyStayRoutes } from './property-stays';
 export { queueRoutes } from './queue';

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { QueryState } from '@/components/ui/QueryState';
+import { Screen } from '@/components/ui/Screen';
+import { DetailSkeleton } from '@/components/ui/Skeleton';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { PropertySettingsForm } from '@/forms/property-settings/property-settings.form';
+import { useMembership } from '@/hooks/account/useWorkspace';
+import { usePropertySettings } from '@/hooks/manage/usePropertySettings';
+
+export function PropertySettingsScreen() {
+  const { t } = useTranslation('propertySettings');
+  const { propertyId } = useMembership();
+  const settingsQuery = usePropertySettings(propertyId);
+
+  if (settingsQuery.data) {
+    return <PropertySettingsForm propertyId={propertyId} settings={settingsQuery.data} />;
+  }
+  return (
+    <Screen header={<StackHeader title={t('title')} />}>
+      <QueryState query={settingsQuery} skeleton={<DetailSkeleton />}>
+        {() => null}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { unwrapData } from '../support/api';
+import { expect, navigateTo, test } from '../support/fixtures';
+import { createCompletedRequest, pressButton } from '../support/ordering';
+import { createProperty, createStaffMember } from '../support/properties';
+import { createGuest } from '../support/stays';
+import { createUser } from '../support/users';
+
+test('acceptance 7: a phone request that staff log appears in analytics', async ({ openApp }) => {
+  const property = await createProperty();
+  const staff = await createStaffMember(property);
+  await unwrapData(
+    staff.api.POST('/api/v1/properties/{propertyId}/service-requests', {
+      params: { path: { propertyId: property.id } },
+      body: {
+        clientId: crypto.randomUUID(),
+        channel: 'phone',
+        category: 'cleaning',
+        room: '7',
+        note: 'Please sweep the terrace',
+      },
+    }),
+  );
+  const page = await openApp(property.manager);
+
+  await navigateTo(page, 'Manage');
+  await pressButton(page, /^Analytics/);
+
+  await expect(page.getByRole('img', { name: 'Phone: 1, previously 0' })).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Cleaning: 1, previously 0/ })).toBeVisible();
+});
+
+test('a guest account accepts a staff invitation from its link', async ({ openApp }) => {
+  const property = await createProperty();
+  const invitee = await createUser();
+  const { token } = await unwrapData(
+    property.manager.api.POST('/api/v1/invitations', {
+      body: { email: invitee.email, role: 'staff', propertyId: property.id },
+    }),
+  );
+  const page = await openApp(invitee);
+
+  await navigateTo(page, 'Invitation', { token });
+  await pressButton(page, 'Accept invitation');
+
+  await expect(page.getByRole('tab', { name: 'Queue' })).toBeVisible();
+});
+
+test('a deactivated staff member loses the queue at once', async ({ openApp }) => {
+  const property = await createProperty();
+  const staffPage = await openApp(await createStaffMember(property));
+  await expect(staffPage.getByRole('tab', { name: 'Queue' })).toBeVisible();
+  const managerPage = await openApp(property.manager);
+
+  await navigateTo(managerPage, 'StaffAdmin');
+  await pressButton(managerPage, /Ketut/);
+  await pressButton(managerPage, 'Deactivate');
+  await pressButton(managerPage, 'Deactivate');
+
+  await expect(staffPage.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
+test('a low rating needs attention until the manager closes it', async ({ openApp }) => {
+  const property = await createProperty();
+  const guest = await createGuest(property);
+  const requestId = await createCompletedRequest(property, guest);
+  await unwrapData(guest.api.POST('/api/v1/ratings', { body: { requestId, stars: 1 } }));
+  const page = await openApp(property.manager);
+
+  await navigateTo(page, 'Manage');
+  await pressButton(page, /1 low rating to follow up/);
+  await pressButton(page, 'Close follow-up');
+  await page.getByLabel('What was done?').fill('Apologised in person.');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Back');
+
+  await expect(page.getByText('No late request and no low rating is waiting.')).toBeVisible();
+});
