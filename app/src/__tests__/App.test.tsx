@@ -100,7 +100,7 @@ it('leaves the workspace of a deactivated staff member', async () => {
 });
 
 it('replaces a crashed screen with an error that can be retried', async () => {
-  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const errorLog = jest.spyOn(console, 'error').mockImplementation(() => {});
   const server = createFakeServer();
   server.reply(
     'get',
@@ -111,5 +111,5 @@ it('replaces a crashed screen with an error that can be retried', async () => {
   await renderScreen('Notifications', undefined, { server });
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
-  jest.mocked(console.error).mockRestore();
+  errorLog.mockRestore();
 });

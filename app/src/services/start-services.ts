@@ -49,8 +49,11 @@ function watchSession(): () => void {
 }
 
 function resumeConnection(): void {
+  if (getToken() === null) return;
   reconnectSocket();
   flushOutbox();
+  // A socket can outlive a short outage, and then no connect event follows.
+  syncProfile().catch(() => undefined);
 }
 
 function watchForeground(): () => void {

@@ -1,14 +1,14 @@
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { YStack } from 'tamagui';
 
-import { ARTWORK, type ArtworkName } from '@/constants/artwork';
+import type { ArtworkName } from '@/constants/artwork';
 import { discSize, radius, size, space, type Tone } from '@/theme';
 
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
+import { Photo } from './Photo';
 import { Text } from './Text';
 
 export interface EmptyStateProps {
@@ -34,7 +34,7 @@ export function EmptyState({
   return (
     <YStack flexGrow={1} paddingVertical="$xxl" gap="$xl" justifyContent="center">
       <YStack paddingHorizontal="$xxl" gap="$sm" alignItems="center">
-        {artwork && <Image alt="" source={ARTWORK[artwork]} style={styles.artwork} />}
+        {artwork && <Photo artwork={artwork} style={styles.artwork} />}
         <YStack
           marginTop={artwork ? -(discSize.xxl / 2 + space.lg) : 0}
           padding="$inline"
