@@ -4,6 +4,7 @@ from tests.chat.factories import (
     add_family_member,
     build_message,
     get_thread,
+    list_items,
     list_messages,
     send_message,
 )
@@ -105,3 +106,16 @@ async def test_read_cursor_does_not_cover_future_messages(guest, stay, staff, co
     await send_message(staff, stay.id)
 
     assert (await get_thread(guest, stay.id))["unreadCount"] == 1
+
+
+async def test_reading_a_thread_reads_only_its_notifications(
+    guest, stay, staff, agent, connect_socket
+):
+    await send_message(staff, stay.id)
+    await send_message(agent, guest.id)
+
+    await mark_read(await connect_socket(guest.token), stay.id, 1)
+
+    notifications = await list_items(guest, "/notifications")
+    unread = [item["data"]["threadId"] for item in notifications if item["readAt"] is None]
+    assert unread == [str(guest.id)]

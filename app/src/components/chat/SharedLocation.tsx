@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useDirections } from '@/hooks/useDirections';
 import type { Schema } from '@/services/api/types';
 import type { ColorToken } from '@/theme';
-import { formatCoordinates } from '@/utils/coordinates';
+import { formatCoordinates } from '@/utils/geography';
 
 interface SharedLocationProps {
   location: Schema<'SharedLocation'>;

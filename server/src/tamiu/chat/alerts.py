@@ -14,6 +14,7 @@ from tamiu.core.clock import get_now
 from tamiu.core.i18n import LocalizedText
 from tamiu.notifications.service import NotificationContent, alert_users, notify_users
 from tamiu.properties.recipients import select_manager_ids, select_staff_ids
+from tamiu.stays.access import select_member_ids
 from tamiu.stays.models import Stay, StayMember
 
 URGENT_ALERT_INTERVAL = timedelta(minutes=2)
@@ -38,9 +39,7 @@ async def notify_participants(context: Context, thread: ChatThread, message: Mes
     if thread.property_id is None:
         await notify_users(context, select_support_recipients(thread, message), build_content())
         return
-    member_ids = select(StayMember.user_id).where(
-        StayMember.stay_id == thread.id, StayMember.user_id != message.sender_id
-    )
+    member_ids = select_member_ids(thread.id).where(StayMember.user_id != message.sender_id)
     await notify_users(context, member_ids, build_content())
     if message.side is ChatSide.GUEST:
         staff_ids = select(User.id).where(
@@ -96,10 +95,10 @@ async def alert_team(context: Context, thread: ChatThread) -> None:
 async def build_support_alert(context: Context, thread: ChatThread) -> NotificationContent:
     name = (await context.db.get_one(User, thread.id)).name
     if thread.is_unclaimed_emergency:
-        kind, title = "chat_urgent", LocalizedText(en="Urgent chat", id="Obrolan darurat")
+        kind, title = "chat_urgent", LocalizedText(en="Urgent chat", id="Chat darurat")
         body = LocalizedText(
             en=f"{name} needs help now. Claim the chat in your Inbox.",
-            id=f"{name} butuh bantuan sekarang. Ambil obrolannya di Kotak Masuk.",
+            id=f"{name} butuh bantuan sekarang. Ambil chatnya di tab Pesan.",
         )
     else:
         kind, title = "chat_unanswered", UNANSWERED_TITLE

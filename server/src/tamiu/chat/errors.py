@@ -4,7 +4,7 @@ from tamiu.core.i18n import LocalizedText
 
 class ThreadNotFoundError(NotFoundError):
     message = LocalizedText(
-        en="You do not have access to this chat.", id="Anda tidak memiliki akses ke obrolan ini."
+        en="You do not have access to this chat.", id="Anda tidak memiliki akses ke chat ini."
     )
 
 
@@ -12,7 +12,7 @@ class ThreadReadOnlyError(ConflictError):
     code = "thread_read_only"
     message = LocalizedText(
         en="This chat has ended. Tamiu Support can still help you.",
-        id="Obrolan ini sudah berakhir. Dukungan Tamiu tetap dapat membantu Anda.",
+        id="Chat ini sudah berakhir. Dukungan Tamiu tetap dapat membantu Anda.",
     )
 
 
@@ -20,7 +20,7 @@ class ThreadAlreadyClaimedError(ConflictError):
     code = "thread_already_claimed"
     message = LocalizedText(
         en="Another agent has just claimed this chat.",
-        id="Agen lain baru saja mengambil obrolan ini.",
+        id="Agen lain baru saja mengambil chat ini.",
     )
 
 

@@ -36,8 +36,7 @@ def list_thread_rooms(thread: ChatThread) -> list[str]:
 
 
 def is_stay_writable(stay: Stay, stay_property: Property) -> bool:
-    end_at = stay.ended_at or stay.scheduled_end_at
-    return stay_property.active and get_now() < end_at + WRITABLE_AFTER_STAY
+    return stay_property.active and get_now() < stay.end_at + WRITABLE_AFTER_STAY
 
 
 async def create_missing_threads(context: Context, thread_ids: list[UUID]) -> None:

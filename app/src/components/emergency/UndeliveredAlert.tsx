@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { GENERAL_EMERGENCY_NUMBER } from '@/constants/emergency';
+import { usePhoneCall } from '@/hooks/usePhoneCall';
+
+export function UndeliveredAlert() {
+  const { t } = useTranslation('emergency');
+  const callNumber = usePhoneCall();
+  return (
+    <Banner
+      tone="danger"
+      title={t('notDelivered')}
+      message={t('notDeliveredHint')}
+      action={
+        <Button
+          variant="danger"
+          size="small"
+          icon="call"
+          label={GENERAL_EMERGENCY_NUMBER}
+          aria-label={t('call', { name: GENERAL_EMERGENCY_NUMBER })}
+          onPress={() => callNumber(GENERAL_EMERGENCY_NUMBER)}
+        />
+      }
+    />
+  );
+}
