@@ -37,8 +37,6 @@ export function MessageList({ thread, messages, unsentMessages }: MessageListPro
     <View style={styles.container} onLayout={keepBottomInView}>
       <FlashList
         ref={listRef}
-        aria-label={t('messages')}
-        tabIndex={0}
         data={buildChatRows(messages, unsentMessages, { userId, side: thread.ownSide })}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}

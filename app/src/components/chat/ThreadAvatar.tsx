@@ -4,6 +4,7 @@ import { Thumbnail } from '@/components/ui/Thumbnail';
 import { useGuestStays } from '@/hooks/stays/useGuestStays';
 import type { ChatThread } from '@/services/queries/chat-threads';
 import { getGuestName } from '@/utils/chat-threads';
+import { getPropertyArtwork } from '@/utils/stays';
 
 function PropertyPicture({ thread }: { thread: ChatThread }) {
   const stay = useGuestStays().data?.find(({ id }) => id === thread.id);
@@ -11,7 +12,7 @@ function PropertyPicture({ thread }: { thread: ChatThread }) {
     <Thumbnail
       size="xs"
       url={stay?.property.photo?.thumbnailUrl}
-      artwork={thread.stay?.propertyType === 'hotel' ? 'scene-hotel' : 'scene-villa'}
+      artwork={thread.stay && getPropertyArtwork(thread.stay.propertyType)}
     />
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { useCurrentStay } from '@/hooks/stays/useGuestStays';
+import { useCurrentStay, useIsStayActive } from '@/hooks/stays/useGuestStays';
 
 import { CallButton } from './CallButton';
 import { LocationCard } from './LocationCard';
@@ -14,7 +14,7 @@ export function PersonalHelp({ userId }: { userId: string }) {
   const navigation = useNavigation();
   const currentStay = useCurrentStay();
   // Before check-in and after check-out, the property's address would send help to the wrong place.
-  const stay = currentStay?.status === 'active' ? currentStay : null;
+  const stay = useIsStayActive(currentStay) ? currentStay : null;
   const property = currentStay?.property;
 
   return (
