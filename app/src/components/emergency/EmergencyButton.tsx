@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, type ButtonProps } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import { useMedicalProviders } from '@/hooks/providers/useProviders';
 
-export function EmergencyButton({ variant = 'dangerSurface' }: Pick<ButtonProps, 'variant'>) {
+export function EmergencyButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   // Cached ahead of need, since the emergency may come when there is no connection.
   useMedicalProviders();
   return (
     <Button
-      variant={variant}
+      variant="dangerSurface"
       size="compact"
       icon="emergency"
       label={t('emergency')}

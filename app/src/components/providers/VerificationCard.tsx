@@ -9,7 +9,7 @@ import { useSetProviderVerification, type Provider } from '@/hooks/providers/use
 import { formatDate } from '@/utils/dates';
 
 export function VerificationCard({ provider }: { provider: Provider }) {
-  const { t } = useTranslation('providers');
+  const { t } = useTranslation(['providers', 'common']);
   const setVerification = useSetProviderVerification(provider.id);
   const [pendingAction, setPendingAction] = useState<'verify' | 'revoke' | null>(null);
   const { name, phone, verifiedAt } = provider;
@@ -40,7 +40,7 @@ export function VerificationCard({ provider }: { provider: Provider }) {
           onClose={closeConfirmation}
           title={t(`${pendingAction}Title`, { name })}
           message={t(`${pendingAction}Message`, { name, phone })}
-          confirmLabel={t(pendingAction)}
+          confirmLabel={t('common:actions.confirm')}
           isDestructive={pendingAction === 'revoke'}
           isLoading={setVerification.isPending}
           error={setVerification.error}
