@@ -38,7 +38,7 @@ test('acceptance 9: a message sent offline shows "Sending…" and is delivered a
 });
 
 test("an urgent chat with a shared location reaches an agent's Inbox live", async ({ openApp }) => {
-  const guest = await createUser({ name: 'Ingrid Halvorsen' });
+  const guest = await createUser('Ingrid Halvorsen');
   const geolocation = { latitude: -8.6558, longitude: 115.132 };
   const [guestPage, agentPage] = await Promise.all([
     openApp(guest, { permissions: ['geolocation'], geolocation }),
