@@ -57,7 +57,12 @@ defineScreens('chat', [
     },
   },
   { name: 'staff-list', user: 'staff', open: openChatTab, dataPath: /properties.*chat-threads$/ },
-  { name: 'staff-thread', user: 'staff', open: openChatTab, interact: pressButtons(/Hiro Tanaka.*dripping/) },
+  {
+    name: 'staff-thread',
+    user: 'staff',
+    open: openChatTab,
+    interact: pressButtons(/Hiro Tanaka.*dripping/),
+  },
   {
     name: 'saved-replies',
     user: 'staff',
@@ -98,6 +103,11 @@ defineScreens('emergency', [
 
 defineScreens('providers', [
   { name: 'list', user: 'agent', open: openProviders, dataPath: /\/providers$/ },
-  { name: 'detail', user: 'agent', open: openProviders, interact: pressButtons(/BIMC Hospital Kuta/) },
+  {
+    name: 'detail',
+    user: 'agent',
+    open: openProviders,
+    interact: pressButtons(/BIMC Hospital Kuta/),
+  },
   { name: 'form', user: 'agent', open: openProviders, interact: pressButtons('New provider') },
 ]);

@@ -78,7 +78,10 @@ test('a tap on the push for a message opens its thread', async ({ openApp }) => 
   await page.getByRole('button', { name: 'Emergency' }).waitFor();
 
   await postMessage(staff, threadId, 'Your driver is here.');
-  await page.getByLabel('System notifications').getByRole('button', { name: /driver/ }).click();
+  await page
+    .getByLabel('System notifications')
+    .getByRole('button', { name: /driver/ })
+    .click();
 
   await expect(page.getByRole('textbox', { name: /^Message the/ })).toBeVisible();
 });

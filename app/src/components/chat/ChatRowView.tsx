@@ -26,7 +26,11 @@ function Receipt({ readAt }: { readAt: string | null }) {
   return (
     <XStack padding="$xs" paddingBottom="$none" justifyContent="flex-end">
       {readAt ? (
-        <IconLabel icon="done-all" color="$accent" label={t('read', { time: formatTime(readAt) })} />
+        <IconLabel
+          icon="done-all"
+          color="$accent"
+          label={t('read', { time: formatTime(readAt) })}
+        />
       ) : (
         <IconLabel icon="done" label={t('sent')} />
       )}

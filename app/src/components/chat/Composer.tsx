@@ -33,7 +33,12 @@ function AttachedPhoto({ uri, onRemove }: { uri: string; onRemove: () => void })
       <Text variant="label" color="$textSecondary" flex={1}>
         {t('composer.photoAttached')}
       </Text>
-      <IconButton icon="close" variant="tonal" label={t('composer.removePhoto')} onPress={onRemove} />
+      <IconButton
+        icon="close"
+        variant="tonal"
+        label={t('composer.removePhoto')}
+        onPress={onRemove}
+      />
     </XStack>
   );
 }

@@ -47,7 +47,12 @@ export function SavedRepliesButton({ thread }: { thread: ChatThread }) {
         title={t('savedReplies.title')}
         subtitle={t('savedReplies.hint')}
         footer={
-          <Button variant="outline" icon="edit" label={t('savedReplies.edit')} onPress={openEditor} />
+          <Button
+            variant="outline"
+            icon="edit"
+            label={t('savedReplies.edit')}
+            onPress={openEditor}
+          />
         }
       >
         <ListGroup>

@@ -20,7 +20,11 @@ export function SharedLocation({ location, color }: SharedLocationProps) {
   return (
     <PressableScale role="link" scale="card" onPress={() => openDirections(location)}>
       <XStack minHeight="$touchTarget" gap="$sm" alignItems="center">
-        <Icon name={location.source === 'phone' ? 'my-location' : 'home'} size="xxl" color={color} />
+        <Icon
+          name={location.source === 'phone' ? 'my-location' : 'home'}
+          size="xxl"
+          color={color}
+        />
         <YStack flexShrink={1}>
           <Text variant="rowTitle" color={color}>
             {t(`locations.${location.source}`)}

@@ -57,7 +57,12 @@ function SupportToolbar({ thread }: { thread: ChatThread }) {
     <Card paddingVertical="$md" gap="$sm">
       <XStack gap="$md" alignItems="center">
         <YStack flex={1} gap="$xs">
-          <IconLabel icon="support-agent" variant="label" color="$text" label={describeAssignment()} />
+          <IconLabel
+            icon="support-agent"
+            variant="label"
+            color="$text"
+            label={describeAssignment()}
+          />
           {stay && (
             <IconLabel
               icon="king-bed"

@@ -16,7 +16,8 @@ export function useCreateRequestAction(
       navigation.navigate('ManualRequest', { stayId: threadId, note: body }),
     [navigation],
   );
-  const isAtProperty = 'propertyId' in workspace && workspace.propertyId === thread.stay?.propertyId;
+  const isAtProperty =
+    'propertyId' in workspace && workspace.propertyId === thread.stay?.propertyId;
   const isGuestChat = thread.kind === 'property' && thread.ownSide === 'team';
   return isAtProperty && isGuestChat ? createRequest : undefined;
 }

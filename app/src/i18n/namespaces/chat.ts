@@ -58,7 +58,8 @@ export const chat = defineNamespace({
       },
       support: {
         title: 'How can we help?',
-        message: 'Ask about bookings, payments or getting around. Only you and Tamiu see this chat.',
+        message:
+          'Ask about bookings, payments or getting around. Only you and Tamiu see this chat.',
       },
       urgent: {
         title: 'Tell us what happened',
@@ -99,8 +100,14 @@ export const chat = defineNamespace({
       reopen: 'Reopen',
       empty: {
         open: { title: 'All caught up', message: 'New support chats appear here, urgent first.' },
-        mine: { title: 'Nothing assigned', message: 'Claim or answer an open chat to make it yours.' },
-        closed: { title: 'No closed chats', message: 'Close a chat once the guest has been helped.' },
+        mine: {
+          title: 'Nothing assigned',
+          message: 'Claim or answer an open chat to make it yours.',
+        },
+        closed: {
+          title: 'No closed chats',
+          message: 'Close a chat once the guest has been helped.',
+        },
       },
     },
     savedReplies: {
@@ -148,7 +155,8 @@ export const chat = defineNamespace({
     joinStay: 'Gabung ke masa inap',
     joinStayHint: 'Masukkan kode inap untuk chat dengan resepsionis',
     noGuestChats: 'Belum ada pesan tamu',
-    noGuestChatsHint: 'Saat tamu menulis, chatnya muncul di sini, mulai dari yang terlama menunggu.',
+    noGuestChatsHint:
+      'Saat tamu menulis, chatnya muncul di sini, mulai dari yang terlama menunggu.',
     invitations: {
       property: 'Tanyakan apa saja selama menginap',
       support: 'Pemesanan, pembayaran, dan saran wisata',

@@ -77,7 +77,8 @@ export const providers = defineNamespace({
     unverifiedHint: 'Telepon nomornya dan periksa datanya sebelum ditampilkan kepada tamu.',
     verify: 'Tandai terverifikasi',
     verifyTitle: 'Sudah menghubungi {{name}}?',
-    verifyMessage: 'Pastikan Anda sudah menelepon {{phone}} serta memeriksa data dan sertifikatnya.',
+    verifyMessage:
+      'Pastikan Anda sudah menelepon {{phone}} serta memeriksa data dan sertifikatnya.',
     revoke: 'Cabut verifikasi',
     revokeTitle: 'Cabut verifikasinya?',
     revokeMessage: 'Tamu tidak lagi melihat {{name}} sebagai terverifikasi.',

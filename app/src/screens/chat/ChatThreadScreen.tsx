@@ -29,7 +29,8 @@ export function ChatThreadScreen({ route, navigation }: ScreenProps<'ChatThread'
 
   // Once an agent has the thread, its own state decides, so thanks after the close raise no alert.
   useSocketEvent('thread:updated', (event) => {
-    if (event.threadId === threadId && query.data?.urgent) navigation.setParams({ isUrgent: false });
+    if (event.threadId === threadId && query.data?.urgent)
+      navigation.setParams({ isUrgent: false });
   });
 
   function renderToolbar() {

@@ -76,7 +76,11 @@ export function SavedRepliesScreen({ route }: ScreenProps<'SavedReplies'>) {
           </ScrollBody>
         )}
       </QueryState>
-      <SavedReplyForm propertyId={propertyId} isOpen={isAdding} onClose={() => setIsAdding(false)} />
+      <SavedReplyForm
+        propertyId={propertyId}
+        isOpen={isAdding}
+        onClose={() => setIsAdding(false)}
+      />
       {replyToDelete && (
         <ConfirmSheet
           isOpen

@@ -1,5 +1,10 @@
 import { createFakeServer } from '@dev/testing/fakeServer';
-import { buildMessage, buildSupportThread, buildThread, FROM_KADEK } from '@dev/testing/fixtures/chat';
+import {
+  buildMessage,
+  buildSupportThread,
+  buildThread,
+  FROM_KADEK,
+} from '@dev/testing/fixtures/chat';
 import { buildPage } from '@dev/testing/fixtures/pages';
 import { getCurrentRoute, renderTab } from '@dev/testing/renderApp';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -70,6 +75,9 @@ describe('for staff', () => {
 
     await user.press(await screen.findByRole('button', { name: 'Tamiu Support' }));
 
-    expect(getCurrentRoute()).toMatchObject({ name: 'ChatThread', params: { threadId: 'staff-1' } });
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'ChatThread',
+      params: { threadId: 'staff-1' },
+    });
   });
 });

@@ -1,6 +1,11 @@
 import { createFakeServer } from '@dev/testing/fakeServer';
 import { PROPERTY_ID } from '@dev/testing/fixtures/accounts';
-import { buildMessage, buildThread, listSentMessages, seedThread } from '@dev/testing/fixtures/chat';
+import {
+  buildMessage,
+  buildThread,
+  listSentMessages,
+  seedThread,
+} from '@dev/testing/fixtures/chat';
 import { buildPage } from '@dev/testing/fixtures/pages';
 import { STAY_ID } from '@dev/testing/fixtures/stays';
 import { getCurrentRoute, renderScreen } from '@dev/testing/renderApp';
@@ -20,7 +25,11 @@ function createServer() {
 }
 
 function openThread() {
-  return renderScreen('ChatThread', { threadId: STAY_ID }, { role: 'staff', server: createServer() });
+  return renderScreen(
+    'ChatThread',
+    { threadId: STAY_ID },
+    { role: 'staff', server: createServer() },
+  );
 }
 
 async function openThreadWithSavedReply() {
