@@ -1,7 +1,7 @@
 import { createAlertSound } from '@/services/device/alertSound';
 import { haptics } from '@/services/device/haptics';
 import { keepAwake } from '@/services/device/keepAwake';
-import { links } from '@/services/device/links';
+import { encodeDestination, links } from '@/services/device/links';
 import { location } from '@/services/device/location';
 import type { DeviceAdapters } from '@/services/device/types';
 
@@ -35,8 +35,8 @@ export function createPreviewDevice(): DeviceAdapters {
     keepAwake,
     links: {
       ...links,
-      openDirections: ({ lat, lng }) =>
-        links.openUrl(`https://www.openstreetmap.org/?mlat=${lat}&mlon=${lng}`),
+      openDirections: (destination) =>
+        links.openUrl(`https://www.openstreetmap.org/search?query=${encodeDestination(destination)}`),
       openAppSettings: async () => console.info('A phone opens its settings for Tamiu here.'),
       shareText: links.copyText,
     },

@@ -1,8 +1,10 @@
 export { seedAccounts } from './fixtures/accounts';
 export { seedCatalog } from './fixtures/catalog';
+export { seedChat } from './fixtures/chat';
 export { seedExplore } from './fixtures/explore';
 export { seedManagement } from './fixtures/management';
 export { seedNotifications } from './fixtures/notifications';
+export { seedProviders } from './fixtures/providers';
 export { seedQueue } from './fixtures/queue';
 export { seedStayRequests } from './fixtures/serviceRequests';
 export { seedGuestStays } from './fixtures/stays';

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { EmergencyButton } from '@/components/emergency/EmergencyButton';
 import { NextEventSection } from '@/components/events/NextEventSection';
 import { QuickRequests } from '@/components/requests/QuickRequests';
 import { StayStatusNotice } from '@/components/stays/StayStatusNotice';
@@ -29,6 +30,7 @@ export function StayHome({ stay }: { stay: GuestStay }) {
       url={stay.property.photo?.url}
       artwork={getPropertyArtwork(stay.property.type)}
       leading={<StaySwitcher currentStayId={stay.id} />}
+      trailing={<EmergencyButton />}
       caption={<StayCaption stay={stay} />}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >

@@ -25,6 +25,11 @@ export const HOME_TILES: HomeTile[] = [
     openScreen: (navigation) => navigation.navigate('Tabs', { screen: 'Explore' }),
   },
   {
+    icon: 'chat-bubble',
+    getLabel: (t) => t('tabs.chat'),
+    openScreen: (navigation) => navigation.navigate('Tabs', { screen: 'Chat' }),
+  },
+  {
     icon: 'receipt-long',
     getLabel: (t) => t('requests:title'),
     openScreen: (navigation) => navigation.navigate('Tabs', { screen: 'Requests' }),

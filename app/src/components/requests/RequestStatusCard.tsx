@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { YStack } from 'tamagui';
 
+import { StayChatButton } from '@/components/chat/StayChatButton';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
@@ -13,18 +14,20 @@ import { RequestTimeline } from './RequestTimeline';
 export function RequestStatusCard({ request }: { request: ServiceRequest }) {
   const { t } = useTranslation('requests');
   const { assigneeName, ratingStars } = request;
+  const chatButton = request.stayId && <StayChatButton stayId={request.stayId} />;
   return (
     <Card paddingTop="$xl" paddingBottom="$xs" gap="$lg">
       <RequestTimeline request={request} />
       <YStack>
         <Divider />
         {assigneeName === null ? (
-          <ListRow icon="groups" title={t('team')} subtitle={t('teamRole')} />
+          <ListRow icon="groups" title={t('team')} subtitle={t('teamRole')} action={chatButton} />
         ) : (
           <ListRow
             leading={<Avatar name={assigneeName} size="xl" />}
             title={assigneeName}
             subtitle={t(isOpenRequest(request) ? 'assigneeRole' : 'pastAssigneeRole')}
+            action={chatButton}
           />
         )}
         {ratingStars !== null && (

@@ -1,3 +1,4 @@
+import { EmergencyButton } from '@/components/emergency/EmergencyButton';
 import { BackButton } from '@/components/ui/BackButton';
 import { HeroScreen } from '@/components/ui/HeroScreen';
 import { useJoinFlow } from '@/hooks/stays/useJoinFlow';
@@ -23,6 +24,7 @@ export function JoinStayView({ linkedCode, isHomeTab = false }: JoinStayViewProp
       url={preview?.property.photo?.url}
       artwork={getPropertyArtwork(preview?.property.type ?? 'hotel')}
       leading={!isHomeTab && <BackButton />}
+      trailing={<EmergencyButton />}
     >
       {preview ? <StayConfirmation preview={preview} flow={flow} /> : <StayCodeEntry flow={flow} />}
     </HeroScreen>

@@ -1,16 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
-import { showToast } from '@/components/ui/Toast';
-import { useDevice } from '@/hooks/useDevice';
+import { usePhoneCall } from '@/hooks/usePhoneCall';
 import type { GuestStay } from '@/services/queries/stays';
 
 /** Returns undefined when the property has no phone number. */
 export function useCallFrontDesk({ property: { phone } }: GuestStay): (() => void) | undefined {
-  const { t } = useTranslation('stay');
-  const { links } = useDevice();
-  if (phone === null) return undefined;
-  return async () => {
-    const isCalling = await links.callPhoneNumber(phone);
-    if (!isCalling) showToast({ type: 'error', message: t('guide.callFailed', { phone }) });
-  };
+  const callNumber = usePhoneCall();
+  return phone === null ? undefined : () => callNumber(phone);
 }

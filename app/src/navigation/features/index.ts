@@ -1,6 +1,7 @@
 export { accountRoutes } from './account';
 export { authRoutes } from './auth';
 export { catalogEditorRoutes } from './catalog-editor';
+export { chatRoutes } from './chat';
 export { contentRoutes } from './content';
 export { exploreRoutes } from './explore';
 export { guestRequestRoutes } from './guest-requests';
@@ -8,5 +9,6 @@ export { guestStayRoutes } from './guest-stay';
 export { manageRoutes } from './manage';
 export { partnerRoutes } from './partners';
 export { propertyStayRoutes } from './property-stays';
+export { providerRoutes } from './providers';
 export { queueRoutes } from './queue';
 export { teamRoutes } from './team';

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { XStack, YStack } from 'tamagui';
 
+import { EmergencyButton } from '@/components/emergency/EmergencyButton';
 import { LanguageSwitch } from '@/components/auth/LanguageSwitch';
 import { LogoMark } from '@/components/auth/LogoMark';
 import { SignInNotice } from '@/components/auth/SignInNotice';
@@ -35,7 +36,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       artwork="scene-split-gate"
       height="signIn"
       variant="sheet"
-      trailing={<LanguageSwitch />}
+      leading={<LanguageSwitch />}
+      trailing={<EmergencyButton />}
     >
       <XStack gap="$md" alignItems="center">
         <LogoMark />

@@ -8,7 +8,7 @@ import { TabHeader } from '@/components/ui/TabHeader';
 import type { TabScreenProps } from '@/navigation/types';
 
 export function ContentScreen({ navigation }: TabScreenProps<'Content'>) {
-  const { t } = useTranslation(['content', 'common']);
+  const { t } = useTranslation(['content', 'providers', 'common']);
   return (
     <Screen header={<TabHeader title={t('common:tabs.content')} subtitle={t('subtitle')} />}>
       <ScrollBody>
@@ -24,6 +24,12 @@ export function ContentScreen({ navigation }: TabScreenProps<'Content'>) {
             title={t('events')}
             subtitle={t('eventsHint')}
             onPress={() => navigation.navigate('ManageEvents')}
+          />
+          <ListRow
+            icon="verified"
+            title={t('providers:title')}
+            subtitle={t('providers:summary')}
+            onPress={() => navigation.navigate('Providers')}
           />
         </ListGroup>
       </ScrollBody>

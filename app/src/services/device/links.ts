@@ -2,7 +2,7 @@ import * as Clipboard from 'expo-clipboard';
 import * as Linking from 'expo-linking';
 import { Platform, Share } from 'react-native';
 
-import type { LinksAdapter } from './types';
+import type { Coordinates, LinksAdapter } from './types';
 
 /** `openURL` rejects when no installed app handles `url`. */
 function openUrl(url: string): Promise<boolean> {
@@ -12,11 +12,18 @@ function openUrl(url: string): Promise<boolean> {
   );
 }
 
+export function encodeDestination(destination: Coordinates | string): string {
+  if (typeof destination === 'string') return encodeURIComponent(destination);
+  return `${destination.lat},${destination.lng}`;
+}
+
 export const links: LinksAdapter = {
   openUrl,
   callPhoneNumber: (phoneNumber) => openUrl(`tel:${phoneNumber.replace(/[^\d+]/g, '')}`),
-  openDirections: ({ lat, lng }) =>
-    openUrl(Platform.OS === 'ios' ? `maps://?daddr=${lat},${lng}` : `geo:0,0?q=${lat},${lng}`),
+  openDirections(destination) {
+    const prefix = Platform.OS === 'ios' ? 'maps://?daddr=' : 'geo:0,0?q=';
+    return openUrl(prefix + encodeDestination(destination));
+  },
   openAppSettings: () => Linking.openSettings(),
   shareText: async (text) => void (await Share.share({ message: text })),
   copyText: async (text) => void (await Clipboard.setStringAsync(text)),

@@ -126,7 +126,8 @@ export interface KeepAwakeAdapter {
 export interface LinksAdapter {
   openUrl(url: string): Promise<boolean>;
   callPhoneNumber(phoneNumber: string): Promise<boolean>;
-  openDirections(destination: Coordinates): Promise<boolean>;
+  /** `destination` is a point, or a name and street address for the maps app to look up. */
+  openDirections(destination: Coordinates | string): Promise<boolean>;
   openAppSettings(): Promise<void>;
   shareText(text: string): Promise<void>;
   copyText(text: string): Promise<void>;

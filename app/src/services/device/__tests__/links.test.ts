@@ -19,6 +19,12 @@ it("hands the destination to the platform's maps app", async () => {
   );
 });
 
+it('escapes a street address for the maps app', async () => {
+  await links.openDirections('Ibu & Anak, Kuta');
+
+  expect(openURL).toHaveBeenCalledWith(expect.stringMatching(/=Ibu%20%26%20Anak%2C%20Kuta$/));
+});
+
 it('returns false when no app handles the link', async () => {
   jest.mocked(openURL).mockRejectedValueOnce(new Error('No activity found'));
 
