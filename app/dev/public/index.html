@@ -11,6 +11,11 @@
         background: #253030;
       }
 
+      /* A phone's multiline input grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
+
       /* The transform makes this phone-wide column contain sheets and other fixed elements. */
       body {
         height: 100%;

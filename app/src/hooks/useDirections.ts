@@ -2,16 +2,18 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/ui/Toast';
 import type { Coordinates } from '@/services/device/types';
+import { formatCoordinates } from '@/utils/geography';
 
 import { useDevice } from './useDevice';
 
-/** Returns a function that hands coordinates or a street address to the phone's maps app. */
-export function useDirections(): (destination: Coordinates | string) => void {
-  const { t } = useTranslation('emergency');
+/** Returns a function that hands a point or an address to the maps app, or else copies it. */
+export function useDirections(): (destination: Coordinates | string) => Promise<void> {
+  const { t } = useTranslation('map');
   const { links } = useDevice();
-  return (destination) => {
-    void links.openDirections(destination).then((hasOpened) => {
-      if (!hasOpened) showToast({ type: 'error', message: t('noMapsApp') });
-    });
+  return async (destination) => {
+    if (await links.openDirections(destination)) return;
+    const isAddress = typeof destination === 'string';
+    await links.copyText(isAddress ? destination : formatCoordinates(destination));
+    showToast({ type: 'info', message: t(isAddress ? 'addressCopied' : 'noMapsApp') });
   };
 }

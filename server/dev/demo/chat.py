@@ -77,8 +77,8 @@ async def seed_property_chats(context: Context, people: DemoPeople) -> None:
         context,
         (await get_demo_stay(context, people)).id,
         emma,
-        Line(1260, wayan, "Welcome to Villa Kemuning, Emma! Write here if you need anything."),
-        Line(1245, emma, "Thank you, the room is beautiful 😊"),
+        Line(1560, wayan, "Welcome to Villa Kemuning, Emma! Write here if you need anything."),
+        Line(1545, emma, "Thank you, the room is beautiful 😊"),
         Line(16, emma, "Is the waterfall far from us?"),
         Line(
             14,

@@ -3,8 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 
-/** Opens the guest's chat with the property of `stayId`. */
-export function StayChatButton({ stayId }: { stayId: string }) {
+interface StayChatButtonProps {
+  stayId: string;
+  /** The accessible name. The default is the guest's. */
+  label?: string;
+}
+
+/** Opens the chat between a stay's guests and its property. */
+export function StayChatButton({ stayId, label }: StayChatButtonProps) {
   const { t } = useTranslation(['chat', 'common']);
   const navigation = useNavigation();
   return (
@@ -13,7 +19,7 @@ export function StayChatButton({ stayId }: { stayId: string }) {
       size="medium"
       icon="chat-bubble"
       label={t('common:tabs.chat')}
-      aria-label={t('chatWithFrontDesk')}
+      aria-label={label ?? t('chatWithFrontDesk')}
       onPress={() => navigation.navigate('ChatThread', { threadId: stayId })}
     />
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { XStack, YStack } from 'tamagui';
 
+import { StayChatButton } from '@/components/chat/StayChatButton';
 import { RequestLines } from '@/components/requests/RequestLines';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
@@ -33,6 +34,7 @@ export function RequestWorkCard({ request }: { request: ServiceRequest }) {
               {request.stayId ? [guestName, roomName].filter(Boolean).join(' · ') : t('emptyRoom')}
             </Text>
           </YStack>
+          {request.stayId ? <StayChatButton stayId={request.stayId} label={t('messageGuest')} /> : null}
         </XStack>
         <Divider />
         <RequestLines category={request.category} items={request.items} />

@@ -7,7 +7,6 @@ export const emergency = defineNamespace({
     offline: 'Offline. Phone calls do not need the internet.',
     call: 'Call {{name}}',
     cannotCall: 'This device cannot make calls. Dial {{phoneNumber}} on a phone.',
-    noMapsApp: 'No maps app is installed on this phone.',
     generalNumber: 'General emergency number',
     services: {
       ambulance: 'Ambulance',
@@ -45,7 +44,6 @@ export const emergency = defineNamespace({
     offline: 'Offline. Panggilan telepon tidak perlu internet.',
     call: 'Telepon {{name}}',
     cannotCall: 'Perangkat ini tidak bisa menelepon. Hubungi {{phoneNumber}} dari telepon lain.',
-    noMapsApp: 'Tidak ada aplikasi peta di ponsel ini.',
     generalNumber: 'Nomor darurat umum',
     services: { ambulance: 'Ambulans', police: 'Polisi', fire: 'Pemadam', rescue: 'SAR' },
     location: {

@@ -14,6 +14,7 @@ export const map = defineNamespace({
     outsideBali: 'This point is outside Bali',
     directions: 'Directions',
     noMapsApp: 'No maps app was found, so the coordinates were copied.',
+    addressCopied: 'No maps app was found, so the address was copied.',
   },
   id: {
     credit: '© GSHHG, GeoNames',
@@ -28,5 +29,6 @@ export const map = defineNamespace({
     outsideBali: 'Titik ini di luar Bali',
     directions: 'Rute',
     noMapsApp: 'Aplikasi peta tidak ditemukan, jadi koordinatnya disalin.',
+    addressCopied: 'Aplikasi peta tidak ditemukan, jadi alamatnya disalin.',
   },
 });
