@@ -120,6 +120,24 @@ defineScreens('guest', [
     },
   },
   {
+    name: 'request-not-sent',
+    user: createGuestWithCatalog,
+    open: openFood,
+    async interact(page) {
+      const json = {
+        code: 'item_sold_out',
+        message: 'Nasi Goreng is sold out.',
+        fields: [],
+        current: null,
+      };
+      await page.route('**/api/v1/service-requests', (route) =>
+        route.fulfill({ status: 409, json }),
+      );
+      await reviewNasiGoreng(page);
+      await pressButton(page, 'Send request');
+    },
+  },
+  {
     name: 'requests',
     user: 'guest',
     open: openRequests,

@@ -1,5 +1,10 @@
 import { i18n, LANGUAGES } from '@/i18n';
-import type { CatalogItem, ServiceHours } from '@/services/queries/catalog';
+import type {
+  Catalog,
+  CatalogItem,
+  ServiceCategory,
+  ServiceHours,
+} from '@/services/queries/catalog';
 import type { RequestLine } from '@/services/queries/service-requests';
 
 import { formatTime, type DateInput } from './dates';
@@ -21,6 +26,13 @@ export function formatDietaryTags(tags: CatalogItem['dietaryTags']): string {
   const names = allergens.map((allergen) => i18n.t(`catalog:allergens.${allergen}`)).join(', ');
   if (names) labels.push(i18n.t('catalog:contains', { names }));
   return labels.join(' · ');
+}
+
+export function findServiceHours(
+  catalog: Catalog | undefined,
+  category: ServiceCategory,
+): ServiceHours | undefined {
+  return catalog?.serviceHours.find((hours) => hours.category === category);
 }
 
 /** A category without hours is always open. A `closesAt` before `opensAt` is on the next day. */

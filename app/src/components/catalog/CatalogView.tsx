@@ -19,7 +19,7 @@ import { useNow } from '@/hooks/useNow';
 import type { ServiceCategory } from '@/services/queries/catalog';
 import type { GuestStay } from '@/services/queries/stays';
 import { setCartQuantity } from '@/stores/cart.store';
-import { isWithinHours } from '@/utils/catalog';
+import { findServiceHours, isWithinHours } from '@/utils/catalog';
 
 import { CartBar } from './CartBar';
 import { CatalogFilters } from './CatalogFilters';
@@ -50,7 +50,7 @@ export function CatalogView({ stay, category }: CatalogViewProps) {
   const isStayActive = useIsStayActive(stay);
   const query = useCatalog(stay.propertyId);
   const items = query.data?.items.filter((item) => item.category === category) ?? [];
-  const hours = query.data?.serviceHours.find((candidate) => candidate.category === category);
+  const hours = findServiceHours(query.data, category);
   const filter = useCatalogFilter(items);
   const cartId = { stayId: stay.id, category };
   const cart = useCart(cartId, items);

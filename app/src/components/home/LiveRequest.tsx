@@ -58,7 +58,7 @@ function LiveRequestCard({
       <Card
         paddingVertical="$md"
         gap="$sm"
-        backgroundColor="$activeRequestSurface"
+        backgroundColor={progress.needsAction ? '$dangerTonal' : '$activeRequestSurface'}
         onPress={onPress}
       >
         <XStack gap="$md" alignItems="center">
@@ -83,7 +83,11 @@ function LiveRequestCard({
             <IconLabel icon="star" variant="rowTitle" color="$text" label={t('rate')} />
           )}
         </XStack>
-        <ProgressSegments value={progress.filledSegments} />
+        {progress.needsAction ? (
+          <IconLabel icon="error" variant="label" color="$danger" label={progress.message} />
+        ) : (
+          <ProgressSegments value={progress.filledSegments} />
+        )}
         {otherCount > 0 && (
           <Text variant="caption" color="$activeRequestTextSecondary">
             {t('moreOpen', { count: otherCount })}

@@ -14,10 +14,12 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { localizeText } from '@/i18n';
 import type { RouteParams } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { getServerTime } from '@/services/clock';
 import { sendOrder, withdrawOrder } from '@/services/orders';
 import type { CatalogItem } from '@/services/queries/catalog';
 import type { GuestStay } from '@/services/queries/stays';
-import { buildRequestLine } from '@/utils/catalog';
+import { setCartQuantity } from '@/stores/cart.store';
+import { buildRequestLine, findServiceHours, isWithinHours } from '@/utils/catalog';
 import { isOpenRequest, type RequestContent } from '@/utils/service-requests';
 
 interface QuickRequestsProps {
@@ -45,10 +47,18 @@ export function QuickRequests({ stay, heading }: QuickRequestsProps) {
   }
 
   async function requestItem(item: CatalogItem) {
+    const { category } = item;
+    // Outside the service hours the guest has to choose a time.
+    if (!isWithinHours(findServiceHours(catalog, category), getServerTime())) {
+      setCartQuantity({ stayId: stay.id, category }, item.id, 1);
+      navigation.navigate('ReviewOrder', { category });
+      return;
+    }
+
     const items = [buildRequestLine(item, 1)];
     const clientId = await sendOrder({
       stayId: stay.id,
-      category: item.category,
+      category,
       items,
       note: '',
       preferredAt: null,

@@ -42,12 +42,14 @@ export function RequestProgressCard({ content, progress }: RequestProgressCardPr
     <Card
       padding="$xl"
       gap="$lg"
-      backgroundColor={isStopped ? '$surface' : '$activeRequestSurface'}
+      backgroundColor={
+        progress.needsAction ? '$dangerTonal' : isStopped ? '$surface' : '$activeRequestSurface'
+      }
     >
       <XStack gap="$md" alignItems="center">
         <YStack flex={1} gap="$xxs" aria-live="polite">
           {progress.promisedAt === null ? (
-            <Text role="heading" variant="title">
+            <Text role="heading" variant="title" color={progress.needsAction ? '$danger' : '$text'}>
               {progress.headline}
             </Text>
           ) : (

@@ -15,6 +15,8 @@ export interface RequestProgress {
   /** Set while the request is open and accepted. */
   promisedAt: string | null;
   isLate: boolean;
+  /** The order goes nowhere until the guest sends, changes or removes it. */
+  needsAction: boolean;
   filledSegments: number;
 }
 
@@ -49,6 +51,7 @@ export function describeRequest(
     message: getMessage(request, now, t),
     promisedAt: isOpenRequest(request) ? request.promisedAt : null,
     isLate: isPastPromisedAt(request, now),
+    needsAction: false,
     filledSegments: FILLED_SEGMENTS[request.status],
   };
 }
@@ -66,6 +69,7 @@ export function describeUnsentOrder(
     ...texts[status],
     promisedAt: null,
     isLate: false,
+    needsAction: status !== 'pending',
     filledSegments: status === 'pending' ? 0.5 : 0,
   };
 }

@@ -21,7 +21,7 @@ import { removeEntry } from '@/services/outbox/outbox';
 import type { Catalog, ServiceCategory } from '@/services/queries/catalog';
 import type { GuestStay } from '@/services/queries/stays';
 import { clearCart, updateCart } from '@/stores/cart.store';
-import { isWithinHours } from '@/utils/catalog';
+import { findServiceHours, isWithinHours } from '@/utils/catalog';
 import { formatRupiah } from '@/utils/money';
 
 import { createOrderSchema, type OrderValues } from './order.schema';
@@ -44,7 +44,7 @@ export function OrderForm({ stay, catalog, category, onQueued }: OrderFormProps)
   const { id: stayId, scheduledEndAt } = stay;
   const cart = useCart({ stayId, category }, catalog.items);
   const replacedOrder = useUnsentOrder(cart.replacedClientId);
-  const hours = catalog.serviceHours.find((candidate) => candidate.category === category);
+  const hours = findServiceHours(catalog, category);
   const hasItems = cart.lines.length > 0;
   const areItemsOptional = CATEGORIES_WITH_OPTIONAL_ITEMS.includes(category);
 

@@ -1,6 +1,6 @@
 import { createFakeServer } from '@dev/testing/fakeServer';
 import { PROPERTY_ID } from '@dev/testing/fixtures/accounts';
-import { FRESH_TOWELS } from '@dev/testing/fixtures/catalog';
+import { FRESH_TOWELS, seedCatalog } from '@dev/testing/fixtures/catalog';
 import {
   buildAcceptedRequest,
   buildCompletedRequest,
@@ -77,6 +77,17 @@ describe('one touch', () => {
     await user.press(await findButton('Undo'));
     await server.setNetwork('online');
     await waitFor(() => expect(server.getRequests('post', TRANSITION_PATH)).toHaveLength(1));
+  });
+
+  it('asks for a time outside the service hours', async () => {
+    jest.setSystemTime(new Date('2027-01-10T23:00+08:00'));
+    const server = createFakeServer();
+    seedCatalog(server, {
+      serviceHours: [{ category: 'amenity', opensAt: '07:00', closesAt: '22:00' }],
+    });
+    const { user } = await renderApp({ server });
+    await user.press(await findButton('Fresh towels'));
+    expect(await findButton('Preferred time: Choose')).toBeOnTheScreen();
   });
 
   it('opens the open request instead of repeating it', async () => {
