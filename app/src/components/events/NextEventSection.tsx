@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Thumbnail } from '@/components/ui/Thumbnail';
 import { useUpcomingEvents } from '@/hooks/events/useUpcomingEvents';
+import { localizeText } from '@/i18n';
+import { formatEventDates } from '@/utils/events';
 
-import { EventCard } from './EventCard';
+const PICTURE_ASPECT_RATIO = 5 / 3;
 
 /** For Guest Home. It takes no space while there is no event. */
 export function NextEventSection() {
@@ -14,19 +17,20 @@ export function NextEventSection() {
   const [nextEvent] = useUpcomingEvents().datedEvents;
   if (!nextEvent) return null;
   return (
-    <>
-      <SectionHeader
-        title={t('nextEvent')}
-        trailing={
-          <Button
-            label={t('seeAll')}
-            variant="text"
-            size="small"
-            onPress={() => navigation.navigate('Events')}
+    <Card paddingVertical="$none" paddingLeft="$md">
+      <ListRow
+        leading={
+          <Thumbnail
+            url={nextEvent.photo?.thumbnailUrl}
+            artwork={nextEvent.artwork}
+            icon="event"
+            aspectRatio={PICTURE_ASPECT_RATIO}
           />
         }
+        title={t('title')}
+        subtitle={`${localizeText(nextEvent.title)} · ${formatEventDates(nextEvent)}`}
+        onPress={() => navigation.navigate('Events')}
       />
-      <EventCard event={nextEvent} />
-    </>
+    </Card>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { EmergencyButton } from '@/components/emergency/EmergencyButton';
 import { HomeSkeleton } from '@/components/home/HomeSkeleton';
 import { StayHome } from '@/components/home/StayHome';
 import { JoinStayView } from '@/components/stays/JoinStayView';
@@ -14,7 +15,7 @@ export function HomeScreen() {
   if (query.data) return <StayHome stay={query.data} />;
   if (query.data === null) return <JoinStayView isHomeTab />;
   return (
-    <Screen header={<TabHeader title={t('tabs.home')} />}>
+    <Screen header={<TabHeader title={t('tabs.home')} trailing={<EmergencyButton />} />}>
       <QueryState query={query} skeleton={<HomeSkeleton />}>
         {() => null}
       </QueryState>

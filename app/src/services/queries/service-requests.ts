@@ -16,6 +16,7 @@ export type RequestStatus = Schema<'RequestStatus'>;
 
 export const REQUESTS_KEY = ['serviceRequests'];
 const STAY_REQUESTS_KEY = [...REQUESTS_KEY, 'stay'];
+const MAX_PAGE_SIZE = 200;
 
 /** All requests of a stay, newest first. */
 export function getStayRequestsQuery(stayId: string) {
@@ -25,7 +26,7 @@ export function getStayRequestsQuery(stayId: string) {
       fetchAllPages((cursor) =>
         getData(
           api.GET('/api/v1/stays/{stayId}/service-requests', {
-            params: { path: { stayId }, query: { cursor } },
+            params: { path: { stayId }, query: { cursor, limit: MAX_PAGE_SIZE } },
           }),
         ),
       ),
