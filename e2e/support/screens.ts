@@ -155,3 +155,10 @@ export function defineScreens(feature: string, screens: ScreenDefinition[]): voi
     }
   });
 }
+
+/** Returns a step that presses the first button of each name, in order. */
+export function pressButtons(...names: (string | RegExp)[]): (page: Page) => Promise<void> {
+  return async (page) => {
+    for (const name of names) await page.getByRole('button', { name }).first().click();
+  };
+}

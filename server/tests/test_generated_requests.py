@@ -71,9 +71,9 @@ async def test_generated_request_gives_no_server_error(factory, operation_id):
         inputs += [
             ({**(call.params or {}), parameter.name: str(text)}, call.json) for text in texts
         ]
-    if call.json is not None or len(operation.query):
+    if (call.json is not None and len(operation.body)) or len(operation.query):
         cases = draw_examples(operation.as_strategy(), 8)
-        inputs += [(case.query, case.body if call.json is not None else None) for case in cases]
+        inputs += [(case.query, case.body if len(operation.body) else None) for case in cases]
 
     for params, body in inputs or [(call.params, None)]:
         response = await client.request(

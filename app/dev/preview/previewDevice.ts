@@ -12,6 +12,7 @@ import { createFakeNotifications } from './notifications';
 import { grantedPermission } from './permissions';
 import { fakePhotos } from './photos';
 import { createTabStorage, fakeSecureStorage } from './storage';
+import { browserVideos } from './videos';
 
 /** Replaces only what a browser lacks. The other adapters are the phone's own. */
 export function createPreviewDevice(): DeviceAdapters {
@@ -21,6 +22,7 @@ export function createPreviewDevice(): DeviceAdapters {
     secureStorage: fakeSecureStorage,
     notifications: createFakeNotifications(),
     photos: fakePhotos,
+    videos: browserVideos,
     qrScanner: { ...grantedPermission, ScannerView: FakeScannerView },
     DateTimePicker: FakeDateTimePicker,
     location,
@@ -36,7 +38,9 @@ export function createPreviewDevice(): DeviceAdapters {
     links: {
       ...links,
       openDirections: (destination) =>
-        links.openUrl(`https://www.openstreetmap.org/search?query=${encodeDestination(destination)}`),
+        links.openUrl(
+          `https://www.openstreetmap.org/search?query=${encodeDestination(destination)}`,
+        ),
       openAppSettings: async () => console.info('A phone opens its settings for Tamiu here.'),
       shareText: links.copyText,
     },

@@ -71,6 +71,11 @@ export function createFakeDevice(overrides: Partial<DeviceAdapters> = {}): FakeD
       deletePersistedPhoto: jest.fn(),
       createUploadPart: jest.fn(async () => new Blob(['jpeg'], { type: 'image/jpeg' })),
     },
+    videos: {
+      pickVideo: jest.fn(async () => ({ uri: 'file:///cache/video.mp4', sizeBytes: 1024 })),
+      uploadVideo: jest.fn(async () => ({ status: 201, body: '{"id":"video-1"}' })),
+      VideoPlayer: () => <View testID="video-player" />,
+    },
     qrScanner: {
       ...createGrantedPermission(),
       ScannerView: () => <View testID="qr-scanner" />,

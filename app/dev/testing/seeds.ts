@@ -1,6 +1,7 @@
 export { seedAccounts } from './fixtures/accounts';
 export { seedCatalog } from './fixtures/catalog';
 export { seedChat } from './fixtures/chat';
+export { seedCompliance } from './fixtures/compliance';
 export { seedExplore } from './fixtures/explore';
 export { seedManagement } from './fixtures/management';
 export { seedNotifications } from './fixtures/notifications';

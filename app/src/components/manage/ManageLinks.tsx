@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { ServiceStandardLinks } from '@/components/compliance/ServiceStandardLinks';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -47,6 +48,7 @@ export function ManageLinks() {
           onPress={() => navigate('PropertySettings')}
         />
       </ListGroup>
+      <ServiceStandardLinks />
     </>
   );
 }

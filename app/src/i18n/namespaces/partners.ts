@@ -3,6 +3,7 @@ import { defineNamespace } from '../define-namespace';
 export const partners = defineNamespace({
   en: {
     properties: 'Properties',
+    ranking: 'Ranking',
     agents: 'Agents',
     add: 'Add property',
     search: 'Search by name or area',
@@ -42,6 +43,7 @@ export const partners = defineNamespace({
   },
   id: {
     properties: 'Properti',
+    ranking: 'Peringkat',
     agents: 'Agen',
     add: 'Tambah properti',
     search: 'Cari nama atau daerah',

@@ -8,7 +8,7 @@ import { TabHeader } from '@/components/ui/TabHeader';
 import type { TabScreenProps } from '@/navigation/types';
 
 export function ContentScreen({ navigation }: TabScreenProps<'Content'>) {
-  const { t } = useTranslation(['content', 'providers', 'common']);
+  const { t } = useTranslation(['content', 'providers', 'common', 'training']);
   return (
     <Screen header={<TabHeader title={t('common:tabs.content')} subtitle={t('subtitle')} />}>
       <ScrollBody>
@@ -30,6 +30,12 @@ export function ContentScreen({ navigation }: TabScreenProps<'Content'>) {
             title={t('providers:title')}
             subtitle={t('providers:summary')}
             onPress={() => navigation.navigate('Providers')}
+          />
+          <ListRow
+            icon="school"
+            title={t('training:title')}
+            subtitle={t('training:editorHint')}
+            onPress={() => navigation.navigate('ManageTraining')}
           />
         </ListGroup>
       </ScrollBody>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { PartnerComplianceLinks } from '@/components/compliance/PartnerComplianceLinks';
 import { PartnerActivation } from '@/components/partners/PartnerActivation';
 import { PartnerFacts } from '@/components/partners/PartnerFacts';
 import { PartnerManagers } from '@/components/partners/PartnerManagers';
@@ -59,6 +60,7 @@ export function PartnerScreen({ route, navigation }: ScreenProps<'Partner'>) {
         <Banner icon="block" title={t('deactivated')} message={t('detail.deactivatedMessage')} />
       )}
       <PartnerFacts partner={partner} />
+      <PartnerComplianceLinks propertyId={partner.id} propertyName={partner.name} />
       {partner.active && <PartnerManagers propertyId={partner.id} />}
       <PartnerActivation partner={partner} />
     </HeroScreen>

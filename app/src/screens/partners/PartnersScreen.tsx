@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PartnerRanking } from '@/components/compliance/PartnerRanking';
 import { AGENT_SCOPE, AgentList } from '@/components/partners/AgentList';
 import { PartnerList } from '@/components/partners/PartnerList';
 import { InviteButton } from '@/components/team/InviteButton';
@@ -11,7 +12,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TabHeader } from '@/components/ui/TabHeader';
 import type { TabScreenProps } from '@/navigation/types';
 
-const SECTIONS = ['properties', 'agents'] as const;
+const SECTIONS = ['properties', 'ranking', 'agents'] as const;
 
 export function PartnersScreen({ navigation }: TabScreenProps<'Partners'>) {
   const { t } = useTranslation(['partners', 'common']);
@@ -19,17 +20,18 @@ export function PartnersScreen({ navigation }: TabScreenProps<'Partners'>) {
   const [search, setSearch] = useState('');
   const isProperties = section === 'properties';
 
-  const headerAction = isProperties ? (
-    <Button
-      label={t('common:actions.add')}
-      icon="add"
-      variant="surface"
-      size="compact"
-      onPress={() => navigation.navigate('PartnerEditor', {})}
-    />
-  ) : (
-    <InviteButton scope={AGENT_SCOPE} />
-  );
+  const headerAction =
+    section !== 'agents' ? (
+      <Button
+        label={t('common:actions.add')}
+        icon="add"
+        variant="surface"
+        size="compact"
+        onPress={() => navigation.navigate('PartnerEditor', {})}
+      />
+    ) : (
+      <InviteButton scope={AGENT_SCOPE} />
+    );
 
   return (
     <Screen
@@ -47,7 +49,9 @@ export function PartnersScreen({ navigation }: TabScreenProps<'Partners'>) {
         </>
       }
     >
-      {isProperties ? <PartnerList search={search.trim()} /> : <AgentList />}
+      {isProperties && <PartnerList search={search.trim()} />}
+      {section === 'ranking' && <PartnerRanking />}
+      {section === 'agents' && <AgentList />}
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { photos } from './photos';
 import { qrScanner } from './qrScanner';
 import { secureStorage } from './secureStorage';
 import type { DeviceAdapters } from './types';
+import { videos } from './videos';
 
 export function createNativeDevice(): DeviceAdapters {
   return {
@@ -18,6 +19,7 @@ export function createNativeDevice(): DeviceAdapters {
     secureStorage,
     notifications: createNotifications(),
     photos,
+    videos,
     qrScanner,
     DateTimePicker,
     location,

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { MapViewProps } from '../map/types';
+import type { VideosAdapter } from './videos.types';
 
 /** `denied` can be requested again; `blocked` changes only in the system settings. */
 export type PermissionStatus = 'granted' | 'undetermined' | 'denied' | 'blocked';
@@ -139,6 +140,7 @@ export interface DeviceAdapters {
   secureStorage: SecureStorage;
   notifications: NotificationsAdapter;
   photos: PhotosAdapter;
+  videos: VideosAdapter;
   qrScanner: QrScannerAdapter;
   /** Mount it while the field is open: a dialog on Android, an inline picker on iOS. */
   DateTimePicker: ComponentType<DateTimePickerProps>;

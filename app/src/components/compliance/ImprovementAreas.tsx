@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { XStack } from 'tamagui';
+
+import { Banner } from '@/components/ui/Banner';
+import { Card } from '@/components/ui/Card';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Text } from '@/components/ui/Text';
+import { localizeText } from '@/i18n';
+import type { Schema } from '@/services/api/types';
+
+import { ScoreBar } from './ScoreBar';
+import { TrainingLink } from './TrainingLink';
+
+export function ImprovementAreas({ areas }: { areas: Schema<'ImprovementArea'>[] }) {
+  const { t } = useTranslation('compliance');
+  if (areas.length === 0) {
+    return <Banner tone="success" icon="verified" message={t('reports.noAreas')} />;
+  }
+  return (
+    <>
+      <SectionHeader title={t('reports.areas')} />
+      {areas.map((area) => (
+        <Card key={area.criterion} paddingTop="$sm" gap="$sm">
+          <ScoreBar label={localizeText(area.name)} score={area.score} band={area.band} />
+          <XStack gap="$md" alignItems="center">
+            <Text variant="bodySmall" color="$textSecondary" flex={1}>
+              {localizeText(area.guidance)}
+            </Text>
+            <TrainingLink criterion={area.criterion} />
+          </XStack>
+        </Card>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { ModuleGroups } from '@/components/training/ModuleGroups';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryState } from '@/components/ui/QueryState';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { useTrainingModules, type TrainingModule } from '@/hooks/training/useTraining';
+import type { ScreenProps } from '@/navigation/types';
+
+export function ManageTrainingScreen({ navigation }: ScreenProps<'ManageTraining'>) {
+  const { t } = useTranslation(['training', 'common']);
+  const modulesQuery = useTrainingModules();
+  const openEditor = (module?: TrainingModule) => navigation.navigate('EditModule', { module });
+
+  const addButton = (
+    <Button
+      label={t('common:actions.add')}
+      icon="add"
+      variant="surface"
+      size="compact"
+      onPress={() => openEditor()}
+    />
+  );
+  return (
+    <Screen header={<StackHeader title={t('title')} trailing={addButton} />}>
+      <QueryState query={modulesQuery}>
+        {(modules) => (
+          <ScrollBody onRefresh={modulesQuery.refetch}>
+            {modules.length === 0 && (
+              <EmptyState
+                icon="school"
+                title={t('emptyTitle')}
+                message={t('editor.emptyMessage')}
+              />
+            )}
+            <ModuleGroups modules={modules} onSelect={openEditor} />
+          </ScrollBody>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
