@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { YStack } from 'tamagui';
 
@@ -21,6 +22,13 @@ export function AssigneePicker({ propertyId, assigneeId, onSelect }: AssigneePic
   const { t } = useTranslation('requestWork');
   const ownId = useUserId();
   const assigneesQuery = useAssignees(propertyId);
+  // The assignee at opening comes first, so that it is in view and a tap does not reorder the row.
+  const [initialAssigneeId] = useState(assigneeId);
+
+  function getRank({ userId }: { userId: string }): number {
+    if (userId === initialAssigneeId) return 0;
+    return userId === ownId ? 1 : 2;
+  }
 
   return (
     <YStack role="radiogroup" aria-label={t('assignTo')} gap="$sm">
@@ -28,24 +36,23 @@ export function AssigneePicker({ propertyId, assigneeId, onSelect }: AssigneePic
       <QueryState query={assigneesQuery} isInline skeleton={<Skeleton height="$controlMedium" />}>
         {(assignees) => (
           <ChipRow>
-            {[
-              ...assignees.filter(({ userId }) => userId === ownId),
-              ...assignees.filter(({ userId }) => userId !== ownId),
-            ].map(({ userId, name }) => (
-              <Choice
-                key={userId}
-                label={userId === ownId ? t('self', { name }) : name}
-                isSelected={userId === assigneeId}
-                leading={
-                  userId === assigneeId ? (
-                    <IconDisc icon="check" tone="primary" size="sm" />
-                  ) : (
-                    <Avatar name={name} size="sm" />
-                  )
-                }
-                onPress={() => onSelect(userId)}
-              />
-            ))}
+            {[...assignees]
+              .sort((first, second) => getRank(first) - getRank(second))
+              .map(({ userId, name }) => (
+                <Choice
+                  key={userId}
+                  label={userId === ownId ? t('self', { name }) : name}
+                  isSelected={userId === assigneeId}
+                  leading={
+                    userId === assigneeId ? (
+                      <IconDisc icon="check" tone="primary" size="sm" />
+                    ) : (
+                      <Avatar name={name} size="sm" />
+                    )
+                  }
+                  onPress={() => onSelect(userId)}
+                />
+              ))}
           </ChipRow>
         )}
       </QueryState>
