@@ -26,8 +26,7 @@ QUEUE_PREDICATES = {
     BookingQueue.CONFIRM: "status = 'quoted' AND (payment_status = 'paid' OR quote_idr = 0)",
     BookingQueue.REFUND: "refund_due_idr > 0",
     BookingQueue.UNPAID: (
-        "status = 'quoted' AND payment_status IN ('pending', 'failed', 'expired') "
-        "AND NOT is_payment_reported"
+        "status = 'quoted' AND payment_status NOT IN ('none', 'paid') AND NOT is_payment_reported"
     ),
     BookingQueue.UPCOMING: "status = 'confirmed'",
     BookingQueue.CLOSED: "status IN ('done', 'cancelled')",
