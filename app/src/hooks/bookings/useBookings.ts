@@ -1,0 +1,39 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+
+import { useUserId } from '@/hooks/account/useProfile';
+import { api, getData } from '@/services/api/client';
+import {
+  bookingQueueCountsQuery,
+  getBookingQuery,
+  getBookingQueueQuery,
+  getOwnBookingsQuery,
+  type BookingQueue,
+} from '@/services/queries/bookings';
+
+export function useBooking(bookingId: string) {
+  return useQuery(getBookingQuery(bookingId));
+}
+
+export function useOwnBookings() {
+  return useInfiniteQuery(getOwnBookingsQuery(useUserId()));
+}
+
+export function useBookingQueue(queue: BookingQueue, reference: string) {
+  return useInfiniteQuery(getBookingQueueQuery(queue, reference));
+}
+
+export function useBookingQueueCounts() {
+  return useQuery(bookingQueueCountsQuery);
+}
+
+export function usePendingBookingCount(): number {
+  const counts = Object.values(useBookingQueueCounts().data ?? {});
+  return counts.reduce((total, count) => total + count, 0);
+}
+
+export function useProviderRatings() {
+  return useQuery({
+    queryKey: ['providerRatings'],
+    queryFn: async () => (await getData(api.GET('/api/v1/provider-ratings'))).items,
+  });
+}
