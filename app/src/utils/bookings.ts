@@ -3,9 +3,9 @@ import { addHours } from 'date-fns';
 import type { BookingStage } from '@/constants/bookings';
 import { i18n, localizeText } from '@/i18n';
 import type { Schema } from '@/services/api/types';
-import type { BookingLocation, BookingSummary } from '@/services/queries/bookings';
+import type { Booking, BookingLocation, BookingSummary } from '@/services/queries/bookings';
 
-import type { DateInput } from './dates';
+import { formatDate, formatTime, type DateInput } from './dates';
 import { formatPrice, formatRupiah } from './money';
 
 const HOURS_PER_DAY = 24;
@@ -77,4 +77,13 @@ export function formatTariffPrice({ type, priceIdr }: Schema<'TariffReply'>): st
 /** Counts hours, because calendar days would follow the phone's daylight saving. */
 export function getReturnTime(startAt: DateInput, dayCount: number): Date {
   return addHours(startAt, dayCount * HOURS_PER_DAY);
+}
+
+export function findLastEvent({ events }: Booking, kind: Schema<'BookingEventKind'>) {
+  return events.filter((event) => event.kind === kind).pop();
+}
+
+/** "13 Jan, 19:00". */
+export function formatEventTime(instant: DateInput): string {
+  return `${formatDate(instant, 'd MMM')}, ${formatTime(instant)}`;
 }

@@ -2,7 +2,6 @@ import { defineNamespace } from '../define-namespace';
 
 export const bookingQueue = defineNamespace({
   en: {
-    subtitle: 'Soonest first',
     search: 'Booking or invoice number',
     noMatch: {
       title: 'No booking has that number',
@@ -34,6 +33,7 @@ export const bookingQueue = defineNamespace({
       confirm: 'Confirm booking',
       changeProvider: 'Change provider or contact',
       complete: 'Mark as done',
+      cancel: 'Cancel booking',
       receipt: 'Record payment',
       lateReceipt: 'Record late payment',
       reject: 'Reject transfer',
@@ -60,17 +60,6 @@ export const bookingQueue = defineNamespace({
     },
     noProviders: 'No provider can take this booking. Add or verify one under Content.',
     providerRating: '{{stars}} stars ({{ratingCount}})',
-    invoices: 'Invoices',
-    invoiceStatuses: {
-      open: 'Open',
-      reported: 'Transfer reported',
-      paid: 'Paid',
-      failed: 'Failed',
-      expired: 'Expired',
-      void: 'Void',
-      refund_due: 'Refund due',
-      refunded: 'Refunded',
-    },
     history: 'History',
     automatic: 'Automatic',
     deletedGuest: 'Deleted account',
@@ -101,7 +90,6 @@ export const bookingQueue = defineNamespace({
     },
   },
   id: {
-    subtitle: 'Yang terdekat lebih dulu',
     search: 'Nomor pemesanan atau tagihan',
     noMatch: {
       title: 'Nomor itu tidak ditemukan',
@@ -133,6 +121,7 @@ export const bookingQueue = defineNamespace({
       confirm: 'Konfirmasi pemesanan',
       changeProvider: 'Ganti penyedia atau kontak',
       complete: 'Tandai selesai',
+      cancel: 'Batalkan pemesanan',
       receipt: 'Catat pembayaran',
       lateReceipt: 'Catat pembayaran terlambat',
       reject: 'Tolak transfer',
@@ -159,17 +148,6 @@ export const bookingQueue = defineNamespace({
     },
     noProviders: 'Belum ada penyedia untuk pemesanan ini. Tambah atau verifikasi di Konten.',
     providerRating: '{{stars}} bintang ({{ratingCount}})',
-    invoices: 'Tagihan',
-    invoiceStatuses: {
-      open: 'Terbuka',
-      reported: 'Transfer dilaporkan',
-      paid: 'Lunas',
-      failed: 'Gagal',
-      expired: 'Kedaluwarsa',
-      void: 'Tidak berlaku',
-      refund_due: 'Perlu dikembalikan',
-      refunded: 'Dikembalikan',
-    },
     history: 'Riwayat',
     automatic: 'Otomatis',
     deletedGuest: 'Akun dihapus',

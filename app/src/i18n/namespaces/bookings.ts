@@ -3,6 +3,7 @@ import { defineNamespace } from '../define-namespace';
 export const bookings = defineNamespace({
   en: {
     booking: 'Booking',
+    sections: { requests: 'Requests', bookings: 'Bookings' },
     reference: 'Booking {{reference}}',
     route: '{{pickup}} to {{dropOff}}',
     bookTravel: 'Book travel',
@@ -59,7 +60,9 @@ export const bookings = defineNamespace({
       payNow: 'Pay now',
       payAgain: 'Pay with a new invoice',
       viewBooking: 'View booking',
-      pageFailed: 'The payment page did not load',
+      page: 'Payment page',
+      offline: 'Connection required to pay.',
+      refundOwed: '{{amount}} is owed back to the guest.',
     },
     results: {
       reported: 'We are checking your transfer',
@@ -67,11 +70,15 @@ export const bookings = defineNamespace({
       failed: 'Payment failed',
       expired: 'This invoice has expired',
       closed: 'This invoice is no longer valid',
-      closedMessage: 'The booking was changed or cancelled. Open it to see what is next.',
     },
-    details: { title: 'Details', when: 'When', guest: 'Guest' },
+    resultMessages: {
+      reported: 'You do not need to pay again. We tell you as soon as the money arrives.',
+      paid: 'Thank you. We will tell you when your booking is confirmed, and who is coming.',
+      failed: 'We did not receive the money. Your booking is kept, and you can pay again.',
+      expired: 'If you already sent the money, tell support. Otherwise pay with a new invoice.',
+      closed: 'The booking was changed or cancelled. Open it to see what is next.',
+    },
     provider: { plate: 'Number plate', vetted: 'Vetted', certified: 'Certified' },
-    callContact: 'Call {{name}}',
     support: { title: 'Chat with support', subtitle: 'Changes and questions, at any hour' },
     terms: {
       beforeConfirmation: 'Free to cancel until it is confirmed. We refund what you have paid.',
@@ -89,6 +96,7 @@ export const bookings = defineNamespace({
   },
   id: {
     booking: 'Pemesanan',
+    sections: { requests: 'Layanan', bookings: 'Perjalanan' },
     reference: 'Pemesanan {{reference}}',
     route: '{{pickup}} ke {{dropOff}}',
     bookTravel: 'Pesan perjalanan',
@@ -145,7 +153,9 @@ export const bookings = defineNamespace({
       payNow: 'Bayar sekarang',
       payAgain: 'Bayar dengan tagihan baru',
       viewBooking: 'Lihat pemesanan',
-      pageFailed: 'Halaman pembayaran gagal dimuat',
+      page: 'Halaman pembayaran',
+      offline: 'Perlu koneksi untuk membayar.',
+      refundOwed: '{{amount}} harus dikembalikan kepada tamu.',
     },
     results: {
       reported: 'Kami sedang memeriksa transfer Anda',
@@ -153,11 +163,15 @@ export const bookings = defineNamespace({
       failed: 'Pembayaran gagal',
       expired: 'Tagihan ini sudah kedaluwarsa',
       closed: 'Tagihan ini tidak berlaku lagi',
-      closedMessage: 'Pemesanan diubah atau dibatalkan. Buka untuk melihat langkah berikutnya.',
     },
-    details: { title: 'Rincian', when: 'Waktu', guest: 'Tamu' },
+    resultMessages: {
+      reported: 'Anda tidak perlu membayar lagi. Kami kabari begitu dana masuk.',
+      paid: 'Terima kasih. Kami akan mengabari saat pemesanan dikonfirmasi, dan siapa yang datang.',
+      failed: 'Dana tidak kami terima. Pemesanan Anda tetap ada, dan Anda bisa membayar lagi.',
+      expired: 'Jika dana sudah terkirim, hubungi dukungan. Jika belum, pakai tagihan baru.',
+      closed: 'Pemesanan diubah atau dibatalkan. Buka untuk melihat langkah berikutnya.',
+    },
     provider: { plate: 'Nomor pelat', vetted: 'Terverifikasi', certified: 'Bersertifikat' },
-    callContact: 'Telepon {{name}}',
     support: { title: 'Chat dengan dukungan', subtitle: 'Perubahan dan pertanyaan, kapan saja' },
     terms: {
       beforeConfirmation: 'Gratis dibatalkan sebelum dikonfirmasi. Dana Anda kami kembalikan.',

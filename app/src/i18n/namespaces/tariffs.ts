@@ -11,7 +11,8 @@ export const tariffs = defineNamespace({
     editTariff: 'Edit tariff',
     newZone: 'New airport zone',
     editZone: 'Edit airport zone',
-    zonePrice: '{{vehicle}}: {{price}}',
+    zonePrices: 'Car {{car}} · Van {{van}}',
+    onRequest: 'on request',
     fields: {
       name: 'Name',
       description: 'Description',
@@ -52,7 +53,8 @@ export const tariffs = defineNamespace({
     editTariff: 'Ubah tarif',
     newZone: 'Zona bandara baru',
     editZone: 'Ubah zona bandara',
-    zonePrice: '{{vehicle}}: {{price}}',
+    zonePrices: 'Mobil {{car}} · Van {{van}}',
+    onRequest: 'sesuai permintaan',
     fields: {
       name: 'Nama',
       description: 'Deskripsi',

@@ -13,11 +13,7 @@ export const travel = defineNamespace({
     findGuide: 'Find a guide',
     guideNote: 'For {{title}}',
     privateRide: 'Private ride',
-    noStay: {
-      title: 'Join your stay first',
-      message: 'Travel bookings belong to a current or upcoming stay. Enter its code to begin.',
-      action: 'Join a stay',
-    },
+    details: 'Details',
     types: {
       transfer: 'Airport transfer',
       vehicle: 'Vehicle rental',
@@ -51,6 +47,7 @@ export const travel = defineNamespace({
       date: 'Date',
       startDate: 'First day',
       time: 'Time',
+      when: 'When',
       pickupTime: 'Pickup time',
       partySize: 'Guests',
       luggageCount: 'Suitcases',
@@ -102,9 +99,7 @@ export const travel = defineNamespace({
       openMap: 'Open {{label}} in maps',
     },
     locations: {
-      choose: 'Choose a place',
       airport: 'Ngurah Rai Airport (DPS)',
-      property: 'Where you are staying',
       pickOnMap: 'Pick on the map',
       pin: 'Map pin ({{coordinates}})',
       search: 'Search places',
@@ -125,11 +120,7 @@ export const travel = defineNamespace({
     findGuide: 'Cari pemandu',
     guideNote: 'Untuk {{title}}',
     privateRide: 'Antar-jemput pribadi',
-    noStay: {
-      title: 'Gabung ke masa inap dulu',
-      message: 'Pemesanan perjalanan terkait dengan masa inap Anda. Masukkan kodenya untuk mulai.',
-      action: 'Gabung masa inap',
-    },
+    details: 'Rincian',
     types: {
       transfer: 'Antar-jemput bandara',
       vehicle: 'Sewa kendaraan',
@@ -163,6 +154,7 @@ export const travel = defineNamespace({
       date: 'Tanggal',
       startDate: 'Hari pertama',
       time: 'Jam',
+      when: 'Waktu',
       pickupTime: 'Jam jemput',
       partySize: 'Tamu',
       luggageCount: 'Koper',
@@ -214,9 +206,7 @@ export const travel = defineNamespace({
       openMap: 'Buka {{label}} di peta',
     },
     locations: {
-      choose: 'Pilih tempat',
       airport: 'Bandara Ngurah Rai (DPS)',
-      property: 'Tempat Anda menginap',
       pickOnMap: 'Pilih di peta',
       pin: 'Pin peta ({{coordinates}})',
       search: 'Cari tempat',

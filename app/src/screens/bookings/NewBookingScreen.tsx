@@ -1,4 +1,4 @@
-import { RequireStay } from '@/components/travel/RequireStay';
+import { TravelStayGate } from '@/components/travel/TravelStayGate';
 import { getNewBookingValues } from '@/forms/booking/booking.defaults';
 import { BookingForm } from '@/forms/booking/booking.form';
 import { useCreateBooking } from '@/hooks/bookings/useBookingMutations';
@@ -9,7 +9,7 @@ export function NewBookingScreen({ navigation, route }: ScreenProps<'NewBooking'
   const { haptics } = useDevice();
   const createBooking = useCreateBooking();
   return (
-    <RequireStay>
+    <TravelStayGate>
       {(stay) => (
         <BookingForm
           defaultValues={getNewBookingValues(stay, route.params)}
@@ -21,6 +21,6 @@ export function NewBookingScreen({ navigation, route }: ScreenProps<'NewBooking'
           }}
         />
       )}
-    </RequireStay>
+    </TravelStayGate>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ClosureNotice } from '@/components/travel/ClosureNotice';
-import { RequireStay } from '@/components/travel/RequireStay';
+import { TravelStayGate } from '@/components/travel/TravelStayGate';
 import { TravelServiceCard } from '@/components/travel/TravelServiceCard';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -20,7 +20,7 @@ export function TravelServicesScreen({ navigation }: ScreenProps<'TravelServices
   }
 
   return (
-    <RequireStay>
+    <TravelStayGate>
       {(stay) => (
         <Screen header={<StackHeader title={t('title')} subtitle={t('subtitle')} />}>
           <ScrollBody onRefresh={tariffs.refetch}>
@@ -42,6 +42,6 @@ export function TravelServicesScreen({ navigation }: ScreenProps<'TravelServices
           </ScrollBody>
         </Screen>
       )}
-    </RequireStay>
+    </TravelStayGate>
   );
 }

@@ -19,18 +19,19 @@ export type Invoice = Schema<'InvoiceReply'>;
 export type TransferEstimate = Schema<'TransferEstimateReply'>;
 
 export const BOOKING_QUOTES_KEY = ['bookingQuotes'];
-const BOOKING_QUEUE_KEY = ['bookings', 'queue'];
+export const BOOKINGS_KEY = ['bookings'];
+const BOOKING_QUEUE_KEY = [...BOOKINGS_KEY, 'queue'];
 
 export function getBookingQuery(bookingId: string) {
   return queryOptions({
-    queryKey: ['bookings', 'detail', bookingId],
+    queryKey: [...BOOKINGS_KEY, 'detail', bookingId],
     queryFn: () =>
       getData(api.GET('/api/v1/bookings/{bookingId}', { params: { path: { bookingId } } })),
   });
 }
 
 export function getOwnBookingsQuery(userId: string) {
-  return getPagedQueryOptions(['bookings', 'own', userId], async (cursor) => {
+  return getPagedQueryOptions([...BOOKINGS_KEY, 'own', userId], async (cursor) => {
     const page = await getData(api.GET('/api/v1/bookings', { params: { query: { cursor } } }));
     // Every listed booking can then be opened offline.
     page.items.forEach((booking) => storeEntity(getBookingQuery(booking.id).queryKey, booking));

@@ -29,10 +29,10 @@ AGENT_TITLES = {
 }
 
 
-def build_content(booking: TravelBooking, title: LocalizedText) -> NotificationContent:
+def build_content(booking: TravelBooking, kind: str, title: LocalizedText) -> NotificationContent:
     label = TYPE_LABELS[booking.type]
     return NotificationContent(
-        kind="booking_updated",
+        kind=kind,
         title=title,
         body=LocalizedText(
             en=f"{label.en} · {booking.reference}", id=f"{label.id} · {booking.reference}"
@@ -47,6 +47,8 @@ async def notify_about_booking(
     for event in events:
         if event.actor_id == booking.user_id:
             if title := AGENT_TITLES.get(event.kind):
-                await notify_users(context, select_agent_ids(), build_content(booking, title))
+                content = build_content(booking, "booking_needs_agent", title)
+                await notify_users(context, select_agent_ids(), content)
         elif title := GUEST_TITLES.get(event.kind):
-            await notify_users(context, [booking.user_id], build_content(booking, title))
+            content = build_content(booking, "booking_updated", title)
+            await notify_users(context, [booking.user_id], content)

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BookingCard } from '@/components/bookings/BookingCard';
+import { QueuePicker } from '@/components/bookings/QueuePicker';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListBody } from '@/components/ui/ListBody';
+import { QueryState } from '@/components/ui/QueryState';
+import { Screen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { TabHeader } from '@/components/ui/TabHeader';
+import { useBookingQueue, useBookingQueueCounts } from '@/hooks/bookings/useBookings';
+import type { BookingQueue } from '@/services/queries/bookings';
+
+export function BookingQueueScreen() {
+  const { t } = useTranslation(['bookingQueue', 'common']);
+  const [queue, setQueue] = useState<BookingQueue>('quote');
+  const [searchText, setSearchText] = useState('');
+  const reference = searchText.trim();
+  const counts = useBookingQueueCounts();
+  const query = useBookingQueue(queue, reference);
+
+  const toolbar = (
+    <>
+      <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('search')} />
+      {reference === '' && <QueuePicker value={queue} counts={counts.data} onChange={setQueue} />}
+    </>
+  );
+  const emptyState = reference ? (
+    <EmptyState icon="search-off" title={t('noMatch.title')} message={t('noMatch.message')} />
+  ) : (
+    <EmptyState icon="task-alt" title={t('emptyTitle')} message={t(`emptyMessages.${queue}`)} />
+  );
+
+  return (
+    <Screen header={<TabHeader title={t('common:tabs.bookings')} />} toolbar={toolbar}>
+      <QueryState query={query}>
+        {(bookings) => (
+          <ListBody
+            key={queue}
+            data={bookings}
+            keyExtractor={(booking) => booking.id}
+            renderItem={({ item }) => <BookingCard booking={item} showsGuest />}
+            onRefresh={() => Promise.all([query.refetch(), counts.refetch()])}
+            pagination={query}
+            ListEmptyComponent={emptyState}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
