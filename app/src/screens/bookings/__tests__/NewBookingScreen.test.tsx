@@ -1,0 +1,200 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createFakeServer } from '@dev/testing/fakeServer';
+import { AIRPORT_ESTIMATE, buildBooking } from '@dev/testing/fixtures/bookings';
+import { buildPlace } from '@dev/testing/fixtures/explore';
+import { buildPage } from '@dev/testing/fixtures/pages';
+import { buildGuestStay, seedGuestStays } from '@dev/testing/fixtures/stays';
+import { getCurrentRoute, renderScreen } from '@dev/testing/renderApp';
+
+import type { BookingPreset } from '@/forms/booking/booking.defaults';
+import { addPlainDays, toInstant, toPlainDate } from '@/utils/dates';
+
+async function renderForm(preset: BookingPreset, server = createFakeServer()) {
+  server.reply('post', '/api/v1/bookings', buildBooking());
+  const { user } = await renderScreen('NewBooking', preset, { server });
+  await screen.findByText('Free to cancel until your booking is confirmed.');
+  const pressButton = async (name: string | RegExp) =>
+    user.press(await screen.findByRole('button', { name }));
+
+  async function pickTime(time: string) {
+    await pressButton(/^Pickup time/);
+    const instant = toInstant(toPlainDate(Date.now()), time);
+    fireEvent(screen.getByTestId('date-time-picker'), 'change', instant);
+    await pressButton('Done');
+  }
+  const getSentBodies = () => server.getRequests('post', '/api/v1/bookings').map(({ body }) => body);
+  return { user, server, pressButton, pickTime, getSentBodies };
+}
+
+describe('airport transfer', () => {
+  it('shows distance, duration and price before a time is chosen', async () => {
+    await renderForm({ type: 'transfer' });
+
+    expect(await screen.findByText('38 km')).toBeOnTheScreen();
+    expect(screen.getByText('60–90 min')).toBeOnTheScreen();
+    expect(await screen.findByText('400,000 IDR')).toBeOnTheScreen();
+  });
+
+  it('books the check-out day at the shown price and opens the booking', async () => {
+    const { pressButton, pickTime, getSentBodies } = await renderForm({ type: 'transfer' });
+    await pickTime('12:30');
+    await screen.findByText('400,000 IDR');
+
+    await pressButton('Book transfer');
+
+    await waitFor(() => expect(getCurrentRoute()?.name).toBe('BookingDetail'));
+    expect(getSentBodies()).toMatchObject([
+      {
+        startAt: toInstant(buildGuestStay().checkOut, '12:30').toISOString(),
+        expectedQuoteIdr: 400_000,
+        details: { pickup: { kind: 'property' }, dropOff: { kind: 'airport' } },
+      },
+    ]);
+  });
+
+  it('starts at the airport before check-in', async () => {
+    const server = createFakeServer();
+    const checkIn = addPlainDays(toPlainDate(Date.now()), 2);
+    seedGuestStays(server, [buildGuestStay({ status: 'pending', checkIn })]);
+
+    await renderForm({ type: 'transfer' }, server);
+
+    expect(screen.getByRole('button', { name: /^Pickup: Ngurah Rai/ })).toBeOnTheScreen();
+  });
+
+  it('swaps pickup and drop-off', async () => {
+    const { pressButton } = await renderForm({ type: 'transfer' });
+
+    await pressButton('Swap pickup and drop-off');
+
+    expect(screen.getByRole('button', { name: /^Drop-off: Villa Kemuning/ })).toBeOnTheScreen();
+  });
+
+  it('asks for the pickup time', async () => {
+    const { pressButton, getSentBodies } = await renderForm({ type: 'transfer' });
+
+    await pressButton('Book transfer');
+
+    expect(await screen.findByText('Fill in this field')).toBeOnTheScreen();
+    expect(getSentBodies()).toEqual([]);
+  });
+
+  it('shows why the server refuses the plan and disables booking', async () => {
+    const server = createFakeServer();
+    const message = 'No travel is possible because of Nyepi.';
+    server.refuse('post', '/api/v1/booking-quotes', {
+      status: 422,
+      message,
+      fields: [{ field: 'startAt', message }],
+    });
+
+    await renderForm({ type: 'transfer' }, server);
+
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Book transfer' })).toBeDisabled();
+  });
+
+  it.each(['offline', 'loginPage'] as const)(
+    'says "Connection required" and keeps the form when the network is %s',
+    async (network) => {
+      const { user, server, pressButton, pickTime } = await renderForm({ type: 'transfer' });
+      await pickTime('12:30');
+      await user.paste(screen.getByLabelText('Flight number'), 'NV 482');
+      await server.setNetwork(network);
+
+      await pressButton('Book transfer');
+
+      expect(await screen.findAllByText(/^Connection required\. Check/)).not.toHaveLength(0);
+      expect(screen.getByLabelText('Flight number')).toHaveDisplayValue('NV 482');
+    },
+  );
+
+  it('retries with the same client id', async () => {
+    const { server, pressButton, pickTime, getSentBodies } = await renderForm({ type: 'transfer' });
+    await pickTime('12:30');
+    server.refuse('post', '/api/v1/bookings', { status: 503, message: 'Tamiu is busy.' });
+
+    await pressButton('Book transfer');
+    await screen.findByText('Tamiu is busy.');
+    await pressButton('Book transfer');
+
+    await waitFor(() => expect(getSentBodies()).toHaveLength(2));
+    expect(getSentBodies()[1]).toEqual(getSentBodies()[0]);
+  });
+});
+
+describe('route', () => {
+  it('becomes a private ride when a place replaces the airport', async () => {
+    const server = createFakeServer();
+    server.reply('get', '/api/v1/places', buildPage([buildPlace({ name: 'Tirta Empul' })]));
+    const { user, pressButton } = await renderForm({ type: 'transfer' }, server);
+
+    await pressButton(/^Drop-off/);
+    await user.paste(screen.getByLabelText('Search places'), 'tirta');
+    await pressButton(/Tirta Empul/);
+
+    expect(screen.getByText('Private ride')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Flight number')).toBeNull();
+  });
+
+  it('takes a map pin', async () => {
+    const { pressButton } = await renderForm({ type: 'transfer' });
+
+    await pressButton(/^Pickup:/);
+    await pressButton('Pick on the map');
+    await pressButton('Use this point');
+
+    expect(screen.getByRole('button', { name: /^Pickup: Map pin/ })).toBeOnTheScreen();
+  });
+
+  it('says when it needs a boat, and offers a quote', async () => {
+    const server = createFakeServer();
+    const estimate = { ...AIRPORT_ESTIMATE, needsBoat: true };
+    server.reply('post', '/api/v1/transfer-estimates', estimate);
+    server.reply('post', '/api/v1/booking-quotes', { quoteIdr: null, productName: null, estimate });
+
+    await renderForm({ type: 'transfer' }, server);
+
+    expect(await screen.findByText(/needs a boat/)).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Get a quote' })).toBeOnTheScreen();
+  });
+});
+
+describe('products', () => {
+  it('books a rental for the chosen days', async () => {
+    const { user, pressButton, getSentBodies } = await renderForm({ type: 'vehicle' });
+    await user.press(await screen.findByRole('radio', { name: /Scooter/ }));
+    await pressButton('Increase Days');
+
+    await pressButton('Book vehicle');
+
+    await waitFor(() =>
+      expect(getSentBodies()).toMatchObject([{ details: { tariffId: 'tariff-1', dayCount: 2 } }]),
+    );
+  });
+
+  it('books a guide in the chosen language, to meet at the chosen point', async () => {
+    const preset = { type: 'guide', note: 'For Galungan' } as const;
+    const { user, pressButton, getSentBodies } = await renderForm(preset);
+    await user.press(await screen.findByRole('radio', { name: /Something else/ }));
+    await pressButton(/^Language/);
+    await user.press(screen.getByRole('radio', { name: 'Japanese' }));
+    await pressButton(/^Meeting point/);
+    await pressButton(/Ngurah Rai/);
+
+    await pressButton('Book guide');
+
+    const details = { tariffId: null, language: 'ja', pickup: { kind: 'airport' } };
+    await waitFor(() => expect(getSentBodies()).toMatchObject([{ note: preset.note, details }]));
+  });
+
+  it('needs a description of a product that has no tariff', async () => {
+    const { user, pressButton } = await renderForm({ type: 'ticket' });
+    await user.press(await screen.findByRole('radio', { name: /Something else/ }));
+
+    await pressButton('Book tickets');
+
+    expect(await screen.findByText('Fill in this field')).toBeOnTheScreen();
+  });
+});
