@@ -1,0 +1,102 @@
+import type { Page } from '@playwright/test';
+
+import { navigateTo } from '../support/fixtures';
+import { createProperty } from '../support/properties';
+import { defineScreens } from '../support/screens';
+import { createGuest } from '../support/stays';
+
+const createNewGuest = async () => createGuest(await createProperty());
+
+function openForm(type: string) {
+  return (page: Page) => navigateTo(page, 'NewBooking', { type });
+}
+
+function clickButtons(...names: (string | RegExp)[]) {
+  return async (page: Page) => {
+    for (const name of names) await page.getByRole('button', { name }).last().click();
+  };
+}
+
+function chooseProduct(name: RegExp) {
+  return (page: Page) => page.getByRole('radio', { name }).click();
+}
+
+const bookTransfer = clickButtons(/^Pickup time/, 'Done', 'Book transfer');
+
+async function openPaymentPage(page: Page) {
+  await bookTransfer(page);
+  await clickButtons('Pay now')(page);
+  return page.getByTitle('Payment page').contentFrame();
+}
+
+function submitFakePayment(name: string) {
+  return async (page: Page) => {
+    await (await openPaymentPage(page)).getByRole('button', { name }).click();
+    await page.getByTitle('Payment page').waitFor({ state: 'detached' });
+  };
+}
+
+const openOwnBookings = (page: Page) => navigateTo(page, 'Requests', { section: 'bookings' });
+const openClosures = (page: Page) => navigateTo(page, 'ManageClosures');
+const transferForm = { user: createNewGuest, open: openForm('transfer') };
+const queue = { user: 'agent', open: (page: Page) => navigateTo(page, 'Bookings') } as const;
+const tariffs = { user: 'agent', open: (page: Page) => navigateTo(page, 'ManageTariffs') } as const;
+
+defineScreens('bookings', [
+  { name: 'travel-services', user: 'guest', open: (page) => navigateTo(page, 'TravelServices') },
+  { name: 'transfer-form', user: 'guest', open: openForm('transfer') },
+  {
+    name: 'transfer-refused',
+    ...transferForm,
+    interact: clickButtons(...Array<string>(3).fill('Increase Guests')),
+  },
+  { name: 'location-picker', ...transferForm, interact: clickButtons(/^Drop-off/) },
+  {
+    name: 'vehicle-form',
+    user: 'guest',
+    open: openForm('vehicle'),
+    interact: chooseProduct(/^Scooter/),
+    dataPath: /\/tariffs$/,
+  },
+  { name: 'ticket-form', user: 'guest', open: openForm('ticket'), interact: chooseProduct(/Kecak/) },
+  { name: 'guide-form', user: 'guest', open: openForm('guide'), interact: chooseProduct(/Licens/) },
+  { name: 'admin-form', user: 'guest', open: openForm('admin'), interact: chooseProduct(/^Visa/) },
+  { name: 'own-bookings', user: 'guest', open: openOwnBookings, dataPath: /\/bookings$/ },
+  { name: 'own-bookings-empty', user: createNewGuest, open: openOwnBookings },
+  {
+    name: 'detail-confirmed',
+    user: 'guest',
+    open: openOwnBookings,
+    interact: clickButtons(/Car with driver/),
+  },
+  { name: 'detail-unpaid', ...transferForm, interact: bookTransfer },
+  {
+    name: 'payment-page',
+    ...transferForm,
+    async interact(page) {
+      const frame = await openPaymentPage(page);
+      await frame.getByRole('link', { name: 'Open the real payment page' }).click();
+      await frame.getByText('Bank transfer').waitFor();
+    },
+  },
+  { name: 'payment-paid', ...transferForm, interact: submitFakePayment('Mark as paid') },
+  { name: 'payment-failed', ...transferForm, interact: submitFakePayment('Mark as failed') },
+  { name: 'queue', ...queue, dataPath: /\/booking-queue$/ },
+  { name: 'agent-detail', ...queue, interact: clickButtons(/^Payment:/, /Priya Raman/) },
+  { name: 'agent-refund', ...queue, interact: clickButtons(/^Refund:/, /Kecak/) },
+  {
+    name: 'agent-confirmation',
+    ...queue,
+    interact: clickButtons(/^Confirm:/, /Licensed guide/, 'Confirm booking'),
+  },
+  {
+    name: 'medical-form',
+    user: 'agent',
+    open: (page) => navigateTo(page, 'NewMedicalBooking', { threadId: '' }),
+  },
+  { name: 'tariffs', ...tariffs, dataPath: /\/transfer-zones$/ },
+  { name: 'zone-form', ...tariffs, interact: clickButtons(/^Canggu/) },
+  { name: 'tariff-form', ...tariffs, interact: clickButtons('Vehicle', /^Scooter/) },
+  { name: 'closures', user: 'agent', open: openClosures, dataPath: /\/service-closures$/ },
+  { name: 'closure-form', user: 'agent', open: openClosures, interact: clickButtons(/^Nyepi/) },
+]);
