@@ -58,7 +58,12 @@ defineScreens('bookings', [
     interact: chooseProduct(/^Scooter/),
     dataPath: /\/tariffs$/,
   },
-  { name: 'ticket-form', user: 'guest', open: openForm('ticket'), interact: chooseProduct(/Kecak/) },
+  {
+    name: 'ticket-form',
+    user: 'guest',
+    open: openForm('ticket'),
+    interact: chooseProduct(/Kecak/),
+  },
   { name: 'guide-form', user: 'guest', open: openForm('guide'), interact: chooseProduct(/Licens/) },
   { name: 'admin-form', user: 'guest', open: openForm('admin'), interact: chooseProduct(/^Visa/) },
   { name: 'own-bookings', user: 'guest', open: openOwnBookings, dataPath: /\/bookings$/ },
@@ -82,7 +87,7 @@ defineScreens('bookings', [
   { name: 'payment-paid', ...transferForm, interact: submitFakePayment('Mark as paid') },
   { name: 'payment-failed', ...transferForm, interact: submitFakePayment('Mark as failed') },
   { name: 'queue', ...queue, dataPath: /\/booking-queue$/ },
-  { name: 'agent-detail', ...queue, interact: clickButtons(/^Payment:/, /Priya Raman/) },
+  { name: 'agent-detail', ...queue, interact: clickButtons(/^Payment:/, /Anika Shah/) },
   { name: 'agent-refund', ...queue, interact: clickButtons(/^Refund:/, /Kecak/) },
   {
     name: 'agent-confirmation',

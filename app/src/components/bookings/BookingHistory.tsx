@@ -16,7 +16,13 @@ const FAILURE_KINDS: BookingEvent['kind'][] = ['cancelled', 'invoice_expired', '
 export function BookingHistory({ events }: { events: BookingEvent[] }) {
   const { t } = useTranslation('bookingQueue');
 
-  function buildStep({ kind, actorName, amountIdr, reason, createdAt }: BookingEvent): TimelineStep {
+  function buildStep({
+    kind,
+    actorName,
+    amountIdr,
+    reason,
+    createdAt,
+  }: BookingEvent): TimelineStep {
     const actor = actorName === null ? t('automatic') : actorName || t('deletedGuest');
     const amount = amountIdr === null ? '' : formatPrice(amountIdr);
     return {

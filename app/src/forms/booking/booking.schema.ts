@@ -64,11 +64,9 @@ export const bookingSchema = fieldsSchema
     path: ['note'],
     error: () => i18n.t('validation:required'),
   })
-  .transform(
-    (values): BookingPlan => ({
-      startAt: getStartAt(values),
-      partySize: values.partySize,
-      note: values.note,
-      details: buildDetails(values),
-    }),
-  );
+  .transform((values): BookingPlan => ({
+    startAt: getStartAt(values),
+    partySize: values.partySize,
+    note: values.note,
+    details: buildDetails(values),
+  }));

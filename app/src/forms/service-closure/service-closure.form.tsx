@@ -35,7 +35,12 @@ export function ServiceClosureForm({ closure, onSubmit }: ServiceClosureFormProp
       onSubmit={onSubmit}
     >
       <LocalizedTextField control={control} name="name" label={t('fields.name')} />
-      <DateTimeField control={control} name="startAt" mode="datetime" label={t('closures.startAt')} />
+      <DateTimeField
+        control={control}
+        name="startAt"
+        mode="datetime"
+        label={t('closures.startAt')}
+      />
       <DateTimeField control={control} name="endAt" mode="datetime" label={t('closures.endAt')} />
       <LocalizedTextField
         control={control}

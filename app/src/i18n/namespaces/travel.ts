@@ -38,7 +38,13 @@ export const travel = defineNamespace({
       requestQuote: 'Get a quote',
       requote: 'Save and requote',
     },
-    products: { transfer: 'Transfer', vehicle: 'Vehicle', ticket: 'Ticket', guide: 'Guide', admin: 'Service' },
+    products: {
+      transfer: 'Transfer',
+      vehicle: 'Vehicle',
+      ticket: 'Ticket',
+      guide: 'Guide',
+      admin: 'Service',
+    },
     fields: {
       pickup: 'Pickup',
       dropOff: 'Drop-off',
@@ -116,7 +122,7 @@ export const travel = defineNamespace({
     quoteOnRequest: 'Harga sesuai permintaan',
     perDay: '{{price}} per hari',
     perPerson: '{{price}} per orang',
-    bookRide: 'Pesan mobil ke sini',
+    bookRide: 'Pesan mobil',
     findGuide: 'Cari pemandu',
     guideNote: 'Untuk {{title}}',
     privateRide: 'Antar-jemput pribadi',
@@ -145,7 +151,13 @@ export const travel = defineNamespace({
       requestQuote: 'Minta harga',
       requote: 'Simpan',
     },
-    products: { transfer: 'Antar-jemput', vehicle: 'Kendaraan', ticket: 'Tiket', guide: 'Pemandu', admin: 'Layanan' },
+    products: {
+      transfer: 'Antar-jemput',
+      vehicle: 'Kendaraan',
+      ticket: 'Tiket',
+      guide: 'Pemandu',
+      admin: 'Layanan',
+    },
     fields: {
       pickup: 'Jemput',
       dropOff: 'Tujuan',

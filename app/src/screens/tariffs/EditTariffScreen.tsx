@@ -11,7 +11,8 @@ export function EditTariffScreen({ navigation, route }: ScreenProps<'EditTariff'
   const mutation = useSaveTariff(tariff?.id);
   return (
     <TariffForm
-      type={type} tariff={tariff}
+      type={type}
+      tariff={tariff}
       onSubmit={async (values) => {
         await mutation.mutateAsync({ ...values, type });
         showToast({ type: 'success', message: t('saved') });

@@ -37,7 +37,10 @@ export function ManageTariffsScreen({ navigation }: ScreenProps<'ManageTariffs'>
     const [car, van] = [carPriceIdr, vanPriceIdr].map((priceIdr) =>
       priceIdr === null ? t('onRequest') : formatPrice(priceIdr),
     );
-    return { title: `${name} · ${formatDistance(roadKm)}`, subtitle: t('zonePrices', { car, van }) };
+    return {
+      title: `${name} · ${formatDistance(roadKm)}`,
+      subtitle: t('zonePrices', { car, van }),
+    };
   }
 
   const addButton = <IconButton icon="add" variant="primary" {...addAction} />;

@@ -89,7 +89,10 @@ it('offers a rating when the booking is done', async () => {
 
   await pressButton('Rate this service');
 
-  expect(getCurrentRoute()).toMatchObject({ name: 'RateService', params: { bookingId: BOOKING_ID } });
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'RateService',
+    params: { bookingId: BOOKING_ID },
+  });
 });
 
 it('opens the support chat', async () => {

@@ -23,7 +23,8 @@ async function renderForm(preset: BookingPreset, server = createFakeServer()) {
     fireEvent(screen.getByTestId('date-time-picker'), 'change', instant);
     await pressButton('Done');
   }
-  const getSentBodies = () => server.getRequests('post', '/api/v1/bookings').map(({ body }) => body);
+  const getSentBodies = () =>
+    server.getRequests('post', '/api/v1/bookings').map(({ body }) => body);
   return { user, server, pressButton, pickTime, getSentBodies };
 }
 
