@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
-import { useUserId } from '@/hooks/account/useProfile';
+import { useProfile } from '@/hooks/account/useProfile';
 import { api, getData } from '@/services/api/client';
 import {
   bookingQueueCountsQuery,
@@ -15,7 +15,7 @@ export function useBooking(bookingId: string) {
 }
 
 export function useOwnBookings() {
-  return useInfiniteQuery(getOwnBookingsQuery(useUserId()));
+  return useInfiniteQuery(getOwnBookingsQuery(useProfile().id));
 }
 
 export function useBookingQueue(queue: BookingQueue, reference: string) {
