@@ -29,7 +29,7 @@ export const AIRPORT_COORDINATES = { lat: -8.7482, lng: 115.1672 };
 
 export const BOOKING_TYPE_ICONS: Record<BookingType, IconName> = {
   transfer: 'local-taxi',
-  vehicle: 'two-wheeler',
+  vehicle: 'car-rental',
   ticket: 'confirmation-number',
   guide: 'hiking',
   admin: 'badge',

@@ -112,6 +112,23 @@ async def test_medical_booking_is_free_and_exempt_from_nyepi(factory, guest, age
     assert (booking["type"], booking["quoteIdr"], booking["invoices"]) == ("medical", 0, [])
 
 
+async def test_medical_booking_tells_the_guest_that_help_is_arranged(factory, guest, agent):
+    thread = await create_support_thread(factory, guest, urgent=True)
+
+    await agent.client.post(
+        "/medical-bookings", json={"clientId": str(uuid4()), "threadId": str(thread.id)}
+    )
+
+    assert await list_notification_titles(guest) == ["We are arranging medical help"]
+
+
+async def test_medical_booking_needs_an_urgent_thread(factory, guest, agent):
+    thread = await create_support_thread(factory, guest)
+    body = {"clientId": str(uuid4()), "threadId": str(thread.id)}
+
+    assert (await agent.client.post("/medical-bookings", json=body)).status_code == 404
+
+
 async def test_guest_cannot_create_a_medical_booking(guest, stay):
     body = build_booking_body(stay, {"type": "medical"})
 

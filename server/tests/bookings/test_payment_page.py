@@ -2,8 +2,10 @@ import logging
 
 import httpx
 import pytest
+from pydantic import ValidationError
 
 from dev.fakes import payment_page
+from dev.settings import DevSettings
 from tamiu.app import create_api
 from tests.bookings.factories import build_page_url, fetch_booking, report_transfer
 
@@ -93,3 +95,16 @@ async def test_fake_page_cannot_pay_a_closed_invoice(submit_fake_page):
     await submit_fake_page("expired")
 
     assert (await submit_fake_page("paid")).status_code == 409
+
+
+async def test_page_refers_to_support_without_payment_details(
+    runtime, monkeypatch, anonymous, page_url
+):
+    monkeypatch.setattr(runtime.settings, "payment_account_number", None)
+
+    assert "Ask Tamiu support" in (await anonymous.get(page_url)).text
+
+
+def test_incomplete_bank_account_is_refused_at_start_up():
+    with pytest.raises(ValidationError, match="must be set together"):
+        DevSettings(payment_bank_name=None)

@@ -32,11 +32,11 @@ export function ProviderChoice({ form, kind }: ProviderChoiceProps) {
     return provider.kind === kind && (kind !== 'guide' || isCertified);
   }
 
-  function describeProvider({ id, verifiedAt }: Provider): string {
+  function describeProvider({ id, certified, verifiedAt }: Provider): string {
     const rating = ratings?.find(({ providerId }) => providerId === id);
     const stars = rating && formatNumber(Number(rating.averageStars.toFixed(1)));
     return [
-      verifiedAt && t('bookings:provider.vetted'),
+      verifiedAt && t(certified ? 'bookings:provider.certified' : 'bookings:provider.vetted'),
       rating && t('providerRating', { stars, ratingCount: rating.ratingCount }),
     ]
       .filter(Boolean)

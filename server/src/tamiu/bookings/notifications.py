@@ -2,6 +2,7 @@ from collections.abc import Sequence
 
 from tamiu.accounts.recipients import select_agent_ids
 from tamiu.bookings.enums import BookingEventKind as Kind
+from tamiu.bookings.enums import BookingType
 from tamiu.bookings.labels import TYPE_LABELS
 from tamiu.bookings.models import BookingEvent, TravelBooking
 from tamiu.context import Context
@@ -21,12 +22,18 @@ GUEST_TITLES = {
     Kind.REFUND_DUE: LocalizedText(en="We will refund you", id="Dana Anda akan dikembalikan"),
     Kind.REFUNDED: LocalizedText(en="Your refund was sent", id="Dana Anda sudah dikembalikan"),
 }
+MEDICAL_TITLE = LocalizedText(en="We are arranging medical help", id="Bantuan medis sedang diatur")
 # For what the guest did that leaves work for an agent.
 AGENT_TITLES = {
     Kind.REQUESTED: LocalizedText(en="A booking needs a quote", id="Pemesanan perlu diberi harga"),
     Kind.PAYMENT_REPORTED: LocalizedText(en="A transfer was reported", id="Ada laporan transfer"),
     Kind.REFUND_DUE: LocalizedText(en="A refund is due", id="Ada dana yang perlu dikembalikan"),
 }
+
+
+def find_guest_title(booking: TravelBooking, kind: Kind) -> LocalizedText | None:
+    is_new_medical_booking = booking.type is BookingType.MEDICAL and kind is Kind.QUOTED
+    return MEDICAL_TITLE if is_new_medical_booking else GUEST_TITLES.get(kind)
 
 
 def build_content(booking: TravelBooking, kind: str, title: LocalizedText) -> NotificationContent:
@@ -49,6 +56,6 @@ async def notify_about_booking(
             if title := AGENT_TITLES.get(event.kind):
                 content = build_content(booking, "booking_needs_agent", title)
                 await notify_users(context, select_agent_ids(), content)
-        elif title := GUEST_TITLES.get(event.kind):
+        elif title := find_guest_title(booking, event.kind):
             content = build_content(booking, "booking_updated", title)
             await notify_users(context, [booking.user_id], content)
