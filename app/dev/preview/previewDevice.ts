@@ -6,6 +6,7 @@ import { location } from '@/services/device/location';
 import type { DeviceAdapters } from '@/services/device/types';
 
 import { BrowserMapView } from './BrowserMapView';
+import { BrowserWebView } from './BrowserWebView';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeScannerView } from './FakeScannerView';
 import { createFakeNotifications } from './notifications';
@@ -27,6 +28,7 @@ export function createPreviewDevice(): DeviceAdapters {
     DateTimePicker: FakeDateTimePicker,
     location,
     MapView: BrowserMapView,
+    WebView: BrowserWebView,
     haptics,
     alertSound: {
       // A browser refuses to play audio before the first click.

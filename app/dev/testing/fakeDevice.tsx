@@ -83,6 +83,7 @@ export function createFakeDevice(overrides: Partial<DeviceAdapters> = {}): FakeD
     DateTimePicker: () => <View testID="date-time-picker" />,
     location: { ...createGrantedPermission(), getPosition: jest.fn(async () => FAKE_POSITION) },
     MapView: FakeMapView,
+    WebView: ({ url }) => <View testID="web-view" accessibilityValue={{ text: url }} />,
     haptics: { triggerHaptic: jest.fn() },
     alertSound: { playSound: jest.fn(async () => {}) },
     keepAwake: { acquireLock: jest.fn(() => jest.fn()) },

@@ -1,4 +1,5 @@
 export { seedAccounts } from './fixtures/accounts';
+export { seedBookings } from './fixtures/bookings';
 export { seedCatalog } from './fixtures/catalog';
 export { seedChat } from './fixtures/chat';
 export { seedCompliance } from './fixtures/compliance';

@@ -1111,7 +1111,7 @@ def upgrade() -> None:
         ["start_at", "id"],
         unique=False,
         postgresql_where=sa.text(
-            "status = 'quoted' AND payment_status IN ('pending', 'failed', 'expired') AND NOT is_payment_reported"
+            "status = 'quoted' AND payment_status NOT IN ('none', 'paid') AND NOT is_payment_reported"
         ),
     )
     op.create_index(
@@ -1416,7 +1416,7 @@ def downgrade() -> None:
         "ix_travel_bookings_unpaid_queue",
         table_name="travel_bookings",
         postgresql_where=sa.text(
-            "status = 'quoted' AND payment_status IN ('pending', 'failed', 'expired') AND NOT is_payment_reported"
+            "status = 'quoted' AND payment_status NOT IN ('none', 'paid') AND NOT is_payment_reported"
         ),
     )
     op.drop_index(

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { XStack, YStack } from 'tamagui';
 
+import { MedicalBookingButton } from '@/components/bookings/MedicalBookingButton';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -79,6 +80,7 @@ function SupportToolbar({ thread }: { thread: ChatThread }) {
           {waitingSince ? <WaitingBadge waitingSince={waitingSince} /> : null}
         </XStack>
       )}
+      {thread.urgent && <MedicalBookingButton threadId={thread.id} />}
     </Card>
   );
 }

@@ -11,7 +11,7 @@ import { space } from '@/theme';
 import { HOME_TILES } from './homeTiles';
 
 export function ServiceGrid() {
-  const { t } = useTranslation(['common', 'requests']);
+  const { t } = useTranslation(['common', 'requests', 'travel']);
   const navigation = useAppNavigation();
   return (
     <Card padding="$sm" gap="$none" flexDirection="row" flexWrap="wrap">

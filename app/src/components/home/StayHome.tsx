@@ -6,6 +6,7 @@ import { NextEventSection } from '@/components/events/NextEventSection';
 import { QuickRequests } from '@/components/requests/QuickRequests';
 import { StayStatusNotice } from '@/components/stays/StayStatusNotice';
 import { StaySwitcher } from '@/components/stays/StaySwitcher';
+import { ClosureNotice } from '@/components/travel/ClosureNotice';
 import { HeroScreen } from '@/components/ui/HeroScreen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useProfile } from '@/hooks/account/useProfile';
@@ -35,6 +36,7 @@ export function StayHome({ stay }: { stay: GuestStay }) {
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
       <StayStatusNotice stay={stay} />
+      <ClosureNotice stay={stay} />
       <LiveRequest stayId={stay.id} />
       <QuickRequests
         stay={stay}

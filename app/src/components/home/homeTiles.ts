@@ -6,7 +6,7 @@ import type { useAppNavigation } from '@/navigation/useAppNavigation';
 
 export interface HomeTile {
   icon: IconName;
-  getLabel: (t: TFunction<['common', 'requests']>) => string;
+  getLabel: (t: TFunction<['common', 'requests', 'travel']>) => string;
   openScreen: (navigation: ReturnType<typeof useAppNavigation>) => void;
 }
 
@@ -19,6 +19,11 @@ const CATEGORY_TILES = CATEGORIES.map((category): HomeTile => ({
 /** In display order, three to a row. */
 export const HOME_TILES: HomeTile[] = [
   ...CATEGORY_TILES,
+  {
+    icon: 'local-taxi',
+    getLabel: (t) => t('travel:title'),
+    openScreen: (navigation) => navigation.navigate('TravelServices'),
+  },
   {
     icon: 'explore',
     getLabel: (t) => t('tabs.explore'),

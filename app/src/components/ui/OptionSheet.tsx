@@ -1,7 +1,6 @@
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
 import { ListGroup } from './ListGroup';
-import { ListRow } from './ListRow';
-import { PressableScale } from './PressableScale';
+import { OptionRow } from './OptionRow';
 import { Sheet, type SheetProps } from './Sheet';
 
 export interface Option<Value> {
@@ -34,31 +33,16 @@ export function OptionSheet<Value>({
     <Sheet {...sheetProps}>
       {children}
       <ListGroup>
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          return (
-            <PressableScale
-              key={String(option.value)}
-              role="radio"
-              scale="card"
-              aria-checked={isSelected}
-              onPress={() => selectOption(option)}
-            >
-              <ListRow
-                title={option.label}
-                subtitle={option.description}
-                icon={option.icon}
-                trailing={
-                  <Icon
-                    name={isSelected ? 'check-circle' : 'radio-button-unchecked'}
-                    size="xl"
-                    color={isSelected ? '$accent' : '$outline'}
-                  />
-                }
-              />
-            </PressableScale>
-          );
-        })}
+        {options.map((option) => (
+          <OptionRow
+            key={String(option.value)}
+            label={option.label}
+            description={option.description}
+            icon={option.icon}
+            isSelected={option.value === value}
+            onPress={() => selectOption(option)}
+          />
+        ))}
       </ListGroup>
     </Sheet>
   );

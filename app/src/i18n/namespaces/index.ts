@@ -1,6 +1,8 @@
 export { account } from './account';
 export { analytics } from './analytics';
 export { auth } from './auth';
+export { bookingQueue } from './booking-queue';
+export { bookings } from './bookings';
 export { catalog } from './catalog';
 export { catalogEditor } from './catalog-editor';
 export { chat } from './chat';
@@ -25,7 +27,9 @@ export { queue } from './queue';
 export { requestWork } from './request-work';
 export { requests } from './requests';
 export { stay } from './stay';
+export { tariffs } from './tariffs';
 export { team } from './team';
 export { training } from './training';
+export { travel } from './travel';
 export { ui } from './ui';
 export { validation } from './validation';

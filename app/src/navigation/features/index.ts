@@ -1,5 +1,6 @@
 export { accountRoutes } from './account';
 export { authRoutes } from './auth';
+export { bookingRoutes } from './bookings';
 export { catalogEditorRoutes } from './catalog-editor';
 export { chatRoutes } from './chat';
 export { complianceRoutes } from './compliance';
@@ -13,5 +14,6 @@ export { partnerRoutes } from './partners';
 export { propertyStayRoutes } from './property-stays';
 export { providerRoutes } from './providers';
 export { queueRoutes } from './queue';
+export { tariffRoutes } from './tariffs';
 export { teamRoutes } from './team';
 export { trainingRoutes } from './training';

@@ -8,7 +8,7 @@ import { TabHeader } from '@/components/ui/TabHeader';
 import type { TabScreenProps } from '@/navigation/types';
 
 export function ContentScreen({ navigation }: TabScreenProps<'Content'>) {
-  const { t } = useTranslation(['content', 'providers', 'common', 'training']);
+  const { t } = useTranslation(['content', 'providers', 'common', 'training', 'tariffs']);
   return (
     <Screen header={<TabHeader title={t('common:tabs.content')} subtitle={t('subtitle')} />}>
       <ScrollBody>
@@ -36,6 +36,20 @@ export function ContentScreen({ navigation }: TabScreenProps<'Content'>) {
             title={t('training:title')}
             subtitle={t('training:editorHint')}
             onPress={() => navigation.navigate('ManageTraining')}
+          />
+        </ListGroup>
+        <ListGroup>
+          <ListRow
+            icon="sell"
+            title={t('tariffs:title')}
+            subtitle={t('tariffs:hint')}
+            onPress={() => navigation.navigate('ManageTariffs')}
+          />
+          <ListRow
+            icon="nights-stay"
+            title={t('tariffs:closures.title')}
+            subtitle={t('tariffs:closures.hint')}
+            onPress={() => navigation.navigate('ManageClosures')}
           />
         </ListGroup>
       </ScrollBody>

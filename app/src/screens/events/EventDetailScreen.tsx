@@ -6,6 +6,7 @@ import { GuidanceRow } from '@/components/explore/GuidanceRow';
 import { MissingEntryScreen } from '@/components/explore/MissingEntryScreen';
 import { ShareButton } from '@/components/explore/ShareButton';
 import { DirectionsButton } from '@/components/map/DirectionsButton';
+import { FindGuideButton } from '@/components/travel/FindGuideButton';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { BackButton } from '@/components/ui/BackButton';
 import { Badge } from '@/components/ui/Badge';
@@ -59,11 +60,10 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>) {
         </XStack>
       }
       footer={
-        location && (
-          <ActionBar>
-            <DirectionsButton destination={location} />
-          </ActionBar>
-        )
+        <ActionBar>
+          <FindGuideButton eventTitle={title} eventStartAt={event.startAt} />
+          {location && <DirectionsButton destination={location} />}
+        </ActionBar>
       }
     >
       {description ? (

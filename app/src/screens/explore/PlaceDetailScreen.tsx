@@ -6,6 +6,7 @@ import { MissingEntryScreen } from '@/components/explore/MissingEntryScreen';
 import { ShareButton } from '@/components/explore/ShareButton';
 import { DirectionsButton } from '@/components/map/DirectionsButton';
 import { PlaceMapCard } from '@/components/places/PlaceMapCard';
+import { BookRideButton } from '@/components/travel/BookRideButton';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { BackButton } from '@/components/ui/BackButton';
 import { Card } from '@/components/ui/Card';
@@ -51,6 +52,7 @@ export function PlaceDetailScreen({ route }: ScreenProps<'PlaceDetail'>) {
       }
       footer={
         <ActionBar>
+          <BookRideButton place={place} />
           <DirectionsButton destination={place.location} />
         </ActionBar>
       }

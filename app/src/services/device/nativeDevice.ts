@@ -12,6 +12,7 @@ import { qrScanner } from './qrScanner';
 import { secureStorage } from './secureStorage';
 import type { DeviceAdapters } from './types';
 import { videos } from './videos';
+import { WebView } from './WebView';
 
 export function createNativeDevice(): DeviceAdapters {
   return {
@@ -24,6 +25,7 @@ export function createNativeDevice(): DeviceAdapters {
     DateTimePicker,
     location,
     MapView,
+    WebView,
     haptics,
     alertSound: createAlertSound(),
     keepAwake,

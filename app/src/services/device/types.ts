@@ -134,6 +134,15 @@ export interface LinksAdapter {
   copyText(text: string): Promise<void>;
 }
 
+export interface WebViewProps {
+  /** The view navigates only within the origin of this URL. */
+  url: string;
+  accessibilityLabel: string;
+  /** Called after each page, the first and those that a link or a form leads to. */
+  onLoad: () => void;
+  onError: () => void;
+}
+
 /** Everything that the app needs from the phone. The entry point passes it to `<App>`. */
 export interface DeviceAdapters {
   keyValueStorage: KeyValueStorage;
@@ -147,6 +156,7 @@ export interface DeviceAdapters {
   location: LocationAdapter;
   /** Fills its parent. */
   MapView: ComponentType<MapViewProps>;
+  WebView: ComponentType<WebViewProps>;
   haptics: HapticsAdapter;
   alertSound: AlertSoundAdapter;
   keepAwake: KeepAwakeAdapter;

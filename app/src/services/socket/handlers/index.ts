@@ -1,3 +1,4 @@
+export { bookingHandlers } from './bookings';
 export { catalogHandlers } from './catalog';
 export { chatHandlers } from './chat';
 export { notificationHandlers } from './notifications';
