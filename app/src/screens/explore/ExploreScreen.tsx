@@ -2,20 +2,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { XStack, YStack } from 'tamagui';
+import { YStack } from 'tamagui';
 
 import { ExploreHeader } from '@/components/explore/ExploreHeader';
 import { ExploreMap } from '@/components/explore/ExploreMap';
 import { ListSheet } from '@/components/explore/ListSheet';
 import { LocationNote } from '@/components/explore/LocationNote';
 import { PlaceList } from '@/components/explore/PlaceList';
-import { MapCredit } from '@/components/map/MapCredit';
-import { IconButton } from '@/components/ui/IconButton';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { QueryState } from '@/components/ui/QueryState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useExploreOrigin } from '@/hooks/places/useExploreOrigin';
-import { NO_FILTER, useNearbyPlaces } from '@/hooks/places/useNearbyPlaces';
+import { NO_FILTER, useNearbyPlaces, type PlaceFilter } from '@/hooks/places/useNearbyPlaces';
 import type { TabScreenProps } from '@/navigation/types';
 import type { Place } from '@/services/queries/places';
 import { size } from '@/theme';
@@ -30,12 +28,13 @@ export function ExploreScreen({ navigation }: TabScreenProps<'Explore'>) {
   const [filter, setFilter] = useState(NO_FILTER);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [isExpanded, setIsExpanded] = useState(false);
-  const { home, origin, failure, isLocating, locateMe, returnHome } = useExploreOrigin();
+  const originState = useExploreOrigin();
+  const { home, origin, failure, isLocating } = originState;
   const { query, places } = useNearbyPlaces(origin.location, filter);
   const collapsedOffset = sheetTop - headerHeight;
   const openPlace = (place: Place) => navigation.navigate('PlaceDetail', { placeId: place.id });
 
-  function changeFilter(changedFilter: typeof filter) {
+  function changeFilter(changedFilter: PlaceFilter) {
     // The keyboard would cover a collapsed list.
     const isSearching = changedFilter.searchText !== null;
     if (isSearching !== (filter.searchText !== null)) setIsExpanded(isSearching);
@@ -48,7 +47,8 @@ export function ExploreScreen({ navigation }: TabScreenProps<'Explore'>) {
       {/* It reaches as far under the sheet as under the header, which centres the origin. */}
       <YStack height={sheetTop + headerHeight} aria-hidden={isExpanded}>
         <ExploreMap
-          origin={origin}
+          originState={originState}
+          coveredHeight={headerHeight}
           places={places}
           selectedId={selectedId}
           onPlacePress={(place) =>
@@ -56,37 +56,6 @@ export function ExploreScreen({ navigation }: TabScreenProps<'Explore'>) {
           }
           onClearSelection={() => setSelectedId(null)}
         />
-        <XStack
-          position="absolute"
-          left="$lg"
-          right="$lg"
-          bottom={headerHeight}
-          paddingBottom="$md"
-          alignItems="flex-end"
-          justifyContent="space-between"
-          pointerEvents="box-none"
-        >
-          <MapCredit />
-          <YStack gap="$sm">
-            {origin.kind === 'phone' && (
-              <IconButton
-                icon="home"
-                variant="floating"
-                size="xl"
-                label={t(`origins.${home.kind}.back`)}
-                onPress={returnHome}
-              />
-            )}
-            <IconButton
-              icon="my-location"
-              variant={origin.kind === 'phone' ? 'primary' : 'floating'}
-              size="xl"
-              label={t('nearMe')}
-              disabled={isLocating}
-              onPress={locateMe}
-            />
-          </YStack>
-        </XStack>
       </YStack>
       <ExploreHeader
         filter={filter}

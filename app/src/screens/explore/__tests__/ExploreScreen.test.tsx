@@ -165,6 +165,15 @@ it('splits a cluster by zooming into it', async () => {
   expect(getButton('Map pin: Broken Beach')).toBeOnTheScreen();
 });
 
+it('returns to the overview after a zoom', async () => {
+  const { user } = await renderExplore();
+  await user.press(getButton('2 places. Zoom in'));
+
+  await user.press(getButton('Back to your villa'));
+
+  expect(getButton('Map pin: Kuta Beach')).toBeOnTheScreen();
+});
+
 it('measures from Denpasar for a guest without a stay', async () => {
   const server = createFakeServer();
   seedGuestStays(server, []);
