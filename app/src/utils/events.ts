@@ -1,5 +1,4 @@
 import { i18n } from '@/i18n';
-import { getServerTime } from '@/services/clock';
 import type { CalendarEvent } from '@/services/queries/events';
 
 import {
@@ -38,19 +37,19 @@ export function isDuringStay(event: CalendarEvent, stay: StayDates | null): bool
   return event.recurrence === 'daily' || getLastDate(event) >= stay.checkIn;
 }
 
-function formatDailyDates({ startAt }: CalendarEvent): string {
+function formatDailyDates({ startAt }: CalendarEvent, now: number): string {
   // Once today's show has ended, the server lists tomorrow's.
-  return countDays(getServerTime(), startAt) > 1
+  return countDays(now, startAt) > 1
     ? i18n.t('events:everyDayFrom', { day: formatDay(startAt) })
     : i18n.t('events:everyDay');
 }
 
 /** "Wednesday, all day", "Saturday, 09:00–17:00 WITA" or "Tue 2 Feb – Fri 5 Feb". */
-export function formatEventTime(event: CalendarEvent): string {
+export function formatEventTime(event: CalendarEvent, now: number): string {
   const { startAt, endAt } = event;
   const timeRange = `${formatTime(startAt)}–${formatZonedTime(endAt)}`;
   if (event.recurrence === 'daily') {
-    const everyDay = formatDailyDates(event);
+    const everyDay = formatDailyDates(event, now);
     return isAllDay(event) ? everyDay : `${everyDay}, ${timeRange}`;
   }
   if (toPlainDate(startAt) === getLastDate(event)) {
@@ -63,8 +62,8 @@ export function formatEventTime(event: CalendarEvent): string {
 }
 
 /** "Wed 13 Jan", "2–5 Feb 2027" or "Every day". */
-export function formatEventDates(event: CalendarEvent): string {
-  if (event.recurrence === 'daily') return formatDailyDates(event);
+export function formatEventDates(event: CalendarEvent, now: number): string {
+  if (event.recurrence === 'daily') return formatDailyDates(event, now);
   const lastDate = getLastDate(event);
   return toPlainDate(event.startAt) === lastDate
     ? formatDay(lastDate)

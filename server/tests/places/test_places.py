@@ -66,7 +66,10 @@ async def test_list_is_sent_again_after_an_edit(agent, guest, change):
     etag = await get_etag(guest)
     await update_place(agent, place, **change)
 
-    assert (await revalidate_list(guest, etag)).status_code == 200
+    response = await revalidate_list(guest, etag)
+
+    assert response.status_code == 200
+    assert place not in response.json()["items"]
 
 
 async def test_list_is_sent_again_after_a_place_is_added(agent, guest):

@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Thumbnail } from '@/components/ui/Thumbnail';
 import { useCurrentStay } from '@/hooks/stays/useGuestStays';
+import { useNow } from '@/hooks/useNow';
 import { localizeText } from '@/i18n';
 import type { CalendarEvent } from '@/services/queries/events';
 import { formatEventDates, isDuringStay } from '@/utils/events';
@@ -15,6 +16,7 @@ export function EventCard({ event }: { event: CalendarEvent }) {
   const { t } = useTranslation('events');
   const navigation = useNavigation();
   const stay = useCurrentStay();
+  const now = useNow();
   const openEvent = () =>
     navigation.navigate('EventDetail', { eventId: event.id, startAt: event.startAt });
 
@@ -30,7 +32,7 @@ export function EventCard({ event }: { event: CalendarEvent }) {
             justifyContent="space-between"
           >
             <Text variant="labelStrong" color="$accent">
-              {formatEventDates(event)}
+              {formatEventDates(event, now)}
             </Text>
             {isDuringStay(event, stay) && <Badge label={t('duringStay')} tone="warning" />}
           </XStack>

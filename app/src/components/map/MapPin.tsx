@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { YStack } from 'tamagui';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -53,7 +53,7 @@ interface MapPinProps {
   isSelected: boolean;
 }
 
-export function MapPin({ label, icon, isSelected }: MapPinProps) {
+export const MapPin = memo(function MapPin({ label, icon, isSelected }: MapPinProps) {
   return (
     <PinDisc label={label} fill={isSelected ? '$warning' : '$primary'} isSelected={isSelected}>
       <Icon
@@ -63,7 +63,7 @@ export function MapPin({ label, icon, isSelected }: MapPinProps) {
       />
     </PinDisc>
   );
-}
+});
 
 interface ClusterPinProps {
   label: string;
@@ -72,7 +72,7 @@ interface ClusterPinProps {
   icon?: IconName;
 }
 
-export function ClusterPin({ label, count, icon }: ClusterPinProps) {
+export const ClusterPin = memo(function ClusterPin({ label, count, icon }: ClusterPinProps) {
   const countText = (
     <Text variant="badge" color="$accent">
       {icon ? String(count) : `+${count}`}
@@ -107,4 +107,4 @@ export function ClusterPin({ label, count, icon }: ClusterPinProps) {
       <Icon name={icon} size="sm" color="$onPrimary" />
     </PinDisc>
   );
-}
+});

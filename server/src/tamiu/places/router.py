@@ -33,8 +33,7 @@ async def list_places(
     etag = await service.get_list_etag(context)
     if matches_etag(if_none_match, etag):
         return build_tagged_response(etag, None)
-    places = await service.list_places(context, include_hidden=False)
-    return build_tagged_response(etag, build_single_page(places).model_dump_json())
+    return build_tagged_response(etag, await service.get_list_json(context, etag))
 
 
 @router.get("/places/all")

@@ -8,6 +8,7 @@ from tamiu.context import Context
 from tamiu.core.errors import NotFoundError
 from tamiu.core.etags import compute_etag
 from tamiu.core.geography import Coordinates
+from tamiu.core.pagination import build_single_page
 from tamiu.media.schemas import build_photo_reply
 from tamiu.media.service import require_own_photo
 from tamiu.places.models import Place
@@ -15,6 +16,9 @@ from tamiu.places.schemas import PlaceInput, PlaceReply
 
 # Part of the ETag, so that a release that changes the reply invalidates cached lists.
 REPLY_SCHEMA_HASH = compute_etag(str(PlaceReply.model_json_schema()))
+
+# Holds only the latest list. Every guest gets the same one, so it is serialised once per edit.
+list_json_by_etag: dict[str, str] = {}
 
 
 def build_place_reply(place: Place | Row[Any]) -> PlaceReply:
@@ -46,6 +50,14 @@ async def list_places(context: Context, *, include_hidden: bool) -> list[PlaceRe
     if not include_hidden:
         statement = statement.where(~Place.is_hidden)
     return [build_place_reply(row) for row in await context.db.execute(statement)]
+
+
+async def get_list_json(context: Context, etag: str) -> str:
+    if etag not in list_json_by_etag:
+        places = await list_places(context, include_hidden=False)
+        list_json_by_etag.clear()
+        list_json_by_etag[etag] = build_single_page(places).model_dump_json()
+    return list_json_by_etag[etag]
 
 
 async def get_place(context: Context, caller: Caller, place_id: UUID) -> Place:
