@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Thumbnail } from '@/components/ui/Thumbnail';
 import { useUpcomingEvents } from '@/hooks/events/useUpcomingEvents';
+import { useNow } from '@/hooks/useNow';
 import { localizeText } from '@/i18n';
 import { formatEventDates } from '@/utils/events';
 
@@ -14,6 +15,7 @@ const PICTURE_ASPECT_RATIO = 5 / 3;
 export function NextEventSection() {
   const { t } = useTranslation('events');
   const navigation = useNavigation();
+  const now = useNow();
   const [nextEvent] = useUpcomingEvents().datedEvents;
   if (!nextEvent) return null;
   return (
@@ -28,7 +30,7 @@ export function NextEventSection() {
           />
         }
         title={t('title')}
-        subtitle={`${localizeText(nextEvent.title)} · ${formatEventDates(nextEvent)}`}
+        subtitle={`${localizeText(nextEvent.title)} · ${formatEventDates(nextEvent, now)}`}
         onPress={() => navigation.navigate('Events')}
       />
     </Card>

@@ -17,6 +17,7 @@ import { Text } from '@/components/ui/Text';
 import { useEvents } from '@/hooks/events/useEvents';
 import { useHomeOrigin } from '@/hooks/places/useExploreOrigin';
 import { useCurrentStay } from '@/hooks/stays/useGuestStays';
+import { useNow } from '@/hooks/useNow';
 import { localizeText } from '@/i18n';
 import type { ScreenProps } from '@/navigation/types';
 import { formatEventDates, formatEventTime, isDuringStay } from '@/utils/events';
@@ -31,6 +32,7 @@ const GUIDANCE_TOPICS = [
 export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>) {
   const { t } = useTranslation('events');
   const stay = useCurrentStay();
+  const now = useNow();
   const home = useHomeOrigin();
   const query = useEvents();
   const occurrences = query.data?.filter(({ id }) => id === route.params.eventId) ?? [];
@@ -50,7 +52,9 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>) {
       url={event.photo?.url}
       artwork={event.artwork}
       leading={<BackButton />}
-      trailing={<ShareButton lines={[title, formatEventDates(event), locationName, description]} />}
+      trailing={
+        <ShareButton lines={[title, formatEventDates(event, now), locationName, description]} />
+      }
       caption={
         <XStack gap="$sm" flexWrap="wrap" alignItems="center" justifyContent="space-between">
           <Text role="heading" variant="display" color="$onArtwork" numberOfLines={3}>
@@ -74,7 +78,7 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>) {
       <Card paddingVertical="$none" paddingHorizontal="$md">
         <ListRow
           leading={<EventDateTile event={event} />}
-          title={formatEventTime(event)}
+          title={formatEventTime(event, now)}
           subtitle={distance ? t('locationAndDistance', { locationName, distance }) : locationName}
         />
       </Card>
