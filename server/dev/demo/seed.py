@@ -1,9 +1,9 @@
 from collections.abc import Awaitable, Callable
 
 from dev.demo.bookings import seed_bookings
+from dev.demo.chat import seed_property_chats, seed_support_chats
 from dev.demo.compliance import seed_compliance
 from dev.demo.history import seed_history
-from dev.demo.chat import seed_property_chats, seed_support_chats
 from dev.demo.people import LOGIN_BY_ROLE, DemoPeople, seed_people
 from dev.demo.providers import seed_providers
 from dev.demo.service_requests import seed_service_requests

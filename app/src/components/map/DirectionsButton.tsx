@@ -9,6 +9,11 @@ export function DirectionsButton({ destination }: { destination: Coordinates }) 
   const { t } = useTranslation('map');
   const openDirections = useDirections();
   return (
-    <Button label={t('directions')} icon="directions" flex={1} onPress={() => openDirections(destination)} />
+    <Button
+      label={t('directions')}
+      icon="directions"
+      flex={1}
+      onPress={() => openDirections(destination)}
+    />
   );
 }

@@ -34,7 +34,9 @@ export function RequestWorkCard({ request }: { request: ServiceRequest }) {
               {request.stayId ? [guestName, roomName].filter(Boolean).join(' · ') : t('emptyRoom')}
             </Text>
           </YStack>
-          {request.stayId ? <StayChatButton stayId={request.stayId} label={t('messageGuest')} /> : null}
+          {request.stayId ? (
+            <StayChatButton stayId={request.stayId} label={t('messageGuest')} />
+          ) : null}
         </XStack>
         <Divider />
         <RequestLines category={request.category} items={request.items} />
