@@ -64,6 +64,11 @@ async def seed_audits(context: Context, people: DemoPeople) -> None:
     )
     last_month = (today.replace(day=1) - timedelta(days=1)).replace(day=1)
     await create_monthly_report(context, people.properties[0], last_month)
+    await context.db.execute(
+        update(Report)
+        .where(Report.month == last_month)
+        .values(created_at=combine_wita(today.replace(day=1)))
+    )
     # Past reports are not e-mailed on the first launch.
     await context.db.execute(delete(OutgoingMessage))
 

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { YStack } from 'tamagui';
 
 import { ModuleRow } from '@/components/training/ModuleRow';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -28,10 +29,14 @@ export function CriterionSheet({ criterion, isOpen, onClose }: CriterionSheetPro
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={localizeText(criterion.name)}>
-      <SectionHeader size="small" title={t('whatGoodLooksLike')} />
-      <Text>{localizeText(criterion.standard)}</Text>
-      <SectionHeader size="small" title={t('howToImprove')} />
-      <Text>{localizeText(criterion.guidance)}</Text>
+      <YStack gap="$xs">
+        <SectionHeader size="small" title={t('whatGoodLooksLike')} />
+        <Text>{localizeText(criterion.standard)}</Text>
+      </YStack>
+      <YStack gap="$xs">
+        <SectionHeader size="small" title={t('howToImprove')} />
+        <Text>{localizeText(criterion.guidance)}</Text>
+      </YStack>
       {modules.length > 0 && (
         <ListGroup>
           {modules.map((module) => (

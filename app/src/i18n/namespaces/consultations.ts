@@ -4,7 +4,7 @@ export const consultations = defineNamespace({
   en: {
     title: 'Consultations',
     hint: 'Talk to a Tamiu expert',
-    agentHint: 'Schedule what partners have asked for',
+    agentHint: 'Requests from partners',
     statuses: {
       requested: 'Requested',
       scheduled: 'Scheduled',
@@ -39,7 +39,7 @@ export const consultations = defineNamespace({
   id: {
     title: 'Konsultasi',
     hint: 'Bicara dengan ahli Tamiu',
-    agentHint: 'Jadwalkan permintaan dari mitra',
+    agentHint: 'Permintaan dari mitra',
     statuses: {
       requested: 'Diminta',
       scheduled: 'Dijadwalkan',
