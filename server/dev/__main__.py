@@ -79,6 +79,7 @@ async def run_dev_server() -> None:
 
 if __name__ == "__main__":
     logging.basicConfig(level=logging.WARNING, format="%(message)s")
+    logging.getLogger("apscheduler").setLevel(logging.ERROR)
     logging.getLogger("dev").setLevel(logging.INFO)
     with suppress(KeyboardInterrupt):
         asyncio.run(run_dev_server())

@@ -45,7 +45,12 @@ from tamiu.catalog.schemas import CatalogChangedEvent
 from tamiu.chat.alerts import send_due_chat_alerts
 from tamiu.compliance.jobs import create_due_monthly_reports
 from tamiu.media.service import delete_abandoned_photos
-from tamiu.notifications.jobs import delete_old_notifications, send_due_messages, send_due_pushes
+from tamiu.notifications.jobs import (
+    PUSH_INTERVAL,
+    delete_old_notifications,
+    send_due_messages,
+    send_due_pushes,
+)
 from tamiu.scheduler import Job
 from tamiu.service_requests.jobs import send_due_request_alerts
 from tamiu.stays.jobs import start_and_end_due_stays
@@ -55,8 +60,9 @@ from tamiu.training.videos import delete_abandoned_videos
 
 HOURLY = timedelta(hours=1)
 
-# Served under the API prefix.
+# Served under the API prefix. Paths are matched in order, so the busiest router comes first.
 API_ROUTERS: list[APIRouter] = [
+    tamiu.service_requests.router.router,
     tamiu.accounts.router.router,
     tamiu.analytics.router.router,
     tamiu.bookings.router.router,
@@ -78,7 +84,6 @@ API_ROUTERS: list[APIRouter] = [
     tamiu.property_settings.router.router,
     tamiu.providers.router.router,
     tamiu.ratings.router.router,
-    tamiu.service_requests.router.router,
     tamiu.stays.router.router,
     tamiu.teams.router.router,
     tamiu.training.router.router,
@@ -109,7 +114,7 @@ SERVER_SOCKET_PAYLOADS: list[type[BaseModel]] = [
 ]
 
 JOBS: list[Job] = [
-    Job(send_due_pushes),
+    Job(send_due_pushes, PUSH_INTERVAL),
     Job(send_due_messages),
     Job(expire_due_invoices),
     Job(send_due_request_alerts),

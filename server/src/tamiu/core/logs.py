@@ -36,6 +36,8 @@ def configure_logging() -> None:
     handler = logging.StreamHandler()
     handler.setFormatter(JsonFormatter())
     logging.basicConfig(level=logging.WARNING, handlers=[handler])
+    # APScheduler warns of every tick that it skips because the previous one is still at work.
+    logging.getLogger("apscheduler").setLevel(logging.ERROR)
     logging.getLogger("tamiu").setLevel(logging.INFO)
 
 

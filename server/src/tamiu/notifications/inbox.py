@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, select, update
+from sqlalchemy import ColumnElement, bindparam, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from tamiu.access.caller import Caller
@@ -16,6 +16,13 @@ from tamiu.notifications.schemas import DeviceTokenInput, NotificationAckInput, 
 
 # The badge shows "99+" beyond this, so counting further would be wasted work.
 MAX_UNREAD_COUNT = 100
+
+END_PUSH_RETRIES = (
+    update(Notification)
+    .where(Notification.id == bindparam("ack_id"), Notification.user_id == bindparam("caller_id"))
+    .values(push_due_at=None)
+    .execution_options(dml_strategy="core_only")
+)
 
 
 async def list_notifications(
@@ -56,11 +63,7 @@ async def mark_read(context: Context, caller: Caller, condition: ColumnElement[b
 
 
 async def acknowledge_push(context: Context, caller: Caller, ack: NotificationAckInput) -> None:
-    await context.db.execute(
-        update(Notification)
-        .where(Notification.id == ack.id, Notification.user_id == caller.user_id)
-        .values(push_due_at=None)
-    )
+    await context.db.execute(END_PUSH_RETRIES, {"ack_id": ack.id, "caller_id": caller.user_id})
 
 
 async def register_device(context: Context, caller: Caller, device: DeviceTokenInput) -> None:

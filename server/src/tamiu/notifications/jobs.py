@@ -1,7 +1,7 @@
 import logging
 from datetime import timedelta
 
-from sqlalchemy import case, delete, exists, select, update
+from sqlalchemy import bindparam, case, delete, exists, select, update
 
 from tamiu.accounts.models import User
 from tamiu.adapters.errors import DeliveryError
@@ -11,6 +11,8 @@ from tamiu.notifications.models import DeviceToken, MessageChannel, Notification
 
 logger = logging.getLogger(__name__)
 
+# Short, so that pushes and their acknowledgements do not arrive in bursts.
+PUSH_INTERVAL = timedelta(milliseconds=200)
 PUSH_BATCH_SIZE = 100
 PUSH_RETRY_COUNT = 3
 PUSH_RETRY_DELAY = timedelta(seconds=20)
@@ -18,6 +20,36 @@ FIRST_MESSAGE_RETRY_DELAY = timedelta(seconds=5)
 MAX_MESSAGE_RETRY_DELAY = timedelta(minutes=10)
 MAX_MESSAGE_AGE = timedelta(days=3)
 NOTIFICATION_RETENTION = timedelta(days=90)
+
+DUE_PUSHES = (
+    select(Notification.id)
+    .where(Notification.push_due_at <= bindparam("now"))
+    .order_by(Notification.push_due_at)
+    .limit(PUSH_BATCH_SIZE)
+    .with_for_update(skip_locked=True)
+    .cte()
+)
+IS_REACHABLE = User.push_enabled & exists().where(DeviceToken.user_id == User.id)
+HAS_RETRY = IS_REACHABLE & (Notification.push_attempt_count < PUSH_RETRY_COUNT)
+CLAIM_DUE_PUSHES = (
+    update(Notification)
+    .where(Notification.id == DUE_PUSHES.c.id, User.id == Notification.user_id)
+    .values(
+        push_attempt_count=Notification.push_attempt_count + 1,
+        push_due_at=case((HAS_RETRY, bindparam("retry_at", type_=Notification.push_due_at.type))),
+    )
+    .returning(
+        Notification.id,
+        Notification.user_id,
+        Notification.kind,
+        Notification.title,
+        Notification.body,
+        Notification.data,
+        User.locale,
+        IS_REACHABLE.label("is_reachable"),
+    )
+    .execution_options(dml_strategy="core_only")
+)
 
 
 async def send_due_pushes(context: Context) -> None:
@@ -28,41 +60,21 @@ async def send_due_pushes(context: Context) -> None:
 
 async def send_push_batch(context: Context) -> int:
     now = get_now()
-    due = (
-        select(Notification.id)
-        .where(Notification.push_due_at <= now)
-        .order_by(Notification.push_due_at)
-        .limit(PUSH_BATCH_SIZE)
-        .with_for_update(skip_locked=True)
-        .cte()
-    )
-    is_reachable = User.push_enabled & exists().where(DeviceToken.user_id == User.id)
-    has_retry = is_reachable & (Notification.push_attempt_count < PUSH_RETRY_COUNT)
     result = await context.db.execute(
-        update(Notification)
-        .where(Notification.id == due.c.id, User.id == Notification.user_id)
-        .values(
-            push_attempt_count=Notification.push_attempt_count + 1,
-            push_due_at=case((has_retry, now + PUSH_RETRY_DELAY)),
-        )
-        .returning(Notification, User.locale, is_reachable)
-        .execution_options(synchronize_session=False)
+        CLAIM_DUE_PUSHES, {"now": now, "retry_at": now + PUSH_RETRY_DELAY}
     )
     claimed = result.all()
     await context.commit()
-    for notification, locale, should_send in claimed:
-        if not should_send:
-            continue
-        data = {**notification.data, "notificationId": str(notification.id)}
+    for push in (push for push in claimed if push.is_reachable):
         try:
             await context.adapters.push_sender.send(
-                notification.user_id,
-                notification.title.translate(locale),
-                notification.body.translate(locale),
-                {**data, "kind": notification.kind},
+                push.user_id,
+                push.title.translate(push.locale),
+                push.body.translate(push.locale),
+                {**push.data, "notificationId": str(push.id), "kind": push.kind},
             )
         except DeliveryError as error:
-            logger.warning("Push %s failed: %s", notification.id, error)
+            logger.warning("Push %s failed: %s", push.id, error)
     return len(claimed)
 
 
