@@ -15,16 +15,20 @@ interface BarsProps {
 }
 
 /** Bars on a baseline, with no axis labels. */
-export function Bars({ bars, barRadius, ...chartProps }: BarsProps) {
+export function Bars({ bars, barRadius, initialSpacing, ...chartProps }: BarsProps) {
   const palette = usePalette();
+  // The chart's own `initialSpacing` pads two nested views, so an empty bar makes the margin.
+  const spacer = { value: 0, barWidth: initialSpacing, spacing: 0 };
   return (
     <BarChart
       {...chartProps}
-      data={bars}
+      data={[spacer, ...bars]}
       height={HEIGHT}
       frontColor={palette.primary}
       barBorderTopLeftRadius={barRadius}
       barBorderTopRightRadius={barRadius}
+      initialSpacing={0}
+      spacing={0}
       endSpacing={0}
       xAxisColor={palette.divider}
       xAxisLabelsHeight={0}

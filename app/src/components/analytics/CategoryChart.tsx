@@ -14,6 +14,8 @@ import { ChartFrame } from './ChartFrame';
 const BAR_WIDTH = 28;
 const BAR_RADIUS = 8;
 const COUNT_LABEL_WIDTH = 56;
+/** The space between two labels, in characters. */
+const LABEL_GAP_LENGTH = 2;
 /** Leaves room for the count above the tallest bar. */
 const HEADROOM_FACTOR = 1.3;
 
@@ -27,7 +29,7 @@ export function CategoryChart({ categories }: Pick<Analytics, 'categories'>) {
   const columns = categories
     .map((entry) => {
       const label = t(`requests:categories.${entry.category}`);
-      return { ...entry, label, weight: getLongestWordLength(label) };
+      return { ...entry, label, weight: getLongestWordLength(label) + LABEL_GAP_LENGTH };
     })
     .sort((first, second) => second.count - first.count);
   const totalWeight = columns.reduce((total, { weight }) => total + weight, 0);

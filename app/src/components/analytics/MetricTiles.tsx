@@ -14,7 +14,7 @@ import { formatNumber } from '@/utils/money';
 
 import { ChangeLabel } from './ChangeLabel';
 
-const WIDE_TILE_FLEX = 1.3;
+const WIDE_TILE_FLEX = 1.2;
 
 export function MetricTiles({ current, previous }: Pick<Analytics, 'current' | 'previous'>) {
   const { t } = useTranslation('analytics');

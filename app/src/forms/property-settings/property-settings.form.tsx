@@ -7,6 +7,7 @@ import { LocalizedTextField } from '@/components/form/LocalizedTextField';
 import { PhotoField } from '@/components/form/PhotoField';
 import { StepperField } from '@/components/form/StepperField';
 import { TextField } from '@/components/form/TextField';
+import { ServiceHoursLinks } from '@/components/manage/ServiceHoursLinks';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { showToast } from '@/components/ui/Toast';
 import { useSavePropertySettings, type PropertySettings } from '@/hooks/manage/usePropertySettings';
@@ -74,6 +75,7 @@ export function PropertySettingsForm({ propertyId, settings }: PropertySettingsF
         max={MAX_SLA_MINUTES}
         step={SLA_STEP_MINUTES}
       />
+      <ServiceHoursLinks propertyId={propertyId} />
 
       <SectionHeader title={t('guide')} caption={t('guideCaption')} />
       <TextField

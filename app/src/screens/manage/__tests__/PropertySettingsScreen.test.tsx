@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServer } from '@dev/testing/fakeServer';
-import { renderScreen } from '@dev/testing/renderApp';
+import { getCurrentRoute, renderScreen } from '@dev/testing/renderApp';
 
 import type { PropertySettings } from '@/hooks/manage/usePropertySettings';
 
@@ -56,4 +56,12 @@ it('keeps a refused phone number and says what is wrong', async () => {
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(screen.getByLabelText('Front-desk phone')).toHaveDisplayValue('0361');
+});
+
+it('opens the service hours of a category', async () => {
+  const { user } = await openSettings();
+
+  await user.press(screen.getByRole('button', { name: /^Food & Drink/ }));
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'ServiceHours', params: { category: 'food' } });
 });
