@@ -4,13 +4,12 @@ import { api, getData } from '@/services/api/client';
 import { getPagedQueryOptions } from '@/services/api/pagination';
 import type { Schema } from '@/services/api/types';
 import { queryClient } from '@/services/cache/query-client';
+import { COMPLIANCE_KEY } from '@/services/queries/compliance';
 
 export type Audit = Schema<'AuditReply'>;
 export type Criterion = Schema<'CriterionReply'>;
 export type ImprovementAction = Schema<'ImprovementActionReply'>;
 export type ScoreBand = Schema<'ScoreBand'>;
-
-const COMPLIANCE_KEY = ['compliance'];
 
 function refetchCompliance(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: COMPLIANCE_KEY });

@@ -4,11 +4,10 @@ import { api, getData } from '@/services/api/client';
 import { getPagedQueryOptions } from '@/services/api/pagination';
 import type { Schema } from '@/services/api/types';
 import { queryClient } from '@/services/cache/query-client';
+import { CONSULTATIONS_KEY } from '@/services/queries/compliance';
 
 export type Consultation = Schema<'ConsultationReply'>;
 export type ConsultationStatus = Schema<'ConsultationStatus'>;
-
-const CONSULTATIONS_KEY = ['consultations'];
 
 function refetchConsultations(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: CONSULTATIONS_KEY });

@@ -1,0 +1,2 @@
+export const COMPLIANCE_KEY = ['compliance'];
+export const CONSULTATIONS_KEY = ['consultations'];
