@@ -70,6 +70,7 @@ async function startDevelopment(isPhone: boolean): Promise<void> {
 
   const host = process.env.HOST ?? (isPhone ? getLanAddress() : '127.0.0.1');
   const apiUrl = `http://${host}:${API_PORT}`;
+  console.log('Starting the API. The first run also creates and seeds its database.');
   const server = startChild('poetry', ['run', 'python', '-m', 'dev'], SERVER_DIRECTORY, {
     HOST: host,
     PUBLIC_URL: apiUrl,
