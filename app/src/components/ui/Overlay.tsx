@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { ToastHost } from './Toast';
+import { ModalToastHost } from './Toast';
 
 interface OverlayProps {
   isOpen: boolean;
@@ -25,7 +25,7 @@ export function Overlay({ isOpen, onClose, label, children }: OverlayProps) {
     >
       <GestureHandlerRootView>
         {children}
-        {isOpen && <ToastHost position="top" />}
+        {isOpen && <ModalToastHost />}
       </GestureHandlerRootView>
     </Modal>
   );

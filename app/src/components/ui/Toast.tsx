@@ -1,6 +1,7 @@
+import { useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastShowParams } from 'react-native-toast-message';
 import { XStack, YStack } from 'tamagui';
 
 import { getErrorMessage } from '@/services/api/errors';
@@ -26,13 +27,16 @@ interface ToastOptions {
   action?: { label: string; onPress: () => void };
 }
 
+let latestToast: ToastShowParams = {};
+
 export function showToast(options: ToastOptions): void {
   AccessibilityInfo.announceForAccessibility(options.message);
-  Toast.show({
+  latestToast = {
     type: 'notice',
     props: options,
     visibilityTime: options.action ? VISIBLE_WITH_ACTION_MS : VISIBLE_MS,
-  });
+  };
+  Toast.show(latestToast);
 }
 
 export function showErrorToast(error: unknown): void {
@@ -89,20 +93,31 @@ const toastConfig: ToastConfig = {
   notice: ({ props, isVisible }) => (isVisible ? <ToastCard {...props} /> : null),
 };
 
-/**
- * Mount it last in the app's root. At the bottom it is within reach of the thumb and clear of the
- * header's buttons; a sheet has its buttons there, so its host is at the top.
- */
-export function ToastHost({ position = 'bottom' }: { position?: 'top' | 'bottom' }) {
-  const insets = useSafeAreaInsets();
+/** Mount it last in the app's root. A toast shows within reach of the thumb, above the tab bar. */
+export function ToastHost() {
   const bottomOffset = useTabBarOffset() + size.tabBar + space.md;
+  return <Toast config={toastConfig} type="notice" position="bottom" bottomOffset={bottomOffset} />;
+}
+
+/** Shows toasts over a modal, clear of its buttons. A toast that outlasts it moves to the next host. */
+export function ModalToastHost() {
+  const insets = useSafeAreaInsets();
+  const isShowingRef = useRef(false);
+
+  useEffect(
+    () => () => {
+      if (isShowingRef.current) Toast.show(latestToast);
+    },
+    [],
+  );
+
   return (
     <Toast
       config={toastConfig}
       type="notice"
-      position={position}
       topOffset={insets.top + space.sm}
-      bottomOffset={bottomOffset}
+      onShow={() => (isShowingRef.current = true)}
+      onHide={() => (isShowingRef.current = false)}
     />
   );
 }

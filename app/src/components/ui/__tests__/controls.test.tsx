@@ -1,6 +1,7 @@
 import { createFakeDevice } from '@dev/testing/fakeDevice';
 import { renderComponent } from '@dev/testing/renderComponent';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 
 import { Avatar } from '../Avatar';
 import { Button } from '../Button';
@@ -87,6 +88,26 @@ it('runs the action of a toast', () => {
   act(() => showToast({ message: 'Sent', action: { label: 'Undo', onPress } }));
   fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
   expect(onPress).toHaveBeenCalled();
+});
+
+it('keeps a toast that is shown while its sheet closes', () => {
+  function SavingSheet() {
+    const [isOpen, setIsOpen] = useState(true);
+    const saveOption = () => showToast({ message: 'Saved' });
+    return (
+      <OptionSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title="Method"
+        options={OPTIONS}
+        value="email"
+        onSelect={saveOption}
+      />
+    );
+  }
+  renderComponent(<SavingSheet />);
+  fireEvent.press(screen.getByRole('radio', { name: /Phone/ }));
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
 });
 
 it('opens a photo in the viewer', () => {
