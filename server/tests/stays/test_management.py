@@ -157,6 +157,17 @@ async def test_list_filters_by_status(manager, villa, status, room):
     assert await list_rooms(manager, villa, status=status) == [room]
 
 
+async def test_upcoming_stays_are_paged_by_arrival(manager, villa):
+    await post_stay(manager, villa, 2, 3, room="2")
+    await post_stay(manager, villa, 1, 9, room="1")
+    params = {"status": "pending", "limit": 1}
+
+    first = (await manager.client.get(f"/properties/{villa.id}/stays", params=params)).json()
+
+    assert first["items"][0]["room"] == "1"
+    assert await list_rooms(manager, villa, **params, cursor=first["nextCursor"]) == ["2"]
+
+
 @pytest.mark.parametrize(("search", "rooms"), [("room 12", ["12"]), ("tanaka", ["7"]), ("%", [])])
 async def test_search_matches_room_and_guest_name(manager, villa, stay, search, rooms):
     await post_stay(manager, villa)

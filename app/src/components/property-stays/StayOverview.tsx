@@ -51,6 +51,14 @@ export function StayOverview({ stay }: { stay: Stay }) {
           value={statement && formatRupiah(statement.totalIdr)}
           onPress={() => navigation.navigate('StayStatement', { stayId })}
         />
+        {status === 'active' && (
+          <ListRow
+            icon="add-task"
+            title={t('detail.logRequest')}
+            subtitle={t('detail.logRequestHint')}
+            onPress={() => navigation.navigate('ManualRequest', { stayId })}
+          />
+        )}
       </ListGroup>
       {(members.length > 0 || status !== 'ended') && (
         <>

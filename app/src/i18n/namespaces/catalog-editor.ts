@@ -8,7 +8,7 @@ export const catalogEditor = defineNamespace({
     quickRequest: 'One touch',
     emptyTitle: 'Your catalogue is empty',
     emptyMessage:
-      'Start with our dishes, amenities and services in both languages. Then check the prices and allergens, and change what you like.',
+      'Start with our dishes, amenities and services in both languages. Then check the prices and allergens.',
     addStarter: 'Add the starter catalogue',
     addOwnItem: 'Add my own item',
     emptyCategoryTitle: 'Nothing in {{category}} yet',
@@ -63,7 +63,7 @@ export const catalogEditor = defineNamespace({
     quickRequest: 'Sekali sentuh',
     emptyTitle: 'Katalog Anda masih kosong',
     emptyMessage:
-      'Mulailah dengan hidangan, perlengkapan, dan layanan kami dalam dua bahasa. Lalu periksa harga dan alergennya, dan ubah sesuka Anda.',
+      'Mulailah dengan hidangan, perlengkapan, dan layanan kami dalam dua bahasa. Lalu periksa harga dan alergennya.',
     addStarter: 'Pakai katalog awal',
     addOwnItem: 'Tambah item sendiri',
     emptyCategoryTitle: '{{category}} masih kosong',

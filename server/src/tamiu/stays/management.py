@@ -3,13 +3,13 @@
 from datetime import time
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy import ColumnElement, DateTime, cast, func, or_, select
 
 from tamiu.context import Context
-from tamiu.core.clock import combine_wita, get_now, get_wita_date
+from tamiu.core.clock import WITA, combine_wita, get_now, get_wita_date
 from tamiu.core.errors import InvalidFieldsError
 from tamiu.core.i18n import LocalizedText, format_wita_time
-from tamiu.core.pagination import Page, build_page, paginate
+from tamiu.core.pagination import Page, SortKey, build_page, paginate
 from tamiu.notifications.service import NotificationContent, notify_users
 from tamiu.properties.models import Property
 from tamiu.stays.access import select_member_ids
@@ -18,6 +18,8 @@ from tamiu.stays.errors import RoomOverlapError, StayEndedError
 from tamiu.stays.models import CHECKOUT_TIME, Stay, StayStatus
 from tamiu.stays.replies import build_stay_replies, emit_stay_changed
 from tamiu.stays.schemas import StayInput, StayListQuery, StayReply, normalize_room
+
+START_AT = func.timezone(WITA.key, cast(Stay.check_in, DateTime), type_=DateTime(timezone=True))
 
 
 def match_status(status: StayStatus) -> ColumnElement[bool]:
@@ -39,18 +41,23 @@ def match_search(search: str) -> ColumnElement[bool]:
 
 
 async def list_stays(context: Context, property_id: UUID, query: StayListQuery) -> Page[StayReply]:
-    """Active and upcoming stays come by nearest departure; otherwise the latest comes first."""
+    """Upcoming stays come by next arrival, active ones by next departure, others latest first."""
     statement = select(Stay).where(Stay.property_id == property_id)
     if query.status:
         statement = statement.where(match_status(query.status))
     if query.search:
         statement = statement.where(match_search(query.search))
+    by_arrival = query.status is StayStatus.PENDING
+    sort_column = START_AT if by_arrival else Stay.scheduled_end_at
     descending = query.status in (None, StayStatus.ENDED)
     stays = await context.db.scalars(
-        paginate(statement, query, Stay.scheduled_end_at, Stay.id, descending=descending)
+        paginate(statement, query, sort_column, Stay.id, descending=descending)
     )
-    replies = await build_stay_replies(context, stays.all())
-    return build_page(replies, query, lambda reply: (reply.scheduled_end_at, reply.id))
+
+    def get_sort_key(stay: StayReply) -> SortKey:
+        return combine_wita(stay.check_in) if by_arrival else stay.scheduled_end_at, stay.id
+
+    return build_page(await build_stay_replies(context, stays.all()), query, get_sort_key)
 
 
 async def create_stay(context: Context, property_id: UUID, body: StayInput) -> Stay:

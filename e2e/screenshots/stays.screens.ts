@@ -1,0 +1,59 @@
+import type { Page } from '@playwright/test';
+
+import { navigateTo } from '../support/fixtures';
+import { createProperty } from '../support/properties';
+import { defineScreens } from '../support/screens';
+
+const openStays = (page: Page) => navigateTo(page, 'Stays');
+
+async function pressButtons(page: Page, ...names: RegExp[]) {
+  for (const name of names) await page.getByRole('button', { name }).click();
+}
+
+const openStay = (page: Page, ...names: RegExp[]) => pressButtons(page, /Emma Larsen/, ...names);
+
+defineScreens('stays', [
+  { name: 'list', user: 'manager', open: openStays, dataPath: /\/stays$/ },
+  { name: 'empty', user: async () => (await createProperty()).manager, open: openStays },
+  {
+    name: 'search',
+    user: 'staff',
+    open: openStays,
+    async interact(page) {
+      await page.getByRole('searchbox').fill('suite');
+      await page.getByRole('button', { name: /Olivia Bennett/ }).waitFor();
+    },
+  },
+  { name: 'detail', user: 'staff', open: openStays, interact: openStay },
+  {
+    name: 'detail-actions',
+    user: 'manager',
+    open: openStays,
+    async interact(page) {
+      await openStay(page);
+      await page.getByRole('button', { name: /End stay/ }).scrollIntoViewIfNeeded();
+    },
+  },
+  ...Object.entries({
+    statement: /Statement/,
+    'late-checkout': /Late checkout/,
+    'room-move': /Move to another room/,
+    end: /End stay/,
+  }).map(([name, button]) => ({
+    name,
+    user: 'manager' as const,
+    open: openStays,
+    interact: (page: Page) => openStay(page, button),
+  })),
+  {
+    name: 'form-overlap',
+    user: 'manager',
+    open: (page) => navigateTo(page, 'StayForm', {}),
+    async interact(page) {
+      await page.getByRole('textbox', { name: 'Guest name' }).fill('Clara Nowak');
+      await page.getByRole('textbox', { name: 'Room', exact: true }).fill('12');
+      await pressButtons(page, /Create stay/);
+      await page.getByRole('button', { name: 'Save with the overlap' }).waitFor();
+    },
+  },
+]);
