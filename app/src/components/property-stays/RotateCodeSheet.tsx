@@ -1,24 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { showToast } from '@/components/ui/Toast';
-import { useRotateStayCode } from '@/hooks/stays/usePropertyStays';
+import { useRotateStayCode, type Stay } from '@/hooks/stays/usePropertyStays';
 
 import type { StaySheetProps } from './types';
 
-export function RotateCodeSheet({ stay, isOpen, onClose }: StaySheetProps) {
+interface RotateCodeSheetProps extends StaySheetProps {
+  onRotated: (stay: Stay) => void;
+}
+
+export function RotateCodeSheet({ stay, isOpen, onClose, onRotated }: RotateCodeSheetProps) {
   const { t } = useTranslation('propertyStays');
   const rotation = useRotateStayCode(stay.id);
-
-  function rotateCode() {
-    rotation.mutate(undefined, {
-      onSuccess({ code }) {
-        onClose();
-        showToast({ type: 'success', message: t('rotate.done', { code }) });
-      },
-    });
-  }
-
   return (
     <ConfirmSheet
       isOpen={isOpen}
@@ -28,7 +21,7 @@ export function RotateCodeSheet({ stay, isOpen, onClose }: StaySheetProps) {
       confirmLabel={t('rotate.confirm')}
       isLoading={rotation.isPending}
       error={rotation.error}
-      onConfirm={rotateCode}
+      onConfirm={() => rotation.mutate(undefined, { onSuccess: onRotated })}
     />
   );
 }

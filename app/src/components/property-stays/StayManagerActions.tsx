@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -19,6 +19,7 @@ type SheetName = 'move' | 'checkout' | 'rotate' | 'end';
 export function StayManagerActions({ stay }: { stay: Stay }) {
   const { t } = useTranslation('propertyStays');
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const [outcome, setOutcome] = useState<{ message: string } | null>(null);
   const update = useUpdateStay(stay.id);
   const checkoutChange = useSetCheckoutTime(stay.id);
   const hasEnded = stay.status === 'ended';
@@ -31,8 +32,13 @@ export function StayManagerActions({ stay }: { stay: Stay }) {
 
   function finishAction(message: string) {
     setOpenSheet(null);
-    showToast({ type: 'success', message });
+    setOutcome({ message });
   }
+
+  // After the render that closes the sheet, because a toast shown inside it would close with it.
+  useEffect(() => {
+    if (outcome) showToast(outcome);
+  }, [outcome]);
 
   return (
     <>
@@ -70,7 +76,7 @@ export function StayManagerActions({ stay }: { stay: Stay }) {
         ]}
       </ListGroup>
       <RoomMoveForm
-        // A move or an edit starts the form afresh; merely closing the sheet keeps what was typed.
+        // A new room starts the form afresh; merely closing the sheet keeps what was typed.
         key={stay.room}
         {...getSheetProps('move')}
         onSubmit={async (values) => {
@@ -87,7 +93,10 @@ export function StayManagerActions({ stay }: { stay: Stay }) {
           finishAction(t('checkout.done', { time: formatZonedTime(scheduledEndAt) }));
         }}
       />
-      <RotateCodeSheet {...getSheetProps('rotate')} />
+      <RotateCodeSheet
+        {...getSheetProps('rotate')}
+        onRotated={({ code }) => finishAction(t('rotate.done', { code }))}
+      />
       <EndStaySheet {...getSheetProps('end')} />
     </>
   );
