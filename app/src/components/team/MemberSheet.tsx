@@ -5,7 +5,6 @@ import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { showToast } from '@/components/ui/Toast';
 import { useDeactivateMember } from '@/hooks/team/useTeam';
 import type { TeamMember, TeamScope } from '@/services/queries/teams';
 
@@ -24,15 +23,6 @@ export function MemberSheet({ member, scope, onClose }: MemberSheetProps) {
   const deactivation = useDeactivateMember(scope.propertyId, member.userId);
   const { name } = member;
 
-  function deactivateMember() {
-    deactivation.mutate(undefined, {
-      onSuccess() {
-        showToast({ message: t('member.deactivated', { name }) });
-        onClose();
-      },
-    });
-  }
-
   if (isConfirming) {
     return (
       <Sheet
@@ -46,7 +36,7 @@ export function MemberSheet({ member, scope, onClose }: MemberSheetProps) {
               label={t('member.deactivate')}
               variant="danger"
               isLoading={deactivation.isPending}
-              onPress={deactivateMember}
+              onPress={() => deactivation.mutate(undefined, { onSuccess: onClose })}
             />
             <Button label={t('common:actions.cancel')} variant="tonal" onPress={onClose} />
           </>

@@ -19,7 +19,6 @@ export const team = defineNamespace({
       deactivateTitle: 'Deactivate {{name}}?',
       deactivateMessage:
         'Access ends at once and open work is unassigned. A new invitation brings it back.',
-      deactivated: '{{name}} is deactivated',
       saveRole: 'Save role',
     },
     form: {
@@ -58,7 +57,6 @@ export const team = defineNamespace({
       deactivateTitle: 'Nonaktifkan {{name}}?',
       deactivateMessage:
         'Akses langsung berakhir dan tugas yang masih terbuka dilepas. Undangan baru dapat memulihkannya.',
-      deactivated: '{{name}} sudah dinonaktifkan',
       saveRole: 'Simpan peran',
     },
     form: {
