@@ -48,8 +48,9 @@ from tamiu.media.service import delete_abandoned_photos
 from tamiu.notifications.jobs import (
     PUSH_INTERVAL,
     delete_old_notifications,
-    send_due_messages,
+    send_due_emails,
     send_due_pushes,
+    send_due_sms,
 )
 from tamiu.scheduler import Job
 from tamiu.service_requests.jobs import send_due_request_alerts
@@ -115,7 +116,8 @@ SERVER_SOCKET_PAYLOADS: list[type[BaseModel]] = [
 
 JOBS: list[Job] = [
     Job(send_due_pushes, PUSH_INTERVAL),
-    Job(send_due_messages),
+    Job(send_due_emails),
+    Job(send_due_sms),
     Job(expire_due_invoices),
     Job(send_due_request_alerts),
     Job(start_and_end_due_stays),

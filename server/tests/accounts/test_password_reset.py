@@ -2,13 +2,13 @@ import re
 
 import pytest
 
-from tamiu.notifications.jobs import send_due_messages
+from tamiu.notifications.jobs import send_due_emails
 
 
 @pytest.fixture
 async def reset(anonymous, guest, run_job, sent_emails):
     await anonymous.post("/auth/password-reset-codes", json={"email": guest.email})
-    await run_job(send_due_messages)
+    await run_job(send_due_emails)
     code = re.search(r"\d{6}", sent_emails[0].text).group()
     return {"email": guest.email, "code": code, "password": "a new password"}
 
@@ -33,6 +33,6 @@ async def test_reset_with_a_wrong_code_names_the_field(anonymous, reset):
 
 async def test_unknown_address_gets_the_same_reply_and_no_email(anonymous, run_job, sent_emails):
     response = await anonymous.post("/auth/password-reset-codes", json={"email": "x@example.com"})
-    await run_job(send_due_messages)
+    await run_job(send_due_emails)
 
     assert (response.status_code, sent_emails) == (204, [])

@@ -4,7 +4,7 @@ from datetime import timedelta
 import pytest
 
 from tamiu.chat.alerts import send_due_chat_alerts
-from tamiu.notifications.jobs import send_due_messages
+from tamiu.notifications.jobs import send_due_sms
 from tests.chat.factories import claim_thread, list_notification_kinds, send_message
 
 
@@ -88,7 +88,7 @@ async def test_urgent_alert_goes_by_sms_without_the_guests_words(
     await factory.create_user(is_agent=True, phone="+6281234567890")
     await send_message(guest, guest.id, "My son has a fever", urgent=True)
 
-    await run_job(send_due_messages)
+    await run_job(send_due_sms)
 
     assert (len(sent_sms), len(sent_emails)) == (1, 1)
     assert "Emma Larsen needs help now" in str(sent_sms)

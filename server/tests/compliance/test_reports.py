@@ -4,7 +4,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 
 from tamiu.compliance.jobs import create_due_monthly_reports
-from tamiu.notifications.jobs import send_due_messages
+from tamiu.notifications.jobs import send_due_emails
 from tests.compliance.factories import list_reports, post_audit
 
 
@@ -41,7 +41,7 @@ async def test_report_is_emailed_to_managers_only(
 ):
     await post_audit(agent, villa)
 
-    await run_job(send_due_messages)
+    await run_job(send_due_emails)
 
     [email] = sent_emails
     assert email.to == manager.email

@@ -3,13 +3,13 @@ from sqlalchemy import select
 
 from tamiu.core.i18n import Locale
 from tamiu.invitations.models import Invitation
-from tamiu.notifications.jobs import send_due_messages
+from tamiu.notifications.jobs import send_due_emails
 from tests.invitations.factories import INVITED_EMAIL, build_invitation, invite, look_up
 
 
 async def test_invitation_email_holds_the_link_and_the_code(manager, villa, run_job, sent_emails):
     invitation = await invite(manager, villa)
-    await run_job(send_due_messages)
+    await run_job(send_due_emails)
 
     [email] = sent_emails
     assert (email.to, email.subject) == (INVITED_EMAIL, "You are invited to join Villa Kemuning")
@@ -22,7 +22,7 @@ async def test_invitation_email_uses_the_invitees_language(
     invitee = await factory.create_user(locale=Locale.ID)
 
     await invite(manager, villa, email=invitee.email)
-    await run_job(send_due_messages)
+    await run_job(send_due_emails)
 
     assert sent_emails[0].subject == "Anda diundang bergabung dengan Villa Kemuning"
 
@@ -31,7 +31,7 @@ async def test_property_name_stays_text_in_the_email(factory, agent, run_job, se
     partner = await factory.create_property("Villa <b>\nBiru")
 
     await invite(agent, partner, role="manager")
-    await run_job(send_due_messages)
+    await run_job(send_due_emails)
 
     assert "Villa &lt;b&gt;" in sent_emails[0].html
 

@@ -1,7 +1,7 @@
 import asyncio
 from datetime import timedelta
 
-from tamiu.notifications.jobs import send_due_messages
+from tamiu.notifications.jobs import send_due_emails
 from tamiu.properties.models import StaffRole
 from tamiu.service_requests.jobs import send_due_request_alerts
 from tests.service_requests.factories import fetch_request, list_notifications, move_request
@@ -35,7 +35,7 @@ async def test_overdue_alert_is_also_e_mailed(order, clock, run_job, sent_emails
     clock.shift(timedelta(minutes=31))
 
     await run_job(send_due_request_alerts)
-    await run_job(send_due_messages)
+    await run_job(send_due_emails)
 
     assert len(sent_emails) == 1
 

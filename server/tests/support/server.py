@@ -111,7 +111,7 @@ def sent_sms(runtime):
 
 @pytest.fixture
 def sent_emails(runtime):
-    """What the SMTP catcher received. Run `send_due_messages` to deliver the queue."""
+    """What the SMTP catcher received. Run `send_due_emails` to deliver the queue."""
     catcher = SmtpCatcher()
     with catcher.listen(runtime.settings):
         yield catcher.messages

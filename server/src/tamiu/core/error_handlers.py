@@ -25,6 +25,8 @@ from tamiu.core.schemas import InvalidValueError
 
 logger = logging.getLogger(__name__)
 
+DEADLOCK_SQLSTATE = "40P01"
+
 # By pydantic error type. The placeholders are keys of the error's context.
 VALIDATION_TEMPLATES = {
     "missing": ("This is required.", "Wajib diisi."),
@@ -72,6 +74,9 @@ def convert_exception(exception: Exception) -> ApiError:
             return MalformedRequestError()
         case DBAPIError(connection_invalidated=True) | PoolTimeoutError() | ConnectionError():
             logger.warning("A dependency is unavailable: %s", type(exception).__name__)
+            return UnavailableError()
+        case DBAPIError() if getattr(exception.orig, "sqlstate", None) == DEADLOCK_SQLSTATE:
+            logger.warning("The transaction lost a deadlock", exc_info=exception)
             return UnavailableError()
         case _:
             logger.error("Unhandled exception", exc_info=exception)

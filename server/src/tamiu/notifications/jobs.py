@@ -78,21 +78,32 @@ async def send_push_batch(context: Context) -> int:
     return len(claimed)
 
 
-async def send_due_messages(context: Context) -> None:
-    """Send queued e-mail and SMS, each in its own transaction."""
+async def send_due_emails(context: Context) -> None:
+    await send_due_messages(context, MessageChannel.EMAIL)
+
+
+async def send_due_sms(context: Context) -> None:
+    """A job of its own, so that an urgent SMS does not wait for a slow SMTP server."""
+    await send_due_messages(context, MessageChannel.SMS)
+
+
+async def send_due_messages(context: Context, channel: MessageChannel) -> None:
+    """Send each in its own transaction."""
     while message := await context.db.scalar(
         select(OutgoingMessage)
-        .where(OutgoingMessage.due_at <= get_now())
+        .where(OutgoingMessage.channel == channel, OutgoingMessage.due_at <= get_now())
         .order_by(OutgoingMessage.due_at)
         .limit(1)
         .with_for_update(skip_locked=True)
     ):
         try:
             await deliver_message(context, message)
-            await context.db.delete(message)
-        except DeliveryError as error:
-            logger.warning("Message %s failed: %s", message.id, error)
+        except Exception as error:
+            # Whatever the cause, the message must not stay first in line and block the rest.
+            logger.warning("Message %s failed", message.id, exc_info=error.__cause__ or error)
             await postpone_message(context, message)
+        else:
+            await context.db.delete(message)
         await context.commit()
 
 
