@@ -10,13 +10,13 @@ import { IconButton } from '@/components/ui/IconButton';
 import { PhotoSourceSheet } from '@/components/ui/PhotoSourceSheet';
 import { Text } from '@/components/ui/Text';
 import { Thumbnail } from '@/components/ui/Thumbnail';
-import { useComposer } from '@/hooks/chat/useComposer';
 import type { ChatThread } from '@/services/queries/chat-threads';
 import { size, space } from '@/theme';
 import { MAX_MESSAGE_LENGTH } from '@/utils/chat-messages';
 import { formatNumber } from '@/utils/money';
 
 import { SavedRepliesButton } from './SavedRepliesButton';
+import { useComposer } from './useComposer';
 
 const MAX_INPUT_HEIGHT = 134;
 

@@ -4,7 +4,7 @@ import { XStack, YStack } from 'tamagui';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
-import { useDirections } from '@/hooks/useDirections';
+import { useDirections } from '@/components/ui/useDirections';
 import type { Schema } from '@/services/api/types';
 import type { ColorToken } from '@/theme';
 import { formatCoordinates } from '@/utils/geography';

@@ -7,10 +7,10 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconLabel } from '@/components/ui/IconLabel';
 import { useUserId } from '@/hooks/account/useProfile';
-import { useClaimThread, useResolveThread } from '@/hooks/chat/useThreads';
 import type { ChatThread } from '@/services/queries/chat-threads';
 import { formatDateRange } from '@/utils/dates';
 
+import { useClaimThread, useResolveThread } from './useThreadActions';
 import { WaitingBadge } from './WaitingBadge';
 
 function AssignmentButton({ thread }: { thread: ChatThread }) {

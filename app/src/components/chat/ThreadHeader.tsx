@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { usePhoneCall } from '@/hooks/usePhoneCall';
+import { usePhoneCall } from '@/components/ui/usePhoneCall';
 import type { ChatThread } from '@/services/queries/chat-threads';
 import { getThreadSubtitle, getThreadTitle } from '@/utils/chat-threads';
 

@@ -8,12 +8,12 @@ import { Card } from '@/components/ui/Card';
 import { IconLabel } from '@/components/ui/IconLabel';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
-import { useClaimThread } from '@/hooks/chat/useThreads';
 import { useWaitingTime } from '@/hooks/chat/useWaitingTime';
 import type { ChatThread } from '@/services/queries/chat-threads';
 import { formatMessagePreview, getThreadSubtitle, getThreadTitle } from '@/utils/chat-threads';
 
 import { ThreadAvatar } from './ThreadAvatar';
+import { useClaimThread } from './useThreadActions';
 
 export function UrgentThreadCard({ thread }: { thread: ChatThread }) {
   const { t } = useTranslation('chat');

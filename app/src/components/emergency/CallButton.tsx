@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { usePhoneCall } from '@/hooks/usePhoneCall';
+import { usePhoneCall } from '@/components/ui/usePhoneCall';
 
 export function CallButton({ name, phoneNumber }: { name: string; phoneNumber: string }) {
   const { t } = useTranslation(['emergency', 'common']);

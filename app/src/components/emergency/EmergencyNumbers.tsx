@@ -6,8 +6,8 @@ import { Icon } from '@/components/ui/Icon';
 import { IconLabel } from '@/components/ui/IconLabel';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
+import { usePhoneCall } from '@/components/ui/usePhoneCall';
 import { EMERGENCY_SERVICE_ROWS, GENERAL_EMERGENCY_NUMBER } from '@/constants/emergency';
-import { usePhoneCall } from '@/hooks/usePhoneCall';
 import { discSize } from '@/theme';
 
 function ServiceTile({ number, label }: { number: string; label: string }) {

@@ -7,8 +7,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { ListSkeleton } from '@/components/ui/Skeleton';
+import { useDirections } from '@/components/ui/useDirections';
 import { useMedicalProviders } from '@/hooks/providers/useProviders';
-import { useDirections } from '@/hooks/useDirections';
 import { localizeText } from '@/i18n';
 import type { Schema } from '@/services/api/types';
 

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { usePhoneCall } from '@/components/ui/usePhoneCall';
 import { GENERAL_EMERGENCY_NUMBER } from '@/constants/emergency';
-import { usePhoneCall } from '@/hooks/usePhoneCall';
 
 export function UndeliveredAlert() {
   const { t } = useTranslation('emergency');

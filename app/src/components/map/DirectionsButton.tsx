@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { useDirections } from '@/hooks/useDirections';
+import { useDirections } from '@/components/ui/useDirections';
 import type { Coordinates } from '@/services/device/types';
 
 /** For an action bar. It hands `destination` to the phone's maps app. */

@@ -1,4 +1,4 @@
-import { usePhoneCall } from '@/hooks/usePhoneCall';
+import { usePhoneCall } from '@/components/ui/usePhoneCall';
 import type { GuestStay } from '@/services/queries/stays';
 
 /** Returns undefined when the property has no phone number. */

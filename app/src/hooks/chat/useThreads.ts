@@ -1,16 +1,12 @@
-import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
-import { showErrorToast } from '@/components/ui/Toast';
 import { useWorkspace } from '@/hooks/account/useWorkspace';
-import { api } from '@/services/api/client';
 import {
   getPropertyThreadsQuery,
   getSupportThreadsQuery,
   getThreadQuery,
   inboxCountsQuery,
   ownThreadsQuery,
-  refetchThreads,
-  type ChatThread,
   type InboxView,
 } from '@/services/queries/chat-threads';
 
@@ -57,29 +53,4 @@ export function useChatBadgeCount(): number {
     ? [...propertyThreads, ...ownThreads.filter(({ kind }) => kind === 'support')]
     : ownThreads;
   return threads.reduce((sum, { unreadCount }) => sum + unreadCount, 0);
-}
-
-/** Claims an unassigned thread, takes one over from the agent shown, or reopens a closed one. */
-export function useClaimThread() {
-  return useMutation({
-    mutationFn: ({ id, assignee }: ChatThread) =>
-      api.POST('/api/v1/chat-threads/{threadId}/claim', {
-        params: { path: { threadId: id } },
-        body: { expectedAssigneeId: assignee?.id },
-      }),
-    onError: showErrorToast,
-    onSettled: () => void refetchThreads(),
-  });
-}
-
-export function useResolveThread() {
-  return useMutation({
-    mutationFn: ({ id, lastMessage }: ChatThread) =>
-      api.POST('/api/v1/chat-threads/{threadId}/resolve', {
-        params: { path: { threadId: id } },
-        body: { lastSequence: lastMessage?.sequence ?? 0 },
-      }),
-    onError: showErrorToast,
-    onSettled: () => void refetchThreads(),
-  });
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { showErrorToast } from '@/components/ui/Toast';
+import { useTypingSignal } from '@/hooks/chat/useTyping';
 import { useDevice } from '@/hooks/useDevice';
 import { sendMessageCommand } from '@/services/outbox/commands/send-message';
 import { enqueueCommand } from '@/services/outbox/outbox';
@@ -12,8 +13,6 @@ import {
   useChatDraftsStore,
 } from '@/stores/chat-drafts.store';
 import { countCharacters, MAX_MESSAGE_LENGTH } from '@/utils/chat-messages';
-
-import { useTypingSignal } from './useTyping';
 
 export function useComposer(threadId: string, isUrgent: boolean) {
   const { haptics } = useDevice();

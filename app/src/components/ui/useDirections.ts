@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/ui/Toast';
+import { useDevice } from '@/hooks/useDevice';
 import type { Coordinates } from '@/services/device/types';
 import { formatCoordinates } from '@/utils/geography';
 
-import { useDevice } from './useDevice';
+import { showToast } from './Toast';
 
 /** Returns a function that hands a point or an address to the maps app, or else copies it. */
 export function useDirections(): (destination: Coordinates | string) => Promise<void> {

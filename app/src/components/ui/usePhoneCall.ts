@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/ui/Toast';
+import { useDevice } from '@/hooks/useDevice';
 
-import { useDevice } from './useDevice';
+import { showToast } from './Toast';
 
 /** Returns a function that dials. On a device that cannot call, it shows the number. */
 export function usePhoneCall(): (phoneNumber: string) => void {
