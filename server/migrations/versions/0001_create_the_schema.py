@@ -244,7 +244,7 @@ def upgrade() -> None:
     op.create_table(
         "training_modules",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("reference_key", sa.Text(), nullable=True),
+        sa.Column("import_key", sa.Text(), nullable=True),
         sa.Column("title", postgresql.JSONB(), nullable=False),
         sa.Column(
             "kind",
@@ -264,7 +264,7 @@ def upgrade() -> None:
             ["video_id"], ["training_videos.id"], name=op.f("fk_training_modules_video_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_training_modules")),
-        sa.UniqueConstraint("reference_key", name=op.f("uq_training_modules_reference_key")),
+        sa.UniqueConstraint("import_key", name=op.f("uq_training_modules_import_key")),
     )
     op.create_table(
         "device_tokens",
@@ -313,13 +313,13 @@ def upgrade() -> None:
         sa.Column("artwork", sa.Text(), nullable=False),
         sa.Column("photo_id", sa.Uuid(), nullable=True),
         sa.Column("is_hidden", sa.Boolean(), nullable=False),
-        sa.Column("external_id", sa.Text(), nullable=True),
+        sa.Column("import_key", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("(lat IS NULL) = (lng IS NULL)", name=op.f("ck_events_whole_location")),
         sa.CheckConstraint("end_at > start_at", name=op.f("ck_events_ends_after_start")),
         sa.ForeignKeyConstraint(["photo_id"], ["photos.id"], name=op.f("fk_events_photo_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
-        sa.UniqueConstraint("external_id", name=op.f("uq_events_external_id")),
+        sa.UniqueConstraint("import_key", name=op.f("uq_events_import_key")),
     )
     op.create_index(op.f("ix_events_end_at"), "events", ["end_at"], unique=False)
     op.create_index(op.f("ix_events_photo_id"), "events", ["photo_id"], unique=False)
@@ -407,10 +407,11 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("property_id", sa.Uuid(), nullable=False),
         sa.Column("auditor_id", sa.Uuid(), nullable=False),
-        sa.Column("client_id", sa.Uuid(), nullable=True),
         sa.Column("date", sa.Date(), nullable=False),
         sa.Column("scores", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("overall", sa.Integer(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("body_hash", sa.Text(), server_default="", nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["auditor_id"], ["users.id"], name=op.f("fk_audits_auditor_id")),
         sa.ForeignKeyConstraint(
@@ -527,7 +528,6 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("property_id", sa.Uuid(), nullable=False),
         sa.Column("requester_id", sa.Uuid(), nullable=False),
-        sa.Column("client_id", sa.Uuid(), nullable=True),
         sa.Column("topic", sa.Text(), nullable=False),
         sa.Column("requested_slot", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
@@ -546,6 +546,8 @@ def upgrade() -> None:
         sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("agent_id", sa.Uuid(), nullable=True),
         sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("body_hash", sa.Text(), server_default="", nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["agent_id"], ["users.id"], name=op.f("fk_consultations_agent_id")),
         sa.ForeignKeyConstraint(
@@ -828,8 +830,6 @@ def upgrade() -> None:
         sa.Column("property_id", sa.Uuid(), nullable=False),
         sa.Column("stay_id", sa.Uuid(), nullable=True),
         sa.Column("created_by", sa.Uuid(), nullable=False),
-        sa.Column("client_id", sa.Uuid(), nullable=False),
-        sa.Column("body_hash", sa.Text(), server_default="", nullable=False),
         sa.Column("version", sa.Integer(), server_default="1", nullable=False),
         sa.Column("room", sa.Text(), nullable=False),
         sa.Column("room_name", sa.Text(), server_default="", nullable=False),
@@ -904,6 +904,8 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("alert_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("body_hash", sa.Text(), server_default="", nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["accepted_by"], ["users.id"], name=op.f("fk_service_requests_accepted_by")
@@ -974,8 +976,6 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("stay_id", sa.Uuid(), nullable=True),
-        sa.Column("client_id", sa.Uuid(), nullable=False),
-        sa.Column("body_hash", sa.Text(), nullable=False),
         sa.Column("reference", sa.Text(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column(
@@ -1042,6 +1042,8 @@ def upgrade() -> None:
         sa.Column("contact_name", sa.Text(), nullable=False),
         sa.Column("contact_phone", sa.Text(), nullable=False),
         sa.Column("plate", sa.Text(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("body_hash", sa.Text(), server_default="", nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["provider_id"], ["providers.id"], name=op.f("fk_travel_bookings_provider_id")
@@ -1230,7 +1232,6 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("thread_id", sa.Uuid(), nullable=False),
         sa.Column("sequence", sa.Integer(), nullable=False),
-        sa.Column("client_id", sa.Uuid(), nullable=False),
         sa.Column("sender_id", sa.Uuid(), nullable=False),
         sa.Column(
             "side",
@@ -1248,6 +1249,8 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("body_hash", sa.Text(), server_default="", nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["photo_id"], ["photos.id"], name=op.f("fk_messages_photo_id")),
         sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),

@@ -9,10 +9,13 @@ from tamiu.stays.models import StayMember, StayStatus
 from tests.bookings.factories import (
     TEMPLE,
     build_booking_body,
+    build_rental,
     build_transfer,
     create_booking,
     create_support_thread,
+    create_tariff,
 )
+from tests.chat.factories import resolve_thread
 
 
 async def list_notification_titles(actor):
@@ -133,3 +136,22 @@ async def test_guest_cannot_create_a_medical_booking(guest, stay):
     body = build_booking_body(stay, {"type": "medical"})
 
     assert (await guest.client.post("/bookings", json=body)).status_code == 422
+
+
+async def test_free_booking_tells_the_agents_to_confirm_it(factory, guest, stay, agent):
+    tariff = await create_tariff(factory, price_idr=0)
+
+    await create_booking(guest, stay, build_rental(tariff))
+
+    assert await list_notification_titles(agent) == ["A booking needs confirmation"]
+
+
+async def test_medical_replay_after_the_thread_closed_returns_the_original(factory, guest, agent):
+    thread = await create_support_thread(factory, guest, urgent=True)
+    body = {"clientId": str(uuid4()), "threadId": str(thread.id)}
+    original = await agent.client.post("/medical-bookings", json=body)
+    await resolve_thread(agent, thread.id)
+
+    replay = await agent.client.post("/medical-bookings", json=body)
+
+    assert replay.json() == original.json()

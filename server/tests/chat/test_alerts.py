@@ -5,7 +5,7 @@ import pytest
 
 from tamiu.chat.alerts import send_due_chat_alerts
 from tamiu.notifications.jobs import send_due_sms
-from tests.chat.factories import claim_thread, list_notification_kinds, send_message
+from tests.chat.factories import claim_thread, get_thread, list_notification_kinds, send_message
 
 
 @pytest.fixture
@@ -93,3 +93,55 @@ async def test_urgent_alert_goes_by_sms_without_the_guests_words(
     assert (len(sent_sms), len(sent_emails)) == (1, 1)
     assert "Emma Larsen needs help now" in str(sent_sms)
     assert "fever" not in str(sent_sms)
+
+
+async def test_urgent_message_in_an_idle_urgent_thread_alerts_all_agents(
+    factory, guest, agent, advance_minutes
+):
+    await send_message(guest, guest.id, urgent=True)
+    await send_message(agent, guest.id)
+    await advance_minutes(60)
+    other_agent = await factory.create_user(is_agent=True)
+
+    await send_message(guest, guest.id, urgent=True)
+
+    assert await list_notification_kinds(other_agent) == ["chat_urgent"]
+
+
+async def test_urgent_message_in_an_ongoing_conversation_keeps_its_agent(guest, agent):
+    await send_message(guest, guest.id, urgent=True)
+    await send_message(agent, guest.id)
+
+    await send_message(guest, guest.id, urgent=True)
+
+    assert (await get_thread(agent, guest.id))["assignee"]["id"] == str(agent.id)
+
+
+@pytest.fixture
+async def remaining_agent(factory, guest, agent):
+    """The only agent left, after the one who answered the urgent thread was deactivated."""
+    await send_message(guest, guest.id, urgent=True)
+    await send_message(agent, guest.id)
+    remaining_agent = await factory.create_user(is_agent=True)
+    await remaining_agent.client.post(f"/agents/{agent.id}/deactivate")
+    return remaining_agent
+
+
+async def test_guest_message_does_not_postpone_the_urgent_alert(
+    guest, remaining_agent, advance_minutes
+):
+    await send_message(guest, guest.id, urgent=True)
+
+    await advance_minutes(0)
+
+    assert await count_alerts(remaining_agent, "chat_urgent") == 1
+
+
+async def test_claiming_an_answered_urgent_thread_stops_its_alerts(
+    guest, remaining_agent, advance_minutes
+):
+    await claim_thread(remaining_agent, guest.id)
+
+    await advance_minutes(10)
+
+    assert await list_notification_kinds(remaining_agent) == []

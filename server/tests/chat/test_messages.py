@@ -175,3 +175,11 @@ async def test_list_messages_pages_from_the_newest(
 
     assert [message["sequence"] for message in page["items"]] == expected_sequences
     assert page["nextCursor"] == expected_cursor
+
+
+async def test_client_id_reused_with_the_urgent_flag_is_409(guest):
+    original = await send_message(guest, guest.id)
+
+    response = await post_message(guest, guest.id, clientId=original["clientId"], urgent=True)
+
+    assert response.status_code == 409

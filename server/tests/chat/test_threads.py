@@ -1,5 +1,7 @@
 from datetime import timedelta
 
+import pytest
+
 from tests.chat.factories import get_thread, list_items, resolve_thread, send_message
 
 
@@ -107,3 +109,12 @@ async def test_list_statement_count_does_not_grow_with_threads(
         await list_rooms(staff, villa)
 
     assert len(four_threads) == len(one_thread)
+
+
+@pytest.mark.parametrize("search", ["Room 12", "larsen  emma", "emma 12"])
+async def test_thread_search_reads_text_as_people_type_it(guest, stay, staff, villa, search):
+    await send_message(guest, stay.id)
+
+    threads = await list_items(staff, f"/properties/{villa.id}/chat-threads", search=search)
+
+    assert [thread["id"] for thread in threads] == [str(stay.id)]

@@ -1,4 +1,4 @@
-from tamiu.compliance.criteria import import_criteria
+from tamiu.compliance.reference_data import import_criteria
 from tamiu.core.clock import get_wita_date
 
 SCORES = {"cleanliness": 80, "courtesy": 90, "response_time": 60}

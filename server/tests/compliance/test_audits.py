@@ -105,3 +105,12 @@ async def test_summaries_rank_by_score_and_mark_due_audits(factory, agent, villa
         (77, False),
         (None, True),
     ]
+
+
+async def test_client_id_with_another_action_gets_409(agent, villa):
+    client_id = str(uuid4())
+    await post_audit(agent, villa, clientId=client_id)
+
+    response = await post_audit(agent, villa, clientId=client_id, actions=[build_action()])
+
+    assert response.status_code == 409

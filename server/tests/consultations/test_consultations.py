@@ -1,3 +1,4 @@
+from datetime import timedelta
 from uuid import uuid4
 
 import pytest
@@ -64,3 +65,22 @@ async def test_agent_filters_by_status(agent, consultation):
     response = await agent.client.get("/consultations", params={"status": "scheduled"})
 
     assert response.json()["items"] == []
+
+
+async def test_deactivating_its_agent_makes_a_consultation_requested_again(
+    factory, agent, consultation
+):
+    other_agent = await factory.create_user(is_agent=True)
+    await transition(agent, consultation, "scheduled", note="Call me on 0812")
+
+    await other_agent.client.post(f"/agents/{agent.id}/deactivate")
+
+    assert (await other_agent.client.get("/consultations")).json()["items"] == [consultation]
+
+
+async def test_replay_after_the_slot_has_passed_returns_the_original(manager, villa, clock):
+    body = build_request(clientId=str(uuid4()))
+    original = await request_consultation(manager, villa, **body)
+    clock.shift(timedelta(days=3))
+
+    assert await request_consultation(manager, villa, **body) == original

@@ -137,3 +137,17 @@ async def test_page_of_an_expired_invitation_says_so(anonymous, invitation, cloc
     clock.shift(timedelta(days=8))
 
     assert "This invitation has expired" in (await anonymous.get(invitation["url"])).text
+
+
+async def test_sign_in_holds_no_invitation_lock_while_it_counts_the_attempt(
+    manager, villa, guest, anonymous, record_statements
+):
+    """Holding it would deadlock with a duplicate call, which takes the two in the other order."""
+    invitation = await invite(manager, villa, email=guest.email)
+    body = {"token": invitation["token"], "password": "incorrect password"}
+
+    with record_statements() as statements:
+        response = await anonymous.post("/invitations/sign-in", json=body)
+
+    assert response.status_code == 401
+    assert [statement for statement in statements if "FOR UPDATE" in statement] == []

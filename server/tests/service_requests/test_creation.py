@@ -237,3 +237,11 @@ async def test_manual_request_for_another_propertys_stay_is_404(factory, staff, 
     stay = await factory.create_stay(await factory.create_property())
 
     assert (await post_manual_request(staff, villa, stayId=str(stay.id))).status_code == 404
+
+
+async def test_manual_request_cannot_use_the_app_channel(staff, villa, stay):
+    body = build_order_body(stay, channel="app")
+
+    response = await staff.client.post(f"/properties/{villa.id}/service-requests", json=body)
+
+    assert [error["field"] for error in response.json()["fields"]] == ["channel"]

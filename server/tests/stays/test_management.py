@@ -76,9 +76,8 @@ async def test_rotating_the_code_invalidates_the_old_one(factory, manager, stay)
 
 
 async def test_rotated_code_is_never_issued_again(manager, villa, monkeypatch):
-    monkeypatch.setattr(
-        codes, "generate_code", iter(["AAAAAA", "BBBBBB", "AAAAAA", "CCCCCC"]).__next__
-    )
+    generated_codes = iter(["AAAAAA", "BBBBBB", "AAAAAA", "CCCCCC"])
+    monkeypatch.setattr(codes, "generate_code", lambda _length: next(generated_codes))
     first = (await post_stay(manager, villa)).json()
     await manager.client.post(f"/stays/{first['id']}/rotate-code")
 
@@ -185,3 +184,11 @@ async def test_list_statement_count_does_not_grow(factory, staff, villa, stay, r
         await list_rooms(staff, villa)
 
     assert len(for_many) == len(for_one)
+
+
+async def test_search_matches_the_words_of_a_name_in_any_order(staff, villa, stay):
+    response = await staff.client.get(
+        f"/properties/{villa.id}/stays", params={"search": "larsen  emma"}
+    )
+
+    assert [item["id"] for item in response.json()["items"]] == [str(stay.id)]

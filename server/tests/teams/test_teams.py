@@ -69,3 +69,14 @@ async def test_demotion_revokes_the_managers_open_invitations(factory, manager, 
 
 async def test_role_of_a_user_outside_the_team_is_404(manager, guest, villa):
     assert (await set_role(manager, villa, guest, "manager")).status_code == 404
+
+
+async def test_demotion_revokes_an_open_invitation_to_become_manager(
+    manager, staff, villa, anonymous
+):
+    invitation = await invite(manager, villa, email=staff.email, role="manager")
+    await set_role(manager, villa, staff, "manager")
+
+    await set_role(manager, villa, staff, "staff")
+
+    assert (await look_up(anonymous, invitation)).status_code == 404

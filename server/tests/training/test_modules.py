@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from tamiu.training.reference_guides import import_guides
+from tamiu.training.reference_data import import_guides
 from tamiu.training.videos import MAX_VIDEO_BYTES, delete_abandoned_videos
 from tests.compliance.factories import import_standard
 from tests.training import factories

@@ -1,8 +1,4 @@
-import hashlib
-import secrets
 from uuid import UUID
-
-from sqlalchemy import select
 
 from tamiu.access.caller import Caller
 from tamiu.accounts.models import User
@@ -12,7 +8,7 @@ from tamiu.bookings.errors import QuoteChangedError
 from tamiu.bookings.models import TravelBooking
 from tamiu.bookings.quotes import compute_quote
 from tamiu.bookings.replies import build_booking_reply
-from tamiu.bookings.repository import save_booking, select_bookings
+from tamiu.bookings.repository import load_booking, save_booking
 from tamiu.bookings.schemas import (
     BookingInput,
     BookingPlanInput,
@@ -24,9 +20,10 @@ from tamiu.bookings.transitions import set_quote
 from tamiu.chat.models import ChatThread
 from tamiu.context import Context
 from tamiu.core.clock import get_now
-from tamiu.core.errors import ClientIdReusedError, InvalidFieldsError, NotFoundError
+from tamiu.core.codes import generate_code
+from tamiu.core.errors import InvalidFieldsError, NotFoundError
 from tamiu.core.i18n import LocalizedText
-from tamiu.stays.codes import CODE_ALPHABET
+from tamiu.core.idempotency import find_original_id, hash_body
 from tamiu.stays.errors import StayEndedError
 from tamiu.stays.models import Stay, StayStatus
 
@@ -38,14 +35,9 @@ NOTE_REQUIRED = LocalizedText(
 )
 
 
-def generate_reference() -> str:
-    return "".join(secrets.choice(CODE_ALPHABET) for _ in range(REFERENCE_LENGTH))
-
-
-def hash_body(body: BookingInput | MedicalBookingInput) -> str:
+def hash_booking(body: BookingInput | MedicalBookingInput) -> str:
     # The expected price is left out: a retry may follow a refreshed quote.
-    content = body.model_dump_json(exclude={"expected_quote_idr"})
-    return hashlib.sha256(content.encode()).hexdigest()
+    return hash_body(body, exclude={"expected_quote_idr"})
 
 
 def build_booking(user_id: UUID, client_id: UUID, body_hash: str) -> TravelBooking:
@@ -53,7 +45,7 @@ def build_booking(user_id: UUID, client_id: UUID, body_hash: str) -> TravelBooki
         user_id=user_id,
         client_id=client_id,
         body_hash=body_hash,
-        reference=generate_reference(),
+        reference=generate_code(REFERENCE_LENGTH),
         version=0,
         invoices=[],
         events=[],
@@ -79,14 +71,13 @@ async def find_replay(
     user = await context.db.get_one(User, user_id, with_for_update={"key_share": True})
     if user.auth_id is None:
         raise NotFoundError
-    booking = await context.db.scalar(
-        select_bookings().where(
-            TravelBooking.user_id == user_id, TravelBooking.client_id == body.client_id
-        )
+    is_creator = TravelBooking.user_id == user_id
+    original_id = await find_original_id(
+        context.db, TravelBooking, is_creator, body.client_id, hash_booking(body)
     )
-    if booking and booking.body_hash != hash_body(body):
-        raise ClientIdReusedError
-    return build_booking_reply(booking) if booking else None
+    if original_id is None:
+        return None
+    return build_booking_reply(await load_booking(context, TravelBooking.id == original_id))
 
 
 async def require_current_stay(context: Context, caller: Caller, stay_id: UUID) -> None:
@@ -107,7 +98,7 @@ async def create_booking(context: Context, caller: Caller, body: BookingInput) -
     ):
         raise QuoteChangedError(current=quote)
 
-    booking = build_booking(caller.user_id, body.client_id, hash_body(body))
+    booking = build_booking(caller.user_id, body.client_id, hash_booking(body))
     booking.stay_id = body.stay_id
     apply_plan(booking, body, quote)
     set_quote(booking, quote.quote_idr, caller.user_id)
@@ -119,15 +110,15 @@ async def create_medical_booking(
     context: Context, agent: Caller, body: MedicalBookingInput
 ) -> BookingReply:
     """Medical help is free of charge, and exempt from service closures."""
-    guest_id = await context.db.scalar(
-        select(ChatThread.user_id).where(ChatThread.id == body.thread_id, ChatThread.urgent)
-    )
-    if guest_id is None:
+    thread = await context.db.get(ChatThread, body.thread_id)
+    if thread is None or thread.user_id is None:
         raise NotFoundError
-    if replay := await find_replay(context, guest_id, body):
+    if replay := await find_replay(context, thread.user_id, body):
         return replay
+    if not thread.urgent:
+        raise NotFoundError
 
-    booking = build_booking(guest_id, body.client_id, hash_body(body))
+    booking = build_booking(thread.user_id, body.client_id, hash_booking(body))
     booking.type = BookingType.MEDICAL
     booking.start_at = body.start_at or get_now()
     booking.party_size = body.party_size

@@ -17,6 +17,7 @@ from tamiu.bookings.enums import (
 )
 from tamiu.core.database import Entity
 from tamiu.core.i18n import LocalizedText
+from tamiu.core.idempotency import IdempotentEntity
 from tamiu.providers.models import Provider
 
 # Literal SQL, because PostgreSQL does not match a bound parameter to a partial index.
@@ -33,7 +34,7 @@ QUEUE_PREDICATES = {
 }
 
 
-class TravelBooking(Entity):
+class TravelBooking(IdempotentEntity):
     __tablename__ = "travel_bookings"
     __table_args__ = (
         UniqueConstraint("user_id", "client_id"),
@@ -51,8 +52,6 @@ class TravelBooking(Entity):
     user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id))
     # Null for medical help, which needs no stay.
     stay_id: Mapped[UUID | None] = mapped_column(ForeignKey("stays.id"))
-    client_id: Mapped[UUID]
-    body_hash: Mapped[str]
     # What a guest quotes to support and writes on a bank transfer.
     reference: Mapped[str] = mapped_column(unique=True)
     # The number of events that have been saved and announced.

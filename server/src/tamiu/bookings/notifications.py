@@ -29,6 +29,15 @@ AGENT_TITLES = {
     Kind.PAYMENT_REPORTED: LocalizedText(en="A transfer was reported", id="Ada laporan transfer"),
     Kind.REFUND_DUE: LocalizedText(en="A refund is due", id="Ada dana yang perlu dikembalikan"),
 }
+FREE_BOOKING_TITLE = LocalizedText(
+    en="A booking needs confirmation", id="Pemesanan perlu dikonfirmasi"
+)
+
+
+def find_agent_title(event: BookingEvent) -> LocalizedText | None:
+    # A free booking has no payment, which is what brings any other one to the agents.
+    is_free_booking = event.kind is Kind.QUOTED and event.amount_idr == 0
+    return FREE_BOOKING_TITLE if is_free_booking else AGENT_TITLES.get(event.kind)
 
 
 def find_guest_title(booking: TravelBooking, kind: Kind) -> LocalizedText | None:
@@ -53,7 +62,7 @@ async def notify_about_booking(
 ) -> None:
     for event in events:
         if event.actor_id == booking.user_id:
-            if title := AGENT_TITLES.get(event.kind):
+            if title := find_agent_title(event):
                 content = build_content(booking, "booking_needs_agent", title)
                 await notify_users(context, select_agent_ids(), content)
         elif title := find_guest_title(booking, event.kind):

@@ -19,8 +19,8 @@ from tamiu.bookings.schemas import (
     ProviderRatingReply,
 )
 from tamiu.context import Context
+from tamiu.core.codes import normalize_code
 from tamiu.core.pagination import Page, PageQuery, build_page, paginate
-from tamiu.stays.codes import normalize_code
 
 # Counting stops here, so that its cost does not grow with the backlog.
 MAX_QUEUE_COUNT = 100

@@ -20,16 +20,13 @@ from tamiu.context import Context
 from tamiu.core.clock import get_now
 from tamiu.core.errors import InvalidFieldsError
 from tamiu.core.i18n import LocalizedText
+from tamiu.core.messages import TIME_IN_PAST
 
 BOOKING_HORIZON = timedelta(days=366)
 GUIDE_DAY_DURATION = timedelta(hours=8)
 # The limit for passengers, and separately for suitcases.
 CAPACITY_BY_VEHICLE_CLASS = {VehicleClass.CAR: 4, VehicleClass.VAN: 12}
 
-START_IN_PAST = LocalizedText(
-    en="This time has already passed in Bali. Choose a later one.",
-    id="Waktu ini sudah lewat di Bali. Pilih waktu yang lebih lambat.",
-)
 START_TOO_LATE = LocalizedText(
     en="You can book up to one year ahead.", id="Pemesanan paling jauh satu tahun ke depan."
 )
@@ -60,7 +57,7 @@ def require_luggage_fits(luggage_count: int, capacity: int) -> None:
 
 def require_bookable_time(start_at: datetime) -> None:
     if start_at <= get_now():
-        raise InvalidFieldsError({"startAt": START_IN_PAST})
+        raise InvalidFieldsError({"startAt": TIME_IN_PAST})
     if start_at > get_now() + BOOKING_HORIZON:
         raise InvalidFieldsError({"startAt": START_TOO_LATE})
 

@@ -1,20 +1,17 @@
-"""Starting tariffs, airport zones and Nyepi closures. Rows that exist are left as they are."""
+"""Starting tariffs, airport zones and Nyepi closures."""
 
 import csv
 import json
-from importlib.resources import files
 from typing import Any
 
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tamiu.bookings.closures.models import ServiceClosure
 from tamiu.bookings.tariffs.models import Tariff, TransferZone
 from tamiu.bookings.tariffs.schemas import TariffInput
 from tamiu.core.i18n import LocalizedText
+from tamiu.core.reference_data import insert_missing_rows, read_data_file
 from tamiu.events.nyepi import NYEPI_DAYS
-
-DATA_DIRECTORY = files("tamiu.bookings") / "data"
 
 NYEPI_NAME = LocalizedText(en="Nyepi", id="Nyepi")
 NYEPI_DESCRIPTION = LocalizedText(
@@ -29,12 +26,12 @@ Row = dict[str, Any]
 
 
 def read_tariff_rows() -> list[Row]:
-    entries = json.loads((DATA_DIRECTORY / "tariffs.json").read_text(encoding="utf-8"))
+    entries = json.loads(read_data_file("bookings", "tariffs.json"))
     return [{"import_key": entry["key"], **dict(TariffInput(**entry))} for entry in entries]
 
 
 def read_zone_rows() -> list[Row]:
-    lines = (DATA_DIRECTORY / "airport_zones.csv").read_text(encoding="utf-8").splitlines()
+    lines = read_data_file("bookings", "airport_zones.csv").splitlines()
     return [
         {
             "import_key": entry["zone"],
@@ -64,6 +61,6 @@ def build_closure_rows() -> list[Row]:
 
 
 async def import_travel_data(db: AsyncSession) -> None:
-    await db.execute(insert(Tariff).on_conflict_do_nothing(), read_tariff_rows())
-    await db.execute(insert(TransferZone).on_conflict_do_nothing(), read_zone_rows())
-    await db.execute(insert(ServiceClosure).on_conflict_do_nothing(), build_closure_rows())
+    await insert_missing_rows(db, Tariff, read_tariff_rows())
+    await insert_missing_rows(db, TransferZone, read_zone_rows())
+    await insert_missing_rows(db, ServiceClosure, build_closure_rows())

@@ -8,9 +8,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from tamiu.core.database import Base, Entity
 from tamiu.core.i18n import LocalizedText
+from tamiu.core.messages import EMPTY_TEXT
 from tamiu.media.models import PhotoReference
-
-EMPTY_TEXT = LocalizedText(en="", id="")
 
 
 class ServiceCategory(StrEnum):

@@ -6,7 +6,7 @@ from fastapi.responses import FileResponse
 
 from tamiu.access.dependencies import PropertyId, PropertyManager, SignedIn
 from tamiu.catalog import hours, service
-from tamiu.catalog.models import ServiceCategory
+from tamiu.catalog.models import CatalogItem, ServiceCategory
 from tamiu.catalog.schemas import (
     CatalogItemInput,
     CatalogItemReply,
@@ -17,6 +17,7 @@ from tamiu.catalog.schemas import (
     ServiceHoursInput,
 )
 from tamiu.context import RequestContext
+from tamiu.core.rows import get_row
 from tamiu.media.schemas import PhotoSize
 from tamiu.media.service import serve_photo
 from tamiu.stays.access import require_staff_or_guest
@@ -70,7 +71,7 @@ async def create_catalog_item(
 async def update_catalog_item(
     context: RequestContext, caller: SignedIn, item_id: ItemId, body: CatalogItemInput
 ) -> CatalogItemReply:
-    item = await service.get_item(context, item_id, lock=True)
+    item = await get_row(context.db, CatalogItem, item_id, lock=True)
     caller.require_manager(item.property_id)
     await service.update_item(context, caller, item, body)
     return service.build_item_reply(item)
@@ -80,7 +81,7 @@ async def update_catalog_item(
 async def set_catalog_item_availability(
     context: RequestContext, caller: SignedIn, item_id: ItemId, body: ItemAvailabilityInput
 ) -> CatalogItemReply:
-    item = await service.get_item(context, item_id, lock=True)
+    item = await get_row(context.db, CatalogItem, item_id, lock=True)
     caller.require_staff(item.property_id)
     await service.set_item_availability(context, item, body.available)
     return service.build_item_reply(item)
@@ -88,7 +89,7 @@ async def set_catalog_item_availability(
 
 @router.delete("/catalog-items/{itemId}", status_code=204)
 async def delete_catalog_item(context: RequestContext, caller: SignedIn, item_id: ItemId) -> None:
-    item = await service.get_item(context, item_id, lock=True)
+    item = await get_row(context.db, CatalogItem, item_id, lock=True)
     caller.require_manager(item.property_id)
     await service.delete_item(context, item)
 
@@ -97,7 +98,7 @@ async def delete_catalog_item(context: RequestContext, caller: SignedIn, item_id
 async def get_catalog_item_photo(
     context: RequestContext, caller: SignedIn, item_id: ItemId, size: PhotoSize = PhotoSize.FULL
 ) -> FileResponse:
-    item = await service.get_item(context, item_id)
+    item = await get_row(context.db, CatalogItem, item_id)
     await require_staff_or_guest(context, caller, item.property_id)
     return serve_photo(context, item.photo_id, size)
 

@@ -1,5 +1,4 @@
 from collections.abc import Sequence
-from importlib.resources import files
 from uuid import UUID
 
 from pydantic import TypeAdapter
@@ -17,8 +16,9 @@ from tamiu.catalog.schemas import (
     ServiceHoursReply,
 )
 from tamiu.context import Context
-from tamiu.core.errors import NotFoundError
+from tamiu.core.reference_data import read_data_file
 from tamiu.core.rooms import get_property_room, get_stay_room
+from tamiu.core.rows import save_row
 from tamiu.media.schemas import PhotoReply, build_photo_reply
 from tamiu.media.service import require_own_photo
 from tamiu.properties.models import Property
@@ -51,13 +51,6 @@ async def get_catalog(context: Context, property_id: UUID, *, include_hidden: bo
     )
 
 
-async def get_item(context: Context, item_id: UUID, *, lock: bool = False) -> CatalogItem:
-    item = await context.db.get(CatalogItem, item_id, with_for_update=lock)
-    if item is None:
-        raise NotFoundError
-    return item
-
-
 async def create_item(
     context: Context, caller: Caller, property_id: UUID, body: CatalogItemInput
 ) -> CatalogItem:
@@ -72,7 +65,7 @@ async def add_starter_catalog(context: Context, property_id: UUID) -> list[Catal
     item_count, next_position = await lock_catalog(context, property_id)
     if item_count:
         raise CatalogNotEmptyError
-    content = files("tamiu.catalog").joinpath("starter_catalog.json").read_bytes()
+    content = read_data_file("catalog", "starter_catalog.json")
     inputs = TypeAdapter(list[CatalogItemInput]).validate_json(content)
     return await add_items(context, property_id, inputs, next_position)
 
@@ -106,8 +99,7 @@ async def update_item(
     context: Context, caller: Caller, item: CatalogItem, body: CatalogItemInput
 ) -> None:
     await require_own_photo(context, caller.user_id, body.photo_id, current_id=item.photo_id)
-    for name, value in body:
-        setattr(item, name, value)
+    await save_row(context.db, item, body)
     await emit_catalog_changed(context, item.property_id)
 
 

@@ -20,8 +20,8 @@ from tamiu.chat.schemas import (
 )
 from tamiu.context import Context
 from tamiu.core.clock import get_now
-from tamiu.core.errors import NotFoundError
 from tamiu.core.pagination import Page
+from tamiu.core.rows import get_row
 from tamiu.media.schemas import build_photo_reply
 from tamiu.notifications.inbox import mark_read
 from tamiu.notifications.models import Notification
@@ -74,9 +74,7 @@ async def list_messages(
 
 
 async def get_photo_id(context: Context, caller: Caller, message_id: UUID) -> UUID | None:
-    message = await context.db.get(Message, message_id)
-    if message is None:
-        raise NotFoundError
+    message = await get_row(context.db, Message, message_id)
     await load_thread(context, caller, message.thread_id)
     return message.photo_id
 

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from tamiu.core.database import Base, Entity
 from tamiu.core.i18n import LocalizedText
+from tamiu.core.idempotency import IdempotentEntity
 from tamiu.media.models import PhotoReference
 
 
@@ -68,7 +69,7 @@ class ChatThread(Entity):
         return self.urgent and self.assignee_id is None
 
 
-class Message(Entity):
+class Message(IdempotentEntity):
     __tablename__ = "messages"
     __table_args__ = (
         UniqueConstraint("thread_id", "sequence"),
@@ -79,7 +80,6 @@ class Message(Entity):
     thread_id: Mapped[UUID] = mapped_column(ForeignKey(ChatThread.id, ondelete="CASCADE"))
     # Counts from 1 with no gaps, so that a client can tell when it has missed a message.
     sequence: Mapped[int]
-    client_id: Mapped[UUID]
     sender_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     side: Mapped[ChatSide]
     body: Mapped[str]

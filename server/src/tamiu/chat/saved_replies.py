@@ -10,7 +10,7 @@ from tamiu.chat.errors import TooManySavedRepliesError
 from tamiu.chat.models import SavedReply
 from tamiu.chat.schemas import SavedReplyInput
 from tamiu.context import Context
-from tamiu.core.errors import NotFoundError
+from tamiu.core.rows import get_row
 
 MAX_SAVED_REPLIES = 50
 
@@ -42,8 +42,6 @@ async def create_saved_reply(
 
 
 async def delete_saved_reply(context: Context, caller: Caller, saved_reply_id: UUID) -> None:
-    saved_reply = await context.db.get(SavedReply, saved_reply_id)
-    if saved_reply is None:
-        raise NotFoundError
+    saved_reply = await get_row(context.db, SavedReply, saved_reply_id)
     require_team(caller, saved_reply.property_id)
     await context.db.delete(saved_reply)

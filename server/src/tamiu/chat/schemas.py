@@ -10,6 +10,7 @@ from tamiu.core.geography import Coordinates
 from tamiu.core.i18n import Locale, LocalizedText
 from tamiu.core.pagination import PageQuery
 from tamiu.core.schemas import ApiModel, InvalidValueError, LocalizedDescriptionInput, TextLimits
+from tamiu.core.search import SearchText
 from tamiu.media.schemas import PhotoReply
 from tamiu.properties.models import PropertyType
 
@@ -134,7 +135,7 @@ class ChatThreadReply(ApiModel):
 
 
 class ThreadQuery(PageQuery):
-    search: Annotated[str, TextLimits(80)] = ""
+    search: SearchText = ""
 
 
 class InboxView(StrEnum):

@@ -12,6 +12,7 @@ from tamiu.chat.messages import build_message_reply
 from tamiu.chat.models import ChatSide, ChatThread, Message, ReadCursor, ThreadKind
 from tamiu.chat.schemas import ChatThreadReply, ThreadAssigneeReply, ThreadStayReply
 from tamiu.context import Context
+from tamiu.notifications.inbox import MAX_UNREAD_COUNT
 from tamiu.properties.models import Property, StaffMembership
 from tamiu.stays.models import Stay, StayMember, StayStatus
 
@@ -70,9 +71,6 @@ THREADS_WITH_DETAILS = (
     )
     .outerjoin(Sender, Sender.id == LastMessage.sender_id)
 )
-
-# The badge shows "99+" beyond this, so older messages need no counting.
-MAX_UNREAD_COUNT = 100
 
 
 def select_summaries(caller: Caller) -> SummarySelect:

@@ -11,7 +11,9 @@ from tamiu.chat.schemas import ChatThreadReply, InboxCountsReply, InboxQuery, In
 from tamiu.chat.summaries import GUEST_NAME, load_summaries, select_summaries
 from tamiu.context import Context
 from tamiu.core.pagination import Page, SortKey, build_page, paginate
+from tamiu.core.search import match_words
 from tamiu.stays.models import Stay
+from tamiu.stays.schemas import normalize_room
 
 MAX_PINNED_THREADS = 200
 
@@ -66,8 +68,7 @@ async def list_team_threads(
     statement = select_summaries(caller).where(HAS_MESSAGES, *conditions)
     if query.search:
         statement = statement.where(
-            GUEST_NAME.icontains(query.search, autoescape=True)
-            | Stay.room.icontains(query.search, autoescape=True)
+            match_words(normalize_room(query.search), GUEST_NAME, Stay.room)
         )
     answered = paginate(
         statement.where(~IS_PINNED), query, ChatThread.last_message_at, ChatThread.id

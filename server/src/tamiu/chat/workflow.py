@@ -15,17 +15,28 @@ from tamiu.core.clock import get_now
 from tamiu.core.errors import ForbiddenError
 
 UNANSWERED_ALERT_DELAY = timedelta(minutes=5)
+# An urgent thread can stay open for days. After this silence, an urgent message is a new emergency.
+EMERGENCY_IDLE_TIMEOUT = timedelta(hours=1)
 
 
-def record_guest_message(thread: ChatThread, message: Message, *, urgent: bool) -> None:
+def starts_emergency(thread: ChatThread, side: ChatSide, *, urgent: bool) -> bool:
+    """Call this before the message is recorded, while `last_message_at` is the previous one's."""
+    if not (urgent and side is ChatSide.GUEST and thread.kind is ThreadKind.SUPPORT):
+        return False
+    if not thread.urgent or thread.last_message_at is None:
+        return True
+    return get_now() - thread.last_message_at >= EMERGENCY_IDLE_TIMEOUT
+
+
+def record_guest_message(thread: ChatThread, message: Message, *, is_new_emergency: bool) -> None:
     if thread.waiting_since is None:
         thread.waiting_since = message.created_at
-        thread.alert_due_at = message.created_at + UNANSWERED_ALERT_DELAY
+        thread.alert_due_at = thread.alert_due_at or message.created_at + UNANSWERED_ALERT_DELAY
     if thread.kind is not ThreadKind.SUPPORT:
         return
     thread.is_closed = False
     thread.has_shared_location |= message.location_source is not None
-    if urgent and not thread.urgent:
+    if is_new_emergency:
         # The agent who handled the earlier question may be off duty.
         thread.urgent, thread.assignee_id = True, None
 
@@ -62,9 +73,9 @@ async def claim_thread(
         raise ThreadNotFoundError
     if thread.assignee_id not in (None, caller.user_id, expected_assignee_id):
         raise ThreadAlreadyClaimedError
-    if thread.is_unclaimed_emergency and thread.waiting_since:
+    if thread.is_unclaimed_emergency:
         # The repeating alert stops, but a claim is not yet an answer.
-        thread.alert_due_at = get_now() + UNANSWERED_ALERT_DELAY
+        thread.alert_due_at = get_now() + UNANSWERED_ALERT_DELAY if thread.waiting_since else None
     thread.assignee_id, thread.is_closed = caller.user_id, False
     emit_thread_update(context, thread)
 

@@ -1,9 +1,6 @@
 """Records an audit, with its actions and its report."""
 
-from uuid import UUID
-
-from sqlalchemy import select
-from sqlalchemy.dialects.postgresql import insert
+from uuid import UUID, uuid4
 
 from tamiu.compliance.audits import build_audit_reply
 from tamiu.compliance.criteria import require_criteria
@@ -13,8 +10,10 @@ from tamiu.compliance.schemas import AuditInput, AuditReply
 from tamiu.compliance.scoring import compute_overall
 from tamiu.context import Context
 from tamiu.core.clock import get_wita_date
-from tamiu.core.errors import ClientIdReusedError, InvalidFieldsError, NotFoundError
+from tamiu.core.errors import InvalidFieldsError
 from tamiu.core.i18n import LocalizedText
+from tamiu.core.idempotency import find_original_id, hash_body
+from tamiu.core.rows import get_row
 from tamiu.properties.models import Property
 
 FUTURE_DATE = LocalizedText(
@@ -39,28 +38,26 @@ async def validate_audit(context: Context, entry: AuditInput) -> None:
 async def record_audit(
     context: Context, auditor_id: UUID, property_id: UUID, entry: AuditInput
 ) -> AuditReply:
-    audited_property = await context.db.get(Property, property_id)
-    if audited_property is None:
-        raise NotFoundError
+    # The lock orders this call with a concurrent duplicate.
+    audited_property = await get_row(context.db, Property, property_id, lock=True)
+    client_id, body_hash = entry.client_id or uuid4(), hash_body(entry, path_id=property_id)
+    if original_id := await find_original_id(
+        context.db, Audit, Audit.auditor_id == auditor_id, client_id, body_hash
+    ):
+        return build_audit_reply(await context.db.get_one(Audit, original_id))
     await validate_audit(context, entry)
-    values = {
-        "property_id": property_id,
-        "auditor_id": auditor_id,
-        "client_id": entry.client_id,
-        "date": entry.date,
-        "scores": entry.scores,
-    }
-    audit = await context.db.scalar(
-        insert(Audit)
-        .values(overall=compute_overall(entry.scores.values()), **values)
-        .on_conflict_do_nothing()
-        .returning(Audit)
+
+    audit = Audit(
+        property_id=property_id,
+        auditor_id=auditor_id,
+        client_id=client_id,
+        body_hash=body_hash,
+        date=entry.date,
+        scores=entry.scores,
+        overall=compute_overall(entry.scores.values()),
     )
-    if audit is None:
-        original = await context.db.scalar(select(Audit).filter_by(**values))
-        if original is None:
-            raise ClientIdReusedError
-        return build_audit_reply(original)
+    context.db.add(audit)
+    await context.db.flush()
     context.db.add_all(
         ImprovementAction(audit_id=audit.id, **dict(action)) for action in entry.actions
     )

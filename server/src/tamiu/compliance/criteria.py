@@ -1,8 +1,4 @@
-import tomllib
-from importlib.resources import files
-
 from sqlalchemy import select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tamiu.compliance.models import Criterion
@@ -12,15 +8,6 @@ from tamiu.core.i18n import LocalizedText
 UNKNOWN_CRITERION = LocalizedText(
     en="Choose a criterion of the service standard.", id="Pilih kriteria dari standar layanan."
 )
-
-
-async def import_criteria(db: AsyncSession) -> None:
-    source = (files("tamiu.compliance") / "data" / "criteria.toml").read_text(encoding="utf-8")
-    rows = [
-        {"key": key, "position": position, **texts}
-        for position, (key, texts) in enumerate(tomllib.loads(source).items())
-    ]
-    await db.execute(insert(Criterion).values(rows).on_conflict_do_nothing())
 
 
 async def list_criteria(db: AsyncSession) -> list[Criterion]:

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from tamiu.core.database import Base, Entity
 from tamiu.core.i18n import LocalizedText
+from tamiu.core.idempotency import IdempotentEntity
 
 
 class ReportKind(StrEnum):
@@ -29,7 +30,7 @@ class Criterion(Base):
     guidance: Mapped[LocalizedText]
 
 
-class Audit(Entity):
+class Audit(IdempotentEntity):
     __tablename__ = "audits"
     __table_args__ = (
         Index(None, "property_id", "date", "created_at"),
@@ -38,7 +39,6 @@ class Audit(Entity):
 
     property_id: Mapped[UUID] = mapped_column(ForeignKey("properties.id"))
     auditor_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    client_id: Mapped[UUID | None]
     date: Mapped[dt.date]
     # By criterion key, for the criteria that were scored.
     scores: Mapped[dict[str, int]] = mapped_column(JSONB)

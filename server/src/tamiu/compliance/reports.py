@@ -17,8 +17,8 @@ from tamiu.compliance.schemas import ImprovementArea, ReportContent, ReportReply
 from tamiu.compliance.scoring import ScoreBand, get_band
 from tamiu.context import Context
 from tamiu.core.clock import combine_wita
-from tamiu.core.errors import NotFoundError
 from tamiu.core.pagination import Page, PageQuery, build_page, paginate
+from tamiu.core.rows import get_row
 from tamiu.properties.models import Property
 
 AUDIT_REPORT_DAY_COUNT = 30
@@ -104,8 +104,6 @@ async def list_reports(context: Context, property_id: UUID, query: PageQuery) ->
 
 
 async def get_report(context: Context, caller: Caller, report_id: UUID) -> ReportReply:
-    report = await context.db.get(Report, report_id)
-    if report is None:
-        raise NotFoundError
+    report = await get_row(context.db, Report, report_id)
     caller.require_manager_or_agent(report.property_id)
     return build_report_reply(report)

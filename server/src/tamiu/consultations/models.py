@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from tamiu.core.database import Entity
+from tamiu.core.idempotency import IdempotentEntity
 
 
 class ConsultationStatus(StrEnum):
@@ -15,7 +15,7 @@ class ConsultationStatus(StrEnum):
     CANCELLED = "cancelled"
 
 
-class Consultation(Entity):
+class Consultation(IdempotentEntity):
     __tablename__ = "consultations"
     __table_args__ = (
         Index(None, "property_id", "created_at", "id"),
@@ -25,7 +25,6 @@ class Consultation(Entity):
 
     property_id: Mapped[UUID] = mapped_column(ForeignKey("properties.id"))
     requester_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    client_id: Mapped[UUID | None]
     topic: Mapped[str]
     requested_slot: Mapped[datetime]
     status: Mapped[ConsultationStatus] = mapped_column(default=ConsultationStatus.REQUESTED)

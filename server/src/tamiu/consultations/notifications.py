@@ -1,6 +1,7 @@
+from uuid import UUID
+
 from sqlalchemy import select
 
-from tamiu.access.caller import Caller
 from tamiu.accounts.models import User
 from tamiu.consultations.models import ConsultationStatus
 from tamiu.consultations.schemas import ConsultationReply
@@ -25,14 +26,14 @@ TITLES = {
 
 
 async def notify_both_sides(
-    context: Context, caller: Caller, consultation: ConsultationReply
+    context: Context, actor_id: UUID, consultation: ConsultationReply
 ) -> None:
     """Tell the property's managers and the agents, except the one who made the change."""
     slot = consultation.scheduled_at or consultation.requested_slot
     day, time_of_day = format_date(get_wita_date(slot)), format_wita_time(slot)
     recipients = select(User.id).where(
         User.is_agent | User.id.in_(select_manager_ids(consultation.property_id)),
-        User.id != caller.user_id,
+        User.id != actor_id,
     )
     content = NotificationContent(
         kind="consultation_updated",

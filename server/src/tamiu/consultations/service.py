@@ -1,9 +1,8 @@
 from datetime import datetime
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import Select, select, update
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
 from tamiu.access.caller import Caller
@@ -19,13 +18,13 @@ from tamiu.consultations.schemas import (
 from tamiu.context import Context
 from tamiu.core.clock import get_now
 from tamiu.core.errors import (
-    ClientIdReusedError,
     ConflictError,
     InvalidFieldsError,
-    NotFoundError,
 )
-from tamiu.core.i18n import LocalizedText
+from tamiu.core.idempotency import find_original_id, hash_body
+from tamiu.core.messages import TIME_IN_PAST
 from tamiu.core.pagination import Page, build_page, paginate
+from tamiu.core.rows import get_row
 from tamiu.properties.models import Property
 
 # Scheduling a scheduled consultation moves it to another time.
@@ -37,8 +36,6 @@ ALLOWED_MOVES = {
         ConsultationStatus.CANCELLED,
     },
 }
-
-PAST_SLOT = LocalizedText(en="Choose a time in the future.", id="Pilih waktu yang akan datang.")
 
 
 def select_replies() -> Select[*tuple[Any, ...]]:
@@ -63,7 +60,7 @@ async def load_reply(context: Context, consultation_id: UUID) -> ConsultationRep
 
 def require_future(field: str, slot: datetime) -> None:
     if slot <= get_now():
-        raise InvalidFieldsError({field: PAST_SLOT})
+        raise InvalidFieldsError({field: TIME_IN_PAST})
 
 
 async def list_consultations(
@@ -84,40 +81,35 @@ async def list_consultations(
 async def request_consultation(
     context: Context, caller: Caller, property_id: UUID, request: ConsultationInput
 ) -> ConsultationReply:
+    # The lock orders this call with a concurrent duplicate.
+    await get_row(context.db, Property, property_id, lock=True)
+    client_id, body_hash = request.client_id or uuid4(), hash_body(request, path_id=property_id)
+    if original_id := await find_original_id(
+        context.db, Consultation, Consultation.requester_id == caller.user_id, client_id, body_hash
+    ):
+        return await load_reply(context, original_id)
     require_future("requestedSlot", request.requested_slot)
-    consultation_id = await context.db.scalar(
-        insert(Consultation)
-        .values(property_id=property_id, requester_id=caller.user_id, **dict(request))
-        .on_conflict_do_nothing()
-        .returning(Consultation.id)
+
+    consultation = Consultation(
+        property_id=property_id,
+        requester_id=caller.user_id,
+        client_id=client_id,
+        body_hash=body_hash,
+        topic=request.topic,
+        requested_slot=request.requested_slot,
     )
-    if consultation_id is None:
-        return await load_replay(context, caller, property_id, request)
-    reply = await load_reply(context, consultation_id)
-    await notify_both_sides(context, caller, reply)
+    context.db.add(consultation)
+    await context.db.flush()
+    reply = await load_reply(context, consultation.id)
+    await notify_both_sides(context, caller.user_id, reply)
     return reply
-
-
-async def load_replay(
-    context: Context, caller: Caller, property_id: UUID, request: ConsultationInput
-) -> ConsultationReply:
-    consultation_id = await context.db.scalar(
-        select(Consultation.id).filter_by(
-            property_id=property_id, requester_id=caller.user_id, **dict(request)
-        )
-    )
-    if consultation_id is None:
-        raise ClientIdReusedError
-    return await load_reply(context, consultation_id)
 
 
 async def transition_consultation(
     context: Context, caller: Caller, consultation_id: UUID, move: ConsultationTransitionInput
 ) -> ConsultationReply:
     """Agents make every move. The property's managers can only cancel."""
-    consultation = await context.db.get(Consultation, consultation_id, with_for_update=True)
-    if consultation is None:
-        raise NotFoundError
+    consultation = await get_row(context.db, Consultation, consultation_id, lock=True)
     caller.require_manager_or_agent(consultation.property_id)
     if move.status is not ConsultationStatus.CANCELLED:
         caller.require_agent()
@@ -133,12 +125,17 @@ async def transition_consultation(
     consultation.status = move.status
     await context.db.flush()
     reply = await load_reply(context, consultation_id)
-    await notify_both_sides(context, caller, reply)
+    await notify_both_sides(context, caller.user_id, reply)
     return reply
 
 
-async def erase_consultation_notes(context: Context, user: User) -> None:
-    """An agent's note can hold their phone number. The topic belongs to the property."""
-    await context.db.execute(
-        update(Consultation).where(Consultation.agent_id == user.id).values(note="")
+async def unassign_consultations(context: Context, agent_id: UUID) -> None:
+    """Return the scheduled consultations of an agent who leaves to all the other agents."""
+    consultation_ids = await context.db.scalars(
+        update(Consultation)
+        .filter_by(agent_id=agent_id, status=ConsultationStatus.SCHEDULED)
+        .values(status=ConsultationStatus.REQUESTED, agent_id=None, scheduled_at=None, note="")
+        .returning(Consultation.id)
     )
+    for consultation_id in consultation_ids:
+        await notify_both_sides(context, agent_id, await load_reply(context, consultation_id))

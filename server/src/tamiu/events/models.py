@@ -42,4 +42,4 @@ class Event(Entity):
     photo_id: Mapped[PhotoReference]
     is_hidden: Mapped[bool] = mapped_column(default=False)
     # Set on rows that come from the reference data.
-    external_id: Mapped[str | None] = mapped_column(unique=True)
+    import_key: Mapped[str | None] = mapped_column(unique=True)

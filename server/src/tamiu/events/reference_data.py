@@ -1,16 +1,12 @@
-import tomllib
 from datetime import date, datetime, timedelta
-from pathlib import Path
 from typing import Any
 
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tamiu.core.clock import combine_wita
+from tamiu.core.reference_data import insert_missing_rows, read_toml_file
 from tamiu.events.models import Event, Recurrence
 from tamiu.events.nyepi import NYEPI_DAYS, NyepiDay
-
-DATA_DIRECTORY = Path(__file__).parent / "data"
 
 # Day 0 of a Pawukon cycle.
 PAWUKON_EPOCH = date(2026, 11, 1)
@@ -23,13 +19,9 @@ PROVISIONAL_NOTE = {
 Entry = dict[str, Any]
 
 
-def read_entries(name: str) -> dict[str, Entry]:
-    return tomllib.loads((DATA_DIRECTORY / f"{name}.toml").read_text(encoding="utf-8"))
-
-
-def build_row(external_id: str, entry: Entry, start_at: datetime, recurrence: Recurrence) -> Entry:
+def build_row(import_key: str, entry: Entry, start_at: datetime, recurrence: Recurrence) -> Entry:
     return {
-        "external_id": external_id,
+        "import_key": import_key,
         "title": entry["title"],
         "description": entry["description"],
         "recurrence": recurrence,
@@ -39,7 +31,7 @@ def build_row(external_id: str, entry: Entry, start_at: datetime, recurrence: Re
         "lat": entry.get("lat"),
         "lng": entry.get("lng"),
         "artwork": entry["artwork"],
-        **read_entries("etiquette")[entry["etiquette"]],
+        **read_toml_file("events", "etiquette")[entry["etiquette"]],
     }
 
 
@@ -62,19 +54,21 @@ def build_nyepi_row(key: str, entry: Entry, nyepi: NyepiDay) -> Entry:
 
 def build_event_rows() -> list[Entry]:
     return [
-        *(build_pawukon_row(key, entry) for key, entry in read_entries("pawukon").items()),
+        *(
+            build_pawukon_row(key, entry)
+            for key, entry in read_toml_file("events", "pawukon").items()
+        ),
         *(
             build_nyepi_row(key, entry, nyepi)
-            for key, entry in read_entries("nyepi").items()
+            for key, entry in read_toml_file("events", "nyepi").items()
             for nyepi in NYEPI_DAYS
         ),
         *(
             build_row(key, entry, entry["start_at"], Recurrence.DAILY)
-            for key, entry in read_entries("daily").items()
+            for key, entry in read_toml_file("events", "daily").items()
         ),
     ]
 
 
 async def import_events(db: AsyncSession) -> None:
-    statement = insert(Event).on_conflict_do_nothing(index_elements=[Event.external_id])
-    await db.execute(statement, build_event_rows())
+    await insert_missing_rows(db, Event, build_event_rows())

@@ -5,6 +5,7 @@ from pydantic import Field, StrictBool, ValidationInfo, field_validator
 
 from tamiu.core.geography import BaliCoordinates, Coordinates
 from tamiu.core.i18n import LocalizedText
+from tamiu.core.messages import END_BEFORE_START
 from tamiu.core.schemas import (
     ApiModel,
     Instant,
@@ -18,9 +19,6 @@ from tamiu.events.recurrence import PERIOD_BY_RECURRENCE
 from tamiu.media.schemas import PhotoReply
 from tamiu.places.schemas import ArtworkName
 
-END_BEFORE_START = LocalizedText(
-    en="The end must be after the start.", id="Waktu selesai harus setelah waktu mulai."
-)
 OVERLAPS_REPEAT = LocalizedText(
     en="A repeating event must end before it starts again.",
     id="Acara berulang harus selesai sebelum dimulai lagi.",

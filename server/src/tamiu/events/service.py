@@ -9,9 +9,10 @@ from tamiu.context import Context
 from tamiu.core.clock import WITA, combine_wita, get_now, get_wita_date
 from tamiu.core.errors import InvalidFieldsError, NotFoundError
 from tamiu.core.geography import Coordinates
+from tamiu.core.messages import END_BEFORE_START
 from tamiu.events.models import Event, Recurrence
 from tamiu.events.recurrence import iterate_starts
-from tamiu.events.schemas import END_BEFORE_START, EventInput, EventRangeQuery, EventReply
+from tamiu.events.schemas import EventInput, EventRangeQuery, EventReply
 from tamiu.media.schemas import build_photo_reply
 from tamiu.media.service import require_own_photo
 

@@ -29,13 +29,13 @@ from tamiu.invitations.tokens import hash_token
 from tamiu.properties.models import StaffMembership, StaffRole
 
 
-async def lock_valid_invitation(context: Context, token: str) -> Invitation:
-    invitation = await context.db.scalar(
+async def get_valid_invitation(context: Context, token: str, *, lock: bool = False) -> Invitation:
+    statement = (
         select(Invitation)
         .where(Invitation.token_hash == hash_token(context.settings, token))
-        .with_for_update()
         .execution_options(populate_existing=True)
     )
+    invitation = await context.db.scalar(statement.with_for_update() if lock else statement)
     if invitation is None:
         raise UnknownInvitationError
     if invitation.accepted_at:
@@ -46,7 +46,7 @@ async def lock_valid_invitation(context: Context, token: str) -> Invitation:
 
 
 async def preview_invitation(context: Context, token: str) -> InvitationPreviewReply:
-    invitation = await lock_valid_invitation(context, token)
+    invitation = await get_valid_invitation(context, token)
     inviter = await context.db.get_one(User, invitation.inviter_id)
     return InvitationPreviewReply(
         email=invitation.email,
@@ -59,14 +59,14 @@ async def preview_invitation(context: Context, token: str) -> InvitationPreviewR
 
 
 async def accept_as_caller(context: Context, caller: Caller, token: str) -> None:
-    invitation = await lock_valid_invitation(context, token)
+    invitation = await get_valid_invitation(context, token, lock=True)
     await grant_role(context, invitation, await context.db.get_one(User, caller.user_id))
 
 
 async def accept_with_sign_up(
     context: Context, details: InvitationSignUpInput, locale: Locale
 ) -> SessionReply:
-    invitation = await lock_valid_invitation(context, details.token)
+    invitation = await get_valid_invitation(context, details.token, lock=True)
     account = SignUpInput(name=details.name, email=invitation.email, password=details.password)
     user = await accounts.create_email_user(context.db, account, locale)
     await grant_role(context, invitation, user)
@@ -76,11 +76,11 @@ async def accept_with_sign_up(
 async def accept_with_sign_in(
     context: Context, details: InvitationSignInInput, client_address: str
 ) -> SessionReply:
-    email = (await lock_valid_invitation(context, details.token)).email
+    email = (await get_valid_invitation(context, details.token)).email
     credentials = SignInInput(email=email, password=details.password)
     session = await accounts.sign_in(context, credentials, client_address)
-    # Signing in commits its attempt counter, which releases the lock.
-    invitation = await lock_valid_invitation(context, details.token)
+    # Locked only after the attempt counters, so that a duplicate call cannot deadlock.
+    invitation = await get_valid_invitation(context, details.token, lock=True)
     await grant_role(context, invitation, await accounts.find_user(context, email))
     return session
 

@@ -13,6 +13,7 @@ from tamiu.context import Context
 from tamiu.core.clock import get_now
 from tamiu.core.errors import InvalidFieldsError, NotFoundError
 from tamiu.core.i18n import LocalizedText
+from tamiu.core.rows import get_row
 from tamiu.invitations.email import build_invitation_email
 from tamiu.invitations.errors import PropertyInactiveError
 from tamiu.invitations.models import Invitation, TeamRole
@@ -110,14 +111,6 @@ async def revoke_received_invitation(context: Context, user_id: UUID, property_i
     )
 
 
-async def erase_invitations(context: Context, user: User) -> None:
-    await context.db.execute(
-        delete(Invitation).where(
-            (Invitation.email == user.email) | (Invitation.inviter_id == user.id)
-        )
-    )
-
-
 async def get_open_invitation(context: Context, caller: Caller, invitation_id: UUID) -> Invitation:
     invitation = await context.db.scalar(
         select(Invitation).where(Invitation.id == invitation_id, IS_OPEN).with_for_update()
@@ -132,9 +125,7 @@ async def get_team_name(context: Context, property_id: UUID | None) -> str:
     """Return the name of the property, which must be active, or that of the platform."""
     if property_id is None:
         return PLATFORM_NAME
-    partner = await context.db.get(Property, property_id)
-    if partner is None:
-        raise NotFoundError
+    partner = await get_row(context.db, Property, property_id)
     if not partner.active:
         raise PropertyInactiveError
     return partner.name

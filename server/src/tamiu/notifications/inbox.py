@@ -7,11 +7,10 @@ from sqlalchemy import ColumnElement, bindparam, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from tamiu.access.caller import Caller
-from tamiu.accounts.models import User
 from tamiu.context import Context
 from tamiu.core.clock import get_now
 from tamiu.core.pagination import Page, PageQuery, build_page, paginate
-from tamiu.notifications.models import DeviceToken, Notification, OutgoingMessage
+from tamiu.notifications.models import DeviceToken, Notification
 from tamiu.notifications.schemas import DeviceTokenInput, NotificationAckInput, NotificationReply
 
 # The badge shows "99+" beyond this, so counting further would be wasted work.
@@ -66,6 +65,16 @@ async def acknowledge_push(context: Context, caller: Caller, ack: NotificationAc
     await context.db.execute(END_PUSH_RETRIES, {"ack_id": ack.id, "caller_id": caller.user_id})
 
 
+async def delete_property_notifications(context: Context, user_id: UUID, property_id: UUID) -> None:
+    """They quote the property's guests, and an unacknowledged one would be pushed again."""
+    await context.db.execute(
+        delete(Notification).where(
+            Notification.user_id == user_id,
+            Notification.data.contains({"propertyId": str(property_id)}),
+        )
+    )
+
+
 async def register_device(context: Context, caller: Caller, device: DeviceTokenInput) -> None:
     """Bind the token to the caller's session, taking it from whoever used the phone before."""
     owner = {"user_id": caller.user_id, "session_id": caller.session_id}
@@ -73,18 +82,4 @@ async def register_device(context: Context, caller: Caller, device: DeviceTokenI
         insert(DeviceToken)
         .values(token=device.token, platform=device.platform, **owner)
         .on_conflict_do_update(index_elements=[DeviceToken.token], set_=owner)
-    )
-
-
-async def erase_notifications(context: Context, user: User) -> None:
-    await context.db.execute(
-        delete(Notification).where(
-            (Notification.user_id == user.id) | (Notification.quoted_user_id == user.id)
-        )
-    )
-    await context.db.execute(
-        delete(OutgoingMessage).where(
-            OutgoingMessage.address.in_([user.email, user.phone])
-            | (OutgoingMessage.quoted_user_id == user.id)
-        )
     )

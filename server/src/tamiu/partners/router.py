@@ -5,6 +5,7 @@ from fastapi import APIRouter, Query
 from tamiu.access.dependencies import Agent, PropertyId
 from tamiu.context import RequestContext
 from tamiu.core.pagination import Page
+from tamiu.core.rows import get_row
 from tamiu.partners import service
 from tamiu.partners.schemas import PartnerInput, PartnerQuery, PartnerReply
 from tamiu.properties.models import Property
@@ -37,5 +38,5 @@ async def get_partner(
 async def update_partner(
     context: RequestContext, _caller: Agent, property_id: PropertyId, body: PartnerInput
 ) -> PartnerReply:
-    partner = await service.get_property(context, property_id)
+    partner = await get_row(context.db, Property, property_id)
     return await service.save_partner(context, partner, body)

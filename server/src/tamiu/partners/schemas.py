@@ -1,10 +1,10 @@
 from datetime import datetime
-from typing import Annotated
 from uuid import UUID
 
 from tamiu.core.geography import BaliCoordinates, Coordinates
 from tamiu.core.pagination import PageQuery
-from tamiu.core.schemas import ApiModel, Name, TextLimits
+from tamiu.core.schemas import ApiModel, Name
+from tamiu.core.search import SearchText
 from tamiu.properties.models import PropertyType
 
 
@@ -16,7 +16,7 @@ class PartnerInput(ApiModel):
 
 
 class PartnerQuery(PageQuery):
-    search: Annotated[str, TextLimits(80)] = ""
+    search: SearchText = ""
 
 
 class PartnerReply(ApiModel):

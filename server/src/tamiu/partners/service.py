@@ -8,6 +8,7 @@ from tamiu.context import Context
 from tamiu.core.errors import NotFoundError
 from tamiu.core.geography import Coordinates
 from tamiu.core.pagination import Page, build_page, paginate
+from tamiu.core.search import match_words
 from tamiu.partners.schemas import PartnerInput, PartnerQuery, PartnerReply
 from tamiu.properties.models import Property, StaffMembership, StaffRole
 
@@ -38,12 +39,7 @@ def build_partner_reply(partner: Property, has_manager: bool) -> PartnerReply:
 
 
 async def list_partners(context: Context, query: PartnerQuery) -> Page[PartnerReply]:
-    statement = SELECT_PARTNERS
-    for word in query.search.split():
-        statement = statement.where(
-            Property.name.icontains(word, autoescape=True)
-            | Property.area.icontains(word, autoescape=True)
-        )
+    statement = SELECT_PARTNERS.where(match_words(query.search, Property.name, Property.area))
     rows = await context.db.execute(paginate(statement, query, Property.created_at, Property.id))
     partners = [build_partner_reply(*row) for row in rows]
     return build_page(partners, query, lambda partner: (partner.created_at, partner.id))
@@ -55,13 +51,6 @@ async def get_partner(context: Context, property_id: UUID) -> PartnerReply:
     if row is None:
         raise NotFoundError
     return build_partner_reply(*row)
-
-
-async def get_property(context: Context, property_id: UUID) -> Property:
-    partner = await context.db.get(Property, property_id)
-    if partner is None:
-        raise NotFoundError
-    return partner
 
 
 async def save_partner(context: Context, partner: Property, details: PartnerInput) -> PartnerReply:

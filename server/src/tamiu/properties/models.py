@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from tamiu.core.clock import WITA
 from tamiu.core.database import Entity
 from tamiu.core.i18n import LocalizedText
+from tamiu.core.messages import EMPTY_TEXT
 from tamiu.media.models import PhotoReference
 
 DEFAULT_SLA_MINUTES = 30
@@ -41,7 +42,7 @@ class Property(Entity):
     address: Mapped[str] = mapped_column(default="")
     wifi_name: Mapped[str] = mapped_column(default="")
     wifi_password: Mapped[str] = mapped_column(default="")
-    house_notes: Mapped[LocalizedText] = mapped_column(default=LocalizedText(en="", id=""))
+    house_notes: Mapped[LocalizedText] = mapped_column(default=EMPTY_TEXT)
 
 
 class StaffMembership(Entity):

@@ -2,15 +2,17 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, exists, select
 
-from tamiu.properties.models import StaffMembership, StaffRole
+from tamiu.properties.models import Property, StaffMembership, StaffRole
 
 
 def select_staff_ids(property_id: UUID) -> Select[UUID]:
-    """Select everyone who works at the property, managers included."""
+    """Select everyone who works at the property, managers included: nobody while it is inactive."""
     return select(StaffMembership.user_id).where(
-        StaffMembership.property_id == property_id, StaffMembership.active
+        StaffMembership.property_id == property_id,
+        StaffMembership.active,
+        exists().where(Property.id == property_id, Property.active).correlate(None),
     )
 
 

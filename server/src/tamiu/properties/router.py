@@ -1,5 +1,3 @@
-from uuid import UUID
-
 from fastapi import APIRouter
 from fastapi.responses import FileResponse
 from sqlalchemy import select
@@ -8,18 +6,12 @@ from tamiu.access.dependencies import PropertyId, PropertyStaff, SignedIn
 from tamiu.accounts.models import User
 from tamiu.context import RequestContext
 from tamiu.core.pagination import Page, build_single_page
-from tamiu.core.schemas import ApiModel
 from tamiu.media.schemas import PhotoSize
 from tamiu.media.service import serve_photo
-from tamiu.properties.models import Property, StaffMembership, StaffRole
+from tamiu.properties.models import Property, StaffMembership
+from tamiu.properties.schemas import AssigneeReply
 
 router = APIRouter(tags=["properties"])
-
-
-class AssigneeReply(ApiModel):
-    user_id: UUID
-    name: str
-    role: StaffRole
 
 
 @router.get("/properties/{propertyId}/staff")

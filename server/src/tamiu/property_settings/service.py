@@ -2,6 +2,7 @@ from uuid import UUID
 
 from tamiu.access.caller import Caller
 from tamiu.context import Context
+from tamiu.core.rows import save_row
 from tamiu.media.schemas import build_photo_reply
 from tamiu.media.service import require_own_photo
 from tamiu.properties.models import Property
@@ -28,6 +29,5 @@ async def update_settings(
 ) -> PropertySettingsReply:
     partner = await context.db.get_one(Property, property_id)
     await require_own_photo(context, caller.user_id, settings.photo_id, current_id=partner.photo_id)
-    for name, value in settings:
-        setattr(partner, name, value)
+    await save_row(context.db, partner, settings)
     return await get_settings(context, property_id)

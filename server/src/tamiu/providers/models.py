@@ -5,6 +5,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from tamiu.core.database import Entity
 from tamiu.core.i18n import LocalizedText
+from tamiu.core.messages import EMPTY_TEXT
 
 
 class ProviderKind(StrEnum):
@@ -22,7 +23,7 @@ class Provider(Entity):
     name: Mapped[str]
     phone: Mapped[str]
     address: Mapped[str] = mapped_column(default="")
-    description: Mapped[LocalizedText] = mapped_column(default=LocalizedText(en="", id=""))
+    description: Mapped[LocalizedText] = mapped_column(default=EMPTY_TEXT)
     certified: Mapped[bool] = mapped_column(default=False)
     verified_at: Mapped[date | None]
     # A removed provider keeps its row, for past bookings and so that no import restores it.

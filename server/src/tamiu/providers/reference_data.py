@@ -1,8 +1,8 @@
 """Hospitals whose numbers appear in two or more public lists. None was dialled."""
 
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tamiu.core.reference_data import insert_missing_rows
 from tamiu.providers.models import Provider, ProviderKind
 
 # Import key, name, address, phone.
@@ -17,16 +17,14 @@ HOSPITALS = [
 
 async def import_hospitals(db: AsyncSession) -> None:
     """Insert the hospitals as unverified: guests see one only after an agent has called it."""
-    await db.execute(
-        insert(Provider).on_conflict_do_nothing(index_elements=[Provider.import_key]),
-        [
-            {
-                "import_key": import_key,
-                "kind": ProviderKind.MEDICAL,
-                "name": name,
-                "address": address,
-                "phone": phone,
-            }
-            for import_key, name, address, phone in HOSPITALS
-        ],
-    )
+    rows = [
+        {
+            "import_key": import_key,
+            "kind": ProviderKind.MEDICAL,
+            "name": name,
+            "address": address,
+            "phone": phone,
+        }
+        for import_key, name, address, phone in HOSPITALS
+    ]
+    await insert_missing_rows(db, Provider, rows)

@@ -7,6 +7,7 @@ from tamiu.access.dependencies import Agent
 from tamiu.context import RequestContext
 from tamiu.core.clock import get_wita_date
 from tamiu.core.pagination import Page, build_single_page
+from tamiu.core.rows import save_row
 from tamiu.providers import service
 from tamiu.providers.models import Provider
 from tamiu.providers.schemas import (
@@ -41,7 +42,7 @@ async def list_providers(
 async def create_provider(
     context: RequestContext, _caller: Agent, body: ProviderInput
 ) -> ProviderReply:
-    return ProviderReply.model_validate(await service.create_provider(context, body))
+    return ProviderReply.model_validate(await save_row(context.db, Provider(), body))
 
 
 @router.put("/providers/{providerId}")

@@ -5,6 +5,7 @@ from sqlalchemy import ColumnElement, select
 
 from tamiu.context import Context
 from tamiu.core.errors import NotFoundError
+from tamiu.core.rows import save_row
 from tamiu.providers.models import Provider, ProviderKind
 from tamiu.providers.schemas import ProviderInput
 
@@ -27,19 +28,10 @@ async def get_provider(context: Context, provider_id: UUID) -> Provider:
     return provider
 
 
-async def create_provider(context: Context, values: ProviderInput) -> Provider:
-    provider = Provider(**dict(values))
-    context.db.add(provider)
-    await context.db.flush()
-    return provider
-
-
 async def update_provider(context: Context, provider_id: UUID, values: ProviderInput) -> Provider:
     provider = await get_provider(context, provider_id)
     # A verification vouches for the number, the kind and the certificate that the agent checked.
     gains_certificate = values.certified and not provider.certified
     if gains_certificate or (values.phone, values.kind) != (provider.phone, provider.kind):
         provider.verified_at = None
-    for name, value in values:
-        setattr(provider, name, value)
-    return provider
+    return await save_row(context.db, provider, values)

@@ -1,11 +1,9 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import update
 from sqlalchemy.dialects.postgresql import insert
 
 from tamiu.access.caller import Caller
-from tamiu.accounts.models import User
 from tamiu.bookings.enums import BookingEventKind
 from tamiu.bookings.history import record_event
 from tamiu.bookings.models import TravelBooking
@@ -72,11 +70,3 @@ async def insert_rating(
     if rating is None:
         raise AlreadyRatedError
     return rating
-
-
-async def anonymize_ratings(context: Context, user: User) -> None:
-    await context.db.execute(
-        update(Rating)
-        .where(Rating.user_id == user.id)
-        .values(user_id=None, comment="", follow_up_note="")
-    )

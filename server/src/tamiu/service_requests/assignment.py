@@ -48,11 +48,8 @@ async def notify_assignee(context: Context, caller: Caller, request: ServiceRequ
         await notify_users(context, [request.assigned_to], content)
 
 
-async def unassign_open_requests(
-    context: Context, user_id: UUID, property_id: UUID | None = None
-) -> None:
-    """Without `property_id`, this applies to every property."""
-    condition = IS_OPEN & (ServiceRequest.assigned_to == user_id)
-    if property_id:
-        condition &= ServiceRequest.property_id == property_id
-    await update_requests(context, condition, assigned_to=None)
+async def unassign_open_requests(context: Context, user_id: UUID, property_id: UUID) -> None:
+    is_assigned = (ServiceRequest.property_id == property_id) & (
+        ServiceRequest.assigned_to == user_id
+    )
+    await update_requests(context, IS_OPEN & is_assigned, assigned_to=None)

@@ -2,10 +2,7 @@
 
 from collections.abc import Awaitable, Sequence
 from datetime import UTC, datetime, timedelta
-from hashlib import sha256
 from uuid import UUID, uuid4
-
-from sqlalchemy import select
 
 from tamiu.access.caller import Caller
 from tamiu.catalog.hours import require_within_hours
@@ -14,11 +11,12 @@ from tamiu.context import Context
 from tamiu.core.clock import get_now
 from tamiu.core.errors import (
     ApiError,
-    ClientIdReusedError,
     InvalidFieldsError,
     NotFoundError,
 )
 from tamiu.core.i18n import LocalizedText
+from tamiu.core.idempotency import find_original_id, hash_body
+from tamiu.core.messages import TIME_IN_PAST
 from tamiu.media.service import require_own_photo
 from tamiu.service_requests.errors import PriceChangedError, PropertyInactiveError
 from tamiu.service_requests.insertion import insert_request
@@ -56,18 +54,13 @@ async def replay_on_refusal(
     try:
         return await creation
     except ApiError:
-        result = await context.db.execute(
-            select(ServiceRequest.id, ServiceRequest.body_hash).where(
-                ServiceRequest.created_by == caller.user_id,
-                ServiceRequest.client_id == body.client_id,
-            )
+        is_creator = ServiceRequest.created_by == caller.user_id
+        original_id = await find_original_id(
+            context.db, ServiceRequest, is_creator, body.client_id, hash_body(body)
         )
-        original = result.one_or_none()
-        if original is None:
+        if original_id is None:
             raise
-        if original.body_hash != hash_body(body):
-            raise ClientIdReusedError from None
-        return await get_visible_request(context, caller, original.id)
+        return await get_visible_request(context, caller, original_id)
 
 
 async def create_guest_request(
@@ -135,17 +128,12 @@ def require_active_stay(row: OrderRow, body: OrderInput) -> None:
 
 def require_preferred_time(preferred_at: datetime | None, end_at: datetime | None) -> None:
     if preferred_at and preferred_at < get_now() - PREFERRED_TIME_TOLERANCE:
-        message = LocalizedText(en="This time has already passed.", id="Waktu ini sudah lewat.")
-        raise InvalidFieldsError({"preferredAt": message})
+        raise InvalidFieldsError({"preferredAt": TIME_IN_PAST})
     if preferred_at and end_at and preferred_at > end_at:
         message = LocalizedText(
             en="Choose a time before checkout.", id="Pilih waktu sebelum check-out."
         )
         raise InvalidFieldsError({"preferredAt": message})
-
-
-def hash_body(body: OrderInput) -> str:
-    return sha256(body.model_dump_json(exclude_defaults=True).encode()).hexdigest()
 
 
 async def create_request(

@@ -4,7 +4,6 @@ from sqlalchemy import delete, exists, select
 
 from tamiu.accounts.models import User
 from tamiu.context import Context
-from tamiu.service_requests.assignment import unassign_open_requests
 from tamiu.service_requests.errors import StayHasChargesError
 from tamiu.service_requests.models import (
     IS_OPEN,
@@ -14,18 +13,12 @@ from tamiu.service_requests.models import (
     ServiceRequest,
 )
 from tamiu.service_requests.replies import update_requests
-from tamiu.stays.membership import is_named_guest
-from tamiu.stays.models import Stay, StayMember, StayStatus
+from tamiu.stays.erasure import is_named_guest, lock_member_stays
+from tamiu.stays.models import StayStatus
 
 
 async def erase_service_requests(context: Context, user: User) -> None:
-    result = await context.db.scalars(
-        select(Stay)
-        .join(StayMember)
-        .where(StayMember.user_id == user.id)
-        .with_for_update(key_share=True, of=Stay)
-    )
-    stays = result.all()
+    stays = await lock_member_stays(context, user)
     has_charges = exists().where(
         ServiceRequest.stay_id.in_(
             [stay.id for stay in stays if stay.current_status is StayStatus.ACTIVE]
@@ -49,4 +42,3 @@ async def erase_service_requests(context: Context, user: User) -> None:
             RequestNote.request_id.in_(select(ServiceRequest.id).where(names_user | quotes_user))
         )
     )
-    await unassign_open_requests(context, user.id)

@@ -10,6 +10,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from tamiu.catalog.models import ServiceCategory
 from tamiu.core.database import Base, Entity
 from tamiu.core.i18n import LocalizedText
+from tamiu.core.idempotency import IdempotentEntity
 from tamiu.media.models import PhotoReference
 
 
@@ -38,7 +39,7 @@ class AlertKind(StrEnum):
 OPEN_STATUSES = (RequestStatus.NEW, RequestStatus.ACCEPTED, RequestStatus.IN_PROGRESS)
 
 
-class ServiceRequest(Entity):
+class ServiceRequest(IdempotentEntity):
     """Guests can read every column, so staff-only text belongs in `RequestNote`."""
 
     __tablename__ = "service_requests"
@@ -60,9 +61,6 @@ class ServiceRequest(Entity):
     # Null for a manual request for an empty room.
     stay_id: Mapped[UUID | None] = mapped_column(ForeignKey("stays.id"))
     created_by: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    client_id: Mapped[UUID]
-    # Tells a replay of `client_id` from its reuse with another body.
-    body_hash: Mapped[str] = mapped_column(server_default="")
     # Raised by every change, so that clients can discard a late event.
     version: Mapped[int] = mapped_column(server_default="1")
 

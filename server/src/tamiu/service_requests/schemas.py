@@ -62,6 +62,19 @@ class ManualRequestInput(OrderInput):
     stay_id: UUID | None = None
     room: Room | None = None
 
+    @field_validator("channel")
+    @classmethod
+    def reject_app_channel(cls, channel: RequestChannel) -> RequestChannel:
+        # Analytics and account deletion read `app` as "written by the guest who created it".
+        if channel is RequestChannel.APP:
+            raise InvalidValueError(
+                LocalizedText(
+                    en="Choose how this request reached you.",
+                    id="Pilih cara permintaan ini diterima.",
+                )
+            )
+        return channel
+
 
 class TransitionInput(ApiModel):
     status: RequestStatus

@@ -1,21 +1,10 @@
-import secrets
-
 from sqlalchemy.dialects.postgresql import insert
 
 from tamiu.context import Context
+from tamiu.core.codes import generate_code
 from tamiu.stays.models import IssuedStayCode
 
-# Omits 0, O, 1, I and L, which are easy to confuse.
-CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
 CODE_LENGTH = 6
-
-
-def normalize_code(typed_code: str) -> str:
-    return "".join(character for character in typed_code.upper() if character.isalnum())
-
-
-def generate_code() -> str:
-    return "".join(secrets.choice(CODE_ALPHABET) for _ in range(CODE_LENGTH))
 
 
 async def issue_code(context: Context) -> str:
@@ -23,7 +12,7 @@ async def issue_code(context: Context) -> str:
     while True:
         code = await context.db.scalar(
             insert(IssuedStayCode)
-            .values(code=generate_code())
+            .values(code=generate_code(CODE_LENGTH))
             .on_conflict_do_nothing()
             .returning(IssuedStayCode.code)
         )

@@ -3,17 +3,20 @@
 from datetime import time
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, DateTime, cast, func, or_, select
+from sqlalchemy import ColumnElement, DateTime, cast, func, select
 
 from tamiu.context import Context
 from tamiu.core.clock import WITA, combine_wita, get_now, get_wita_date
+from tamiu.core.codes import normalize_code
 from tamiu.core.errors import InvalidFieldsError
 from tamiu.core.i18n import LocalizedText, format_wita_time
+from tamiu.core.messages import TIME_IN_PAST
 from tamiu.core.pagination import Page, SortKey, build_page, paginate
+from tamiu.core.search import match_words
 from tamiu.notifications.service import NotificationContent, notify_users
 from tamiu.properties.models import Property
 from tamiu.stays.access import select_member_ids
-from tamiu.stays.codes import issue_code, normalize_code
+from tamiu.stays.codes import issue_code
 from tamiu.stays.errors import RoomOverlapError, StayEndedError
 from tamiu.stays.models import CHECKOUT_TIME, Stay, StayStatus
 from tamiu.stays.replies import build_stay_replies, emit_stay_changed
@@ -32,12 +35,8 @@ def match_status(status: StayStatus) -> ColumnElement[bool]:
 
 
 def match_search(search: str) -> ColumnElement[bool]:
-    return or_(
-        Stay.room.icontains(normalize_room(search), autoescape=True),
-        Stay.room_name.icontains(search, autoescape=True),
-        Stay.guest_name.icontains(search, autoescape=True),
-        Stay.code == normalize_code(search),
-    )
+    has_words = match_words(normalize_room(search), Stay.room, Stay.room_name, Stay.guest_name)
+    return has_words | (Stay.code == normalize_code(search))
 
 
 async def list_stays(context: Context, property_id: UUID, query: StayListQuery) -> Page[StayReply]:
@@ -90,8 +89,7 @@ async def set_checkout_time(context: Context, stay: Stay, time_of_day: time) -> 
     require_editable(stay)
     end_at = combine_wita(stay.check_out, time_of_day)
     if end_at <= get_now():
-        message = LocalizedText(en="This time has already passed.", id="Waktu ini sudah lewat.")
-        raise InvalidFieldsError({"time": message})
+        raise InvalidFieldsError({"time": TIME_IN_PAST})
     stay.scheduled_end_at = end_at
     reschedule_stay(context, stay)
     await notify_members(

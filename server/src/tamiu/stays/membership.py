@@ -7,7 +7,6 @@ from sqlalchemy import delete, select
 
 from tamiu.access.caller import Caller
 from tamiu.access.revocation import disconnect_sockets
-from tamiu.accounts.models import User
 from tamiu.context import Context
 from tamiu.core.errors import ForbiddenError, NotFoundError
 from tamiu.core.i18n import LocalizedText
@@ -144,21 +143,3 @@ async def delete_membership(context: Context, stay: Stay, user_id: UUID) -> None
         )
     emit_stay_changed(context, stay)
     disconnect_sockets(context, user_id)
-
-
-async def erase_stay_memberships(context: Context, user: User) -> None:
-    stays = await context.db.scalars(
-        select(Stay)
-        .join(StayMember)
-        .where(StayMember.user_id == user.id)
-        .with_for_update(key_share=True, of=Stay)
-    )
-    for stay in stays.all():
-        if is_named_guest(stay, user):
-            stay.guest_name = ""
-        await delete_membership(context, stay, user.id)
-
-
-def is_named_guest(stay: Stay, user: User) -> bool:
-    """The person on the booking is usually the first to join, but a relative can be faster."""
-    return stay.guest_user_id == user.id or stay.guest_name.casefold() == user.name.casefold()

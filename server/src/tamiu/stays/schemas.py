@@ -5,12 +5,13 @@ from uuid import UUID
 
 from pydantic import AfterValidator, StrictBool, ValidationInfo, field_validator
 
+from tamiu.core.codes import normalize_code
 from tamiu.core.i18n import LocalizedText
 from tamiu.core.pagination import PageQuery
 from tamiu.core.schemas import ApiModel, InvalidValueError, Name, PlainDate, TextLimits, TimeOfDay
+from tamiu.core.search import SearchText
 from tamiu.media.schemas import PhotoReply
 from tamiu.properties.models import PropertyType
-from tamiu.stays.codes import normalize_code
 from tamiu.stays.models import CHECKOUT_TIME, StayStatus
 
 MAX_NIGHTS = 366
@@ -77,7 +78,7 @@ class StayCodeInput(ApiModel):
 class StayListQuery(PageQuery):
     status: StayStatus | None = None
     # Matches the room, the room name, the guest name or the code.
-    search: Annotated[str, TextLimits(80)] = ""
+    search: SearchText = ""
 
 
 class StayMemberReply(ApiModel):

@@ -12,7 +12,7 @@ from tamiu.context import Context
 from tamiu.core.errors import NotFoundError
 from tamiu.invitations.models import Invitation, TeamRole
 from tamiu.invitations.schemas import InvitationReply
-from tamiu.invitations.sending import IS_OPEN, revoke_sent_invitations
+from tamiu.invitations.sending import IS_OPEN, revoke_received_invitation, revoke_sent_invitations
 from tamiu.properties.models import Property, StaffMembership, StaffRole
 from tamiu.properties.recipients import select_manager_ids
 from tamiu.teams.errors import LastAgentError, LastManagerError
@@ -81,6 +81,7 @@ async def set_staff_role(
     if role is StaffRole.STAFF:
         await refuse_if_last_manager(context, property_id, user_id)
         await revoke_sent_invitations(context, user_id, property_id)
+        await revoke_received_invitation(context, user_id, property_id)
     membership.role = role
     disconnect_sockets(context, user_id)
 
@@ -92,8 +93,7 @@ async def refuse_if_last_manager(context: Context, property_id: UUID, user_id: U
     )
     if list(manager_ids) == [user_id]:
         partner = await context.db.get_one(Property, property_id)
-        if partner.active:
-            raise LastManagerError(partner.name)
+        raise LastManagerError(partner.name)
 
 
 async def refuse_if_last_agent(context: Context, user_id: UUID) -> None:

@@ -23,7 +23,7 @@ class TrainingModule(Entity):
     __tablename__ = "training_modules"
 
     # Set on the guides that ship with Tamiu, so that an import adds each once.
-    reference_key: Mapped[str | None] = mapped_column(unique=True)
+    import_key: Mapped[str | None] = mapped_column(unique=True)
     title: Mapped[LocalizedText]
     kind: Mapped[ModuleKind]
     criterion: Mapped[str] = mapped_column(ForeignKey(Criterion.key))

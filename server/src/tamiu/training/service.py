@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, delete, func, select
+from sqlalchemy import Select, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from tamiu.access.caller import Caller
@@ -13,6 +13,7 @@ from tamiu.core.clock import get_now
 from tamiu.core.errors import ForbiddenError, InvalidFieldsError, NotFoundError
 from tamiu.core.i18n import LocalizedText
 from tamiu.core.routing import API_PREFIX
+from tamiu.core.rows import get_row
 from tamiu.properties.models import StaffMembership
 from tamiu.training.models import ModuleKind, TrainingModule, TrainingProgress, TrainingVideo
 from tamiu.training.schemas import MemberProgressReply, TrainingModuleInput, TrainingModuleReply
@@ -98,9 +99,7 @@ async def create_module(context: Context, changes: TrainingModuleInput) -> Train
 async def update_module(
     context: Context, caller: Caller, module_id: UUID, changes: TrainingModuleInput
 ) -> TrainingModuleReply:
-    module = await context.db.get(TrainingModule, module_id)
-    if module is None:
-        raise NotFoundError
+    module = await get_row(context.db, TrainingModule, module_id)
     await save_module(context, module, changes)
     return await get_module(context, caller, module_id)
 
@@ -134,7 +133,3 @@ async def list_team_progress(context: Context, property_id: UUID) -> list[Member
         )
         for user_id, name, role, module_ids in rows
     ]
-
-
-async def erase_training_progress(context: Context, user: User) -> None:
-    await context.db.execute(delete(TrainingProgress).where(TrainingProgress.user_id == user.id))

@@ -4,6 +4,7 @@ from uuid import UUID
 from pydantic import ValidationInfo, field_validator
 
 from tamiu.core.i18n import LocalizedText
+from tamiu.core.messages import END_BEFORE_START
 from tamiu.core.schemas import (
     ApiModel,
     Instant,
@@ -24,11 +25,7 @@ class ServiceClosureInput(ApiModel):
     @classmethod
     def require_end_after_start(cls, value: datetime, info: ValidationInfo) -> datetime:
         if "start_at" in info.data and value <= info.data["start_at"]:
-            raise InvalidValueError(
-                LocalizedText(
-                    en="The end must be after the start.", id="Waktu selesai harus setelah mulai."
-                )
-            )
+            raise InvalidValueError(END_BEFORE_START)
         return value
 
 

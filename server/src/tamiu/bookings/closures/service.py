@@ -2,15 +2,16 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, insert, select, update
+from sqlalchemy import bindparam, select
 
 from tamiu.access.caller import Caller
 from tamiu.bookings.closures.models import ServiceClosure
 from tamiu.bookings.closures.schemas import ServiceClosureInput, ServiceClosureReply
 from tamiu.context import Context
 from tamiu.core.clock import get_now
-from tamiu.core.errors import InvalidFieldsError, NotFoundError
+from tamiu.core.errors import InvalidFieldsError
 from tamiu.core.i18n import Locale, LocalizedText, format_wita_date_time
+from tamiu.core.rows import get_row, save_row
 
 Period = tuple[datetime, datetime]
 
@@ -50,21 +51,11 @@ async def list_closures(context: Context, caller: Caller) -> list[ServiceClosure
 
 
 async def create_closure(context: Context, body: ServiceClosureInput) -> ServiceClosureReply:
-    closure = await context.db.scalar(
-        insert(ServiceClosure).values(dict(body)).returning(ServiceClosure)
-    )
-    return ServiceClosureReply.model_validate(closure)
+    return ServiceClosureReply.model_validate(await save_row(context.db, ServiceClosure(), body))
 
 
 async def update_closure(
     context: Context, closure_id: UUID, body: ServiceClosureInput
 ) -> ServiceClosureReply:
-    closure = await context.db.scalar(
-        update(ServiceClosure)
-        .where(ServiceClosure.id == closure_id)
-        .values(dict(body))
-        .returning(ServiceClosure)
-    )
-    if closure is None:
-        raise NotFoundError
-    return ServiceClosureReply.model_validate(closure)
+    closure = await get_row(context.db, ServiceClosure, closure_id)
+    return ServiceClosureReply.model_validate(await save_row(context.db, closure, body))

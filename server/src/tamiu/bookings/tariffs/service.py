@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import insert, select, update
+from sqlalchemy import select
 
 from tamiu.access.caller import Caller
 from tamiu.bookings.tariffs.models import Tariff, TransferZone
@@ -11,7 +11,7 @@ from tamiu.bookings.tariffs.schemas import (
     TransferZoneReply,
 )
 from tamiu.context import Context
-from tamiu.core.errors import NotFoundError
+from tamiu.core.rows import get_row, save_row
 
 
 async def list_tariffs(context: Context, caller: Caller) -> list[TariffReply]:
@@ -22,17 +22,12 @@ async def list_tariffs(context: Context, caller: Caller) -> list[TariffReply]:
 
 
 async def create_tariff(context: Context, body: TariffInput) -> TariffReply:
-    tariff = await context.db.scalar(insert(Tariff).values(dict(body)).returning(Tariff))
-    return TariffReply.model_validate(tariff)
+    return TariffReply.model_validate(await save_row(context.db, Tariff(), body))
 
 
 async def update_tariff(context: Context, tariff_id: UUID, body: TariffInput) -> TariffReply:
-    tariff = await context.db.scalar(
-        update(Tariff).where(Tariff.id == tariff_id).values(dict(body)).returning(Tariff)
-    )
-    if tariff is None:
-        raise NotFoundError
-    return TariffReply.model_validate(tariff)
+    tariff = await get_row(context.db, Tariff, tariff_id)
+    return TariffReply.model_validate(await save_row(context.db, tariff, body))
 
 
 async def list_zones(context: Context) -> list[TransferZoneReply]:
@@ -41,19 +36,11 @@ async def list_zones(context: Context) -> list[TransferZoneReply]:
 
 
 async def create_zone(context: Context, body: TransferZoneInput) -> TransferZoneReply:
-    zone = await context.db.scalar(insert(TransferZone).values(dict(body)).returning(TransferZone))
-    return TransferZoneReply.model_validate(zone)
+    return TransferZoneReply.model_validate(await save_row(context.db, TransferZone(), body))
 
 
 async def update_zone(
     context: Context, zone_id: UUID, body: TransferZoneInput
 ) -> TransferZoneReply:
-    zone = await context.db.scalar(
-        update(TransferZone)
-        .where(TransferZone.id == zone_id)
-        .values(dict(body))
-        .returning(TransferZone)
-    )
-    if zone is None:
-        raise NotFoundError
-    return TransferZoneReply.model_validate(zone)
+    zone = await get_row(context.db, TransferZone, zone_id)
+    return TransferZoneReply.model_validate(await save_row(context.db, zone, body))

@@ -8,13 +8,14 @@ from tamiu.access.caller import Caller
 from tamiu.access.revocation import disconnect_sockets
 from tamiu.accounts.models import User
 from tamiu.chat.workflow import unassign_threads
+from tamiu.consultations.service import unassign_consultations
 from tamiu.context import Context
 from tamiu.core.errors import NotFoundError
+from tamiu.core.rows import get_row
 from tamiu.invitations import sending
 from tamiu.invitations.models import Invitation, TeamRole
-from tamiu.partners.service import get_property
-from tamiu.properties.models import StaffMembership
-from tamiu.properties.recipients import select_staff_ids
+from tamiu.notifications.inbox import delete_property_notifications
+from tamiu.properties.models import Property, StaffMembership
 from tamiu.service_requests.assignment import unassign_open_requests
 from tamiu.teams.service import get_active_membership, refuse_if_last_agent, refuse_if_last_manager
 
@@ -36,6 +37,7 @@ async def end_membership(context: Context, membership: StaffMembership) -> None:
     await unassign_open_requests(context, user_id, property_id)
     await sending.revoke_sent_invitations(context, user_id, property_id)
     await sending.revoke_received_invitation(context, user_id, property_id)
+    await delete_property_notifications(context, user_id, property_id)
     disconnect_sockets(context, user_id)
 
 
@@ -46,28 +48,34 @@ async def deactivate_agent(context: Context, user_id: UUID) -> None:
     await refuse_if_last_agent(context, user_id)
     user.is_agent = False
     await unassign_threads(context, user_id)
+    await unassign_consultations(context, user_id)
     await sending.revoke_sent_invitations(context, user_id)
     disconnect_sockets(context, user_id)
 
 
 async def set_property_active(context: Context, property_id: UUID, *, active: bool) -> None:
     """Memberships and stays are kept, so that reactivation restores them."""
-    partner = await get_property(context, property_id)
+    partner = await get_row(context.db, Property, property_id)
     partner.active = active
     if not active:
         await context.db.execute(
             delete(Invitation).where(sending.IS_OPEN, Invitation.property_id == property_id)
         )
-    disconnect_sockets(context, *await context.db.scalars(select_staff_ids(property_id)))
+    member_ids = await context.db.scalars(
+        select(StaffMembership.user_id).filter_by(property_id=property_id, active=True)
+    )
+    disconnect_sockets(context, *member_ids)
 
 
 async def end_all_roles(context: Context, user: User) -> None:
     """The step of account deletion that refuses the last manager and the last agent."""
     memberships = await context.db.scalars(
-        select(StaffMembership).filter_by(user_id=user.id, active=True)
+        select(StaffMembership)
+        .filter_by(user_id=user.id, active=True)
+        # Concurrent deletions then lock the properties' managers in the same order.
+        .order_by(StaffMembership.property_id)
     )
     for membership in memberships:
         await end_membership(context, membership)
     if user.is_agent:
         await deactivate_agent(context, user.id)
-    await sending.erase_invitations(context, user)

@@ -6,16 +6,17 @@ from tamiu.access.caller import Caller
 from tamiu.accounts.models import User
 from tamiu.accounts.sessions import revoke_all_sessions
 from tamiu.bookings.erasure import erase_bookings
-from tamiu.chat.deletion import erase_chat_data
-from tamiu.consultations.service import erase_consultation_notes
+from tamiu.chat.erasure import erase_chat_data
+from tamiu.consultations.erasure import erase_consultation_notes
 from tamiu.context import Context
+from tamiu.invitations.erasure import erase_invitations
 from tamiu.media.models import Photo
 from tamiu.media.service import delete_unreferenced_photos
-from tamiu.notifications.inbox import erase_notifications
-from tamiu.ratings.service import anonymize_ratings
+from tamiu.notifications.erasure import erase_notifications
+from tamiu.ratings.erasure import erase_ratings
 from tamiu.service_requests.erasure import erase_service_requests
-from tamiu.stays.membership import erase_stay_memberships
-from tamiu.training.service import erase_training_progress
+from tamiu.stays.erasure import erase_stay_memberships
+from tamiu.training.erasure import erase_training_progress
 from tamiu.use_cases.deactivation.service import end_all_roles
 
 DeletionStep = Callable[[Context, User], Awaitable[None]]
@@ -23,8 +24,9 @@ DeletionStep = Callable[[Context, User], Awaitable[None]]
 # Run in order, in one transaction: a step refuses the deletion by raising a `ConflictError`.
 DELETION_STEPS: list[DeletionStep] = [
     end_all_roles,
+    erase_invitations,
     erase_service_requests,
-    anonymize_ratings,
+    erase_ratings,
     erase_stay_memberships,
     erase_chat_data,
     erase_bookings,

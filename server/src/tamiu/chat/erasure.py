@@ -13,6 +13,6 @@ async def erase_chat_data(context: Context, user: User) -> None:
     await context.db.execute(delete(ChatThread).where(ChatThread.id == user.id))
     own_messages = update(Message).where(Message.sender_id == user.id)
     await context.db.execute(
-        own_messages.values(photo_id=None, lat=None, lng=None, location_source=None)
+        own_messages.values(photo_id=None, lat=None, lng=None, location_source=None, body_hash="")
     )
     await context.db.execute(own_messages.where(Message.side == ChatSide.GUEST).values(body=""))
