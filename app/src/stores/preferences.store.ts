@@ -11,13 +11,14 @@ interface PreferencesState {
   /** Null follows the phone's language. */
   language: Language | null;
   appearance: Appearance;
+  hasPromptedForNotifications: boolean;
 }
 
 export const usePreferencesStore = createPersistedStore<PreferencesState>({
   name: 'preferences',
   scope: 'device',
   version: 1,
-  initialState: { language: null, appearance: 'system' },
+  initialState: { language: null, appearance: 'system', hasPromptedForNotifications: false },
 });
 
 export function applyLanguage(): void {
@@ -28,6 +29,10 @@ export function applyLanguage(): void {
 export function setLanguage(language: Language): void {
   usePreferencesStore.setState({ language });
   applyLanguage();
+}
+
+export function recordNotificationPrompt(): void {
+  usePreferencesStore.setState({ hasPromptedForNotifications: true });
 }
 
 export function setAppearance(appearance: Appearance): void {

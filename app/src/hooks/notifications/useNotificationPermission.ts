@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useProfile } from '@/hooks/account/useProfile';
 import { useDevice } from '@/hooks/useDevice';
 import { queryClient } from '@/services/cache/query-client';
+import { recordNotificationPrompt, usePreferencesStore } from '@/stores/preferences.store';
 
 const PERMISSION_KEY = ['notificationPermission'];
 
@@ -23,12 +24,17 @@ export function useNotificationPermission() {
   return { status, requestPermission };
 }
 
-/** Shows the system's prompt to a signed-in user who has never answered it. */
+/** Shows the system's prompt once on this phone, after a sign-in. */
 export function useNotificationPermissionPrompt(): void {
   const { pushEnabled } = useProfile();
   const { status, requestPermission } = useNotificationPermission();
+  const hasPrompted = usePreferencesStore((state) => state.hasPromptedForNotifications);
+  // Android 13 and later report `denied`, not `undetermined`, before the first prompt.
+  const canPrompt = status === 'undetermined' || status === 'denied';
 
   useEffect(() => {
-    if (pushEnabled && status === 'undetermined') requestPermission();
-  }, [pushEnabled, status, requestPermission]);
+    if (!pushEnabled || !canPrompt || hasPrompted) return;
+    recordNotificationPrompt();
+    requestPermission();
+  }, [pushEnabled, canPrompt, hasPrompted, requestPermission]);
 }
