@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
-import { MapPinSheet } from '@/components/map/MapPinSheet';
+import { MapPinPicker } from '@/components/map/MapPinPicker';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
@@ -32,7 +33,7 @@ interface LocationSheetProps {
 
 /** Offers the property, the airport, a map pin and the nearest places. Mount it while it is open. */
 export function LocationSheet({ title, value, property, onSelect, onClose }: LocationSheetProps) {
-  const { t } = useTranslation('travel');
+  const { t } = useTranslation(['travel', 'map']);
   const [searchText, setSearchText] = useState('');
   const [isMapOpen, setIsMapOpen] = useState(false);
   const origin = property ?? value;
@@ -51,6 +52,28 @@ export function LocationSheet({ title, value, property, onSelect, onClose }: Loc
     onClose();
   }
 
+  function openMap() {
+    Keyboard.dismiss();
+    setIsMapOpen(true);
+  }
+
+  // One sheet holds both steps: when two stacked modals close at once, iOS dismisses only one.
+  if (isMapOpen) {
+    return (
+      <Sheet
+        isOpen
+        onClose={() => setIsMapOpen(false)}
+        title={title}
+        subtitle={t('map:pickerHint')}
+      >
+        <MapPinPicker
+          initialLocation={value}
+          onPick={(coordinates) => selectLocation(buildPinLocation(coordinates))}
+        />
+      </Sheet>
+    );
+  }
+
   return (
     <Sheet isOpen onClose={onClose} title={title}>
       <SearchField
@@ -67,7 +90,7 @@ export function LocationSheet({ title, value, property, onSelect, onClose }: Loc
             onPress={() => selectLocation(location)}
           />
         ))}
-        <ListRow icon="map" title={t('locations.pickOnMap')} onPress={() => setIsMapOpen(true)} />
+        <ListRow icon="map" title={t('locations.pickOnMap')} onPress={openMap} />
       </ListGroup>
       {places.length > 0 && (
         <ListGroup>
@@ -87,14 +110,6 @@ export function LocationSheet({ title, value, property, onSelect, onClose }: Loc
           {t('locations.noMatches')}
         </Text>
       )}
-      {/* Nested, because iOS presents a second modal only from inside the first. */}
-      <MapPinSheet
-        isOpen={isMapOpen}
-        onClose={() => setIsMapOpen(false)}
-        title={title}
-        initialLocation={value}
-        onPick={(coordinates) => selectLocation(buildPinLocation(coordinates))}
-      />
     </Sheet>
   );
 }
