@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 
 import type { BookingStage } from '@/constants/bookings';
 import { i18n, localizeText } from '@/i18n';

@@ -1,7 +1,11 @@
-import { addDays, differenceInCalendarDays, format, parseISO } from 'date-fns';
 import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { id } from 'date-fns/locale/id';
+import { parseISO } from 'date-fns/parseISO';
 
 import { getLanguage, i18n } from '@/i18n';
 
@@ -14,21 +18,20 @@ export const TIME_ZONE_LABEL = 'WITA';
 const LOCALES = { en: enUS, id };
 const PLAIN_DATE = /^\d{4}-\d{2}-\d{2}$/;
 const PLAIN_DATE_PATTERN = 'yyyy-MM-dd';
-// date-fns-tz shifts a clock time that falls in the phone's own daylight-saving gap; Intl does not.
-const TIME_FORMAT = new Intl.DateTimeFormat('en-GB', {
-  timeZone: TIME_ZONE,
-  timeStyle: 'short',
-});
+// WITA has no daylight saving. A fixed offset needs no `Intl`, which Hermes hands to the system,
+// where the result depends on the platform and on the phone's 12-hour setting.
+const UTC_OFFSET_HOURS = 8;
+const UTC_OFFSET = `+0${UTC_OFFSET_HOURS}:00`;
 
 /** The WITA calendar day of `value`, as "2027-01-09". */
 export function toPlainDate(value: DateInput): string {
   if (typeof value === 'string' && PLAIN_DATE.test(value)) return value;
-  return formatInTimeZone(value, TIME_ZONE, PLAIN_DATE_PATTERN);
+  return formatInTimeZone(value, UTC_OFFSET, PLAIN_DATE_PATTERN);
 }
 
 /** The instant at which WITA clocks show `time` ("07:00") on `plainDate`. */
 export function toInstant(plainDate: string, time = '00:00'): Date {
-  return fromZonedTime(`${plainDate}T${time}`, TIME_ZONE);
+  return fromZonedTime(`${plainDate}T${time}`, UTC_OFFSET);
 }
 
 export function addPlainDays(plainDate: string, dayCount: number): string {
@@ -71,7 +74,8 @@ export function formatDateRange(start: DateInput, end: DateInput): string {
 
 /** "19:00", in WITA. */
 export function formatTime(value: DateInput): string {
-  return TIME_FORMAT.format(new Date(value));
+  // `formatInTimeZone` would shift a time that falls in the phone's own daylight-saving gap.
+  return addHours(value, UTC_OFFSET_HOURS).toISOString().slice(11, 16);
 }
 
 /** "19:00 WITA". */

@@ -1,4 +1,4 @@
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 
 import { i18n } from '@/i18n';
