@@ -11,6 +11,7 @@ import {
   ROOT_DIRECTORY,
   SERVER_DIRECTORY,
 } from './lib/commands';
+import { copyMapWorker } from './lib/mapWorker';
 import { requireFreePort, requireServerPackages } from './lib/prerequisites';
 
 const API_PORT = Number(process.env.PORT ?? 8000);
@@ -81,6 +82,7 @@ async function startDevelopment(isPhone: boolean): Promise<void> {
     startExpo(['--dev-client'], APP_DIRECTORY, { API_URL: apiUrl });
     return;
   }
+  copyMapWorker();
   const previewUrl = `http://localhost:${APP_PORT}`;
   const metro = startExpo(['--localhost'], PREVIEW_DIRECTORY, {
     ...EXPO_OFFLINE_ENV,

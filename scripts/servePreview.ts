@@ -5,6 +5,7 @@ import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 
 import { EXPO_OFFLINE_ENV, PREVIEW_DIRECTORY, runCommand } from './lib/commands';
+import { copyMapWorker } from './lib/mapWorker';
 
 const OUTPUT_DIRECTORY = path.join(PREVIEW_DIRECTORY, 'dist');
 // A browser detects the type of images, fonts and audio itself.
@@ -23,6 +24,7 @@ function resolveFile(requestUrl = '/'): string {
 }
 
 if (!process.env.REUSE_EXPORT) {
+  copyMapWorker();
   runCommand('expo', ['export', '-p', 'web', '--no-minify'], PREVIEW_DIRECTORY, EXPO_OFFLINE_ENV);
 }
 

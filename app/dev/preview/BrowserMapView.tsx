@@ -13,7 +13,7 @@ import {
 } from '@/services/map/projection';
 import type { MapMarker, MapViewProps } from '@/services/map/types';
 
-// A link in public/ serves the package's worker file.
+// scripts/lib/mapWorker.ts copies this file to public/.
 setWorkerUrl('/maplibre-gl-worker.mjs');
 
 function BrowserMarker({ map, location, offset, content, onPress }: MapMarker & { map: Map }) {
