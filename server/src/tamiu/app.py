@@ -12,6 +12,7 @@ from starlette.types import ASGIApp
 from tamiu import registry
 from tamiu.access.sockets import SocketGateway
 from tamiu.context import Runtime
+from tamiu.core.cache_control import NoStoreMiddleware
 from tamiu.core.error_handlers import BodyTooLargeMiddleware, add_error_handlers
 from tamiu.core.errors import ErrorReply
 from tamiu.core.logs import RequestLogMiddleware
@@ -71,7 +72,7 @@ def create_app(runtime: Runtime, extra_routers: Sequence[APIRouter] = ()) -> ASG
         api.include_router(router)
     SocketGateway(runtime).add_handlers(registry.CLIENT_SOCKET_EVENTS)
 
-    app: ASGIApp = RequestLogMiddleware(BodyTooLargeMiddleware(api))
+    app: ASGIApp = RequestLogMiddleware(NoStoreMiddleware(BodyTooLargeMiddleware(api)))
     if origin_pattern := runtime.settings.browser_origin_pattern:
         app = CORSMiddleware(
             app,

@@ -1,0 +1,6 @@
+async def test_personal_reply_is_not_stored_by_http_caches(guest):
+    assert (await guest.client.get("/me")).headers["cache-control"] == "no-store"
+
+
+async def test_route_keeps_its_own_cache_control(guest):
+    assert (await guest.client.get("/places")).headers["cache-control"] == "private, no-cache"
