@@ -2,8 +2,9 @@ import type { ExpoConfig } from 'expo/config';
 
 const BRAND_COLOR = '#157575';
 const CAMERA_TEXT =
-  'Tamiu uses the camera to scan your stay code and to take photos that you send.';
-const PHOTOS_TEXT = 'Tamiu uses the photos that you choose for chat messages and repair requests.';
+  'Tamiu uses the camera to scan stay and invitation codes and to take photos that you send.';
+const PHOTOS_TEXT =
+  'Tamiu uploads only the photos and videos that you choose, such as for a chat or a repair request.';
 const LOCATION_TEXT =
   'Tamiu uses your location to show places near you and, when you ask, to share it with support.';
 
