@@ -1,10 +1,13 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { APP_NAME } from '@/constants/app';
 import { useUserId } from '@/hooks/account/useProfile';
 import { useWorkspace } from '@/hooks/account/useWorkspace';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Role } from '@/stores/workspace.store';
 import { getNavigationTheme, useActiveColorScheme } from '@/theme';
 
@@ -23,6 +26,13 @@ const SIGNED_IN_SCREENS: Screens = {
   ...registry.publicScreens,
 };
 const SIGNED_OUT_SCREENS: Screens = { ...registry.signedOutScreens, ...registry.publicScreens };
+
+/** Announces once what the offline banner shows on every screen. */
+function OfflineAnnouncement() {
+  const { t } = useTranslation('ui');
+  useAnnouncement(useIsOnline() ? null : t('offline'));
+  return null;
+}
 
 function SessionNavigator({ isSignedIn, role }: { isSignedIn: boolean; role: Role }) {
   const colorScheme = useActiveColorScheme();
@@ -51,6 +61,7 @@ function SessionNavigator({ isSignedIn, role }: { isSignedIn: boolean; role: Rol
           ),
         )}
       </Stack.Navigator>
+      <OfflineAnnouncement />
     </NavigationContainer>
   );
 }

@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { Text } from '@/components/ui/Text';
 import { STAGE_APPEARANCES } from '@/constants/bookings';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useNow } from '@/hooks/useNow';
 import type { Booking } from '@/services/queries/bookings';
 import { findLastEvent, formatGuestName, getBookingStage } from '@/utils/bookings';
@@ -19,6 +20,7 @@ export function BookingStageCard({ booking, isAgent }: BookingStageCardProps) {
   const stage = getBookingStage(booking, useNow());
   const reasonKind = stage === 'paymentFailed' ? 'payment_failed' : 'cancelled';
   const reason = findLastEvent(booking, reasonKind)?.reason;
+  useAnnouncement(t(`stages.${stage}`));
 
   return (
     <Card>

@@ -4,6 +4,7 @@ import { XStack, YStack } from 'tamagui';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconLabel } from '@/components/ui/IconLabel';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { UnsentMessage } from '@/services/outbox/commands/send-message';
 import { getEntryPhotoUri } from '@/services/outbox/entries';
 import { removeEntry, retryEntry } from '@/services/outbox/outbox';
@@ -16,6 +17,8 @@ import { Bubble } from './Bubble';
 export function UnsentMessageRow({ entry }: { entry: UnsentMessage }) {
   const { t } = useTranslation(['chat', 'common']);
   const { clientId, payload, refusal } = entry;
+  const refusalText = refusal && `${t('common:notSent')}. ${refusal.message}`;
+  useAnnouncement(refusalText);
 
   function moveToComposer() {
     appendToDraft(payload.threadId, { body: payload.body, translations: payload.translations });
@@ -41,12 +44,8 @@ export function UnsentMessageRow({ entry }: { entry: UnsentMessage }) {
         />
       </XStack>
       <XStack aria-live="polite" paddingHorizontal="$xs" justifyContent="flex-end">
-        {refusal ? (
-          <IconLabel
-            icon="error"
-            color="$danger"
-            label={`${t('common:notSent')}. ${refusal.message}`}
-          />
+        {refusalText ? (
+          <IconLabel icon="error" color="$danger" label={refusalText} />
         ) : (
           <IconLabel icon="schedule" label={t('common:sending')} />
         )}

@@ -4,6 +4,7 @@ import { XStack, YStack } from 'tamagui';
 
 import { IconLabel } from '@/components/ui/IconLabel';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface FieldLayoutProps {
   label: string;
@@ -25,6 +26,7 @@ export function Field({
   children,
 }: FieldLayoutProps) {
   const { t } = useTranslation('ui');
+  useAnnouncement(errorMessage && `${label}: ${errorMessage}`);
   return (
     <YStack gap="$sm">
       <XStack gap="$md" alignItems="center" justifyContent="space-between">

@@ -4,6 +4,7 @@ import { XStack, YStack } from 'tamagui';
 import { Card } from '@/components/ui/Card';
 import { ProgressSegments } from '@/components/ui/ProgressSegments';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useNow } from '@/hooks/useNow';
 import { countDays, formatRelativeDay, formatTime, TIME_ZONE_LABEL } from '@/utils/dates';
 import type { RequestContent } from '@/utils/service-requests';
@@ -38,6 +39,7 @@ interface RequestProgressCardProps {
 
 export function RequestProgressCard({ content, progress }: RequestProgressCardProps) {
   const isStopped = progress.filledSegments === 0;
+  useAnnouncement(`${progress.headline}. ${progress.message}`);
   return (
     <Card
       padding="$xl"

@@ -4,6 +4,7 @@ import { XStack, YStack } from 'tamagui';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useDevice } from '@/hooks/useDevice';
 
 const STAR_COUNTS = [1, 2, 3, 4, 5];
@@ -20,6 +21,7 @@ export function StarInput({ value, onChange, errorMessage }: StarInputProps) {
   const { t } = useTranslation('requests');
   const { haptics } = useDevice();
   const starLabel = STAR_LABELS[value - 1];
+  useAnnouncement(errorMessage);
 
   function chooseStars(count: number) {
     haptics.triggerHaptic('selection');

@@ -8,11 +8,13 @@ import { IconLabel } from '@/components/ui/IconLabel';
 import { QrScannerSheet } from '@/components/ui/QrScannerSheet';
 import { Text } from '@/components/ui/Text';
 import type { JoinFlow } from '@/hooks/stays/useJoinFlow';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { parseStayCode } from '@/utils/stays';
 
 export function StayCodeEntry({ flow }: { flow: JoinFlow }) {
   const { t } = useTranslation('stay');
   const [scannerState, setScannerState] = useState<'closed' | 'open' | 'unrecognized'>('closed');
+  useAnnouncement(flow.errorMessage);
 
   function handleScan(text: string) {
     const scannedCode = parseStayCode(text);

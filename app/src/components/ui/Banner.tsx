@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { XStack, YStack } from 'tamagui';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { tones, type Tone } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -17,6 +18,7 @@ interface BannerProps {
 export function Banner({ message, title, tone = 'warning', icon, action }: BannerProps) {
   const { fill, foreground } = tones[tone];
   const isError = tone === 'danger';
+  useAnnouncement(isError ? message : null);
   return (
     <XStack
       role={isError ? 'alert' : 'status'}

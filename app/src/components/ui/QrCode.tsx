@@ -14,6 +14,7 @@ export function QrCode({ value, label }: QrCodeProps) {
   const palette = usePalette();
   return (
     <YStack
+      accessible
       role="img"
       aria-label={label}
       alignSelf="center"

@@ -46,6 +46,7 @@ export function Sheet({ isOpen, onClose, title, subtitle, footer, children }: Sh
       >
         <Entrance rise={size.actionBar} style={styles.panel}>
           <YStack
+            onAccessibilityEscape={onClose}
             flexShrink={1}
             paddingBottom={Math.max(insets.bottom, space.lg)}
             borderTopLeftRadius="$sheet"

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { XStack, YStack } from 'tamagui';
 
+import { announceOnIos } from '@/hooks/useAnnouncement';
 import { discSize } from '@/theme';
 
 import { IconButton } from './IconButton';
@@ -29,6 +30,12 @@ export function Stepper({
   const { t } = useTranslation('ui');
   const isCompact = size === 'compact';
   const buttonSize = isCompact ? 'sm' : 'xl';
+
+  function changeValue(newValue: number) {
+    announceOnIos(String(newValue));
+    onChange(newValue);
+  }
+
   return (
     <XStack
       padding="$xs"
@@ -42,7 +49,7 @@ export function Stepper({
         color="$accent"
         size={buttonSize}
         disabled={value <= min}
-        onPress={() => onChange(Math.max(min, value - step))}
+        onPress={() => changeValue(Math.max(min, value - step))}
       />
       <YStack flexGrow={1} minWidth={discSize.sm}>
         <Text aria-live="polite" variant={isCompact ? 'rowTitle' : 'heading'} textAlign="center">
@@ -56,7 +63,7 @@ export function Stepper({
         color={isCompact ? undefined : '$accent'}
         size={buttonSize}
         disabled={value >= max}
-        onPress={() => onChange(Math.min(max, value + step))}
+        onPress={() => changeValue(Math.min(max, value + step))}
       />
     </XStack>
   );

@@ -27,5 +27,12 @@ export function Text({
   ...textProps
 }: TextProps) {
   const layoutStyle = { color: useColor(color), textAlign, flex, flexShrink };
-  return <NativeText {...textProps} style={[getTextStyle(variant), layoutStyle, style]} />;
+  return (
+    <NativeText
+      {...textProps}
+      // Unlike `View`, React Native's `Text` does not read `aria-live`.
+      accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
+      style={[getTextStyle(variant), layoutStyle, style]}
+    />
+  );
 }

@@ -45,7 +45,7 @@ function ScoreField({ control, criterion }: { control: AuditControl; criterion: 
         </YStack>
       </XStack>
       {fieldState.error?.message && (
-        <YStack role="alert">
+        <YStack role="alert" aria-live="polite">
           <IconLabel
             icon="error"
             variant="label"
