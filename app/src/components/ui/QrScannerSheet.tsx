@@ -1,7 +1,8 @@
+import { YStack } from '@tamagui/stacks';
+import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { YStack } from 'tamagui';
 
 import { useDevice } from '@/hooks/useDevice';
 import type { PermissionStatus } from '@/services/device/types';
@@ -25,6 +26,8 @@ function Scanner({ onScan }: Pick<QrScannerSheetProps, 'onScan'>) {
 
   useEffect(() => {
     void qrScanner.requestPermission().then(setPermission);
+    // Android keeps the app running while the user grants the permission in Settings.
+    return focusManager.subscribe(() => void qrScanner.getPermission().then(setPermission));
   }, [qrScanner]);
 
   if (permission === 'denied' || permission === 'blocked') {

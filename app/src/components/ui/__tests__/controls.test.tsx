@@ -1,5 +1,6 @@
 import { createFakeDevice } from '@dev/testing/fakeDevice';
 import { renderComponent } from '@dev/testing/renderComponent';
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
@@ -122,4 +123,13 @@ it('offers Settings when the camera permission is refused', async () => {
   renderComponent(<QrScannerSheet isOpen onClose={jest.fn()} onScan={jest.fn()} />, device);
   fireEvent.press(await screen.findByRole('button', { name: 'Open Settings' }));
   expect(device.links.openAppSettings).toHaveBeenCalled();
+});
+
+it('starts the scanner when the user returns from Settings with the permission', async () => {
+  const device = createFakeDevice();
+  jest.mocked(device.qrScanner.requestPermission).mockResolvedValue('blocked');
+  renderComponent(<QrScannerSheet isOpen onClose={jest.fn()} onScan={jest.fn()} />, device);
+  await screen.findByRole('button', { name: 'Open Settings' });
+  act(() => focusManager.setFocused(true));
+  expect(await screen.findByTestId('qr-scanner')).toBeOnTheScreen();
 });
