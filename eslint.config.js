@@ -26,6 +26,11 @@ const ALERT_IMPORT = {
   importNames: ['Alert'],
   message: 'Use the confirm sheet.',
 };
+// Metro does not tree-shake, so a package's index adds all of its modules to the bundle.
+const INDEX_IMPORTS = [
+  { name: 'date-fns', message: 'Import each function from date-fns/<name>.' },
+  { name: 'tamagui', message: 'Import from @tamagui/stacks or @tamagui/core.' },
+];
 
 function restrictImports(files, patterns) {
   return {
@@ -34,7 +39,10 @@ function restrictImports(files, patterns) {
     rules: {
       'no-restricted-imports': [
         'error',
-        { paths: [ALERT_IMPORT], patterns: [DEV_IMPORTS, PARENT_IMPORTS, ...patterns] },
+        {
+          paths: [ALERT_IMPORT, ...INDEX_IMPORTS],
+          patterns: [DEV_IMPORTS, PARENT_IMPORTS, ...patterns],
+        },
       ],
     },
   };

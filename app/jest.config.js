@@ -6,7 +6,6 @@ const TRANSFORMED_PACKAGES = [
   'expo',
   '@expo',
   '@sentry/react-native',
-  'tamagui',
   '@tamagui',
   '@shopify/flash-list',
   '@maplibre',

@@ -1,6 +1,6 @@
+import { TamaguiProvider } from '@tamagui/core';
 import { StatusBar } from 'expo-status-bar';
 import { createContext, useContext, type ReactNode } from 'react';
-import { TamaguiProvider } from 'tamagui';
 
 import { palettes, resolveColor, type ColorScheme, type ColorToken, type Palette } from './colors';
 import { tamaguiConfig } from './tamagui.config';

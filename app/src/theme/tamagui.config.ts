@@ -1,4 +1,4 @@
-import { createFont, createTamagui, createTokens } from 'tamagui';
+import { createFont, createTamagui, createTokens } from '@tamagui/core';
 
 import { palettes, type Palette } from './colors';
 import { radius, size, space } from './tokens';
@@ -40,7 +40,7 @@ export const tamaguiConfig = createTamagui({
 
 type AppTamaguiConfig = typeof tamaguiConfig;
 
-declare module 'tamagui' {
+declare module '@tamagui/core' {
   // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- module augmentation
   interface TamaguiCustomConfig extends AppTamaguiConfig {}
 }

@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';

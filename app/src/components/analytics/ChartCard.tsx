@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { XStack } from 'tamagui';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';

@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { CallButton } from '@/components/emergency/CallButton';
 import { Avatar } from '@/components/ui/Avatar';

@@ -1,7 +1,7 @@
+import { YStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { YStack } from 'tamagui';
 
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ScrollBody } from '@/components/ui/ScrollBody';

@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';

@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import type { ComponentProps } from 'react';
-import { YStack } from 'tamagui';
 
 import { ChipRow } from '@/components/ui/ChipRow';
 import { PressableScale } from '@/components/ui/PressableScale';

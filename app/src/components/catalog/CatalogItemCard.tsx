@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { RequestThumbnail } from '@/components/requests/RequestThumbnail';
 import { Badge } from '@/components/ui/Badge';

@@ -1,7 +1,7 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { Photo } from '@/components/ui/Photo';
 import { PhotoViewer } from '@/components/ui/PhotoViewer';

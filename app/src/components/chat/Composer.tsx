@@ -1,7 +1,7 @@
+import { XStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { XStack } from 'tamagui';
 
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Banner } from '@/components/ui/Banner';

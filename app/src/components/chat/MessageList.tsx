@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { XStack } from 'tamagui';
 
 import { Button } from '@/components/ui/Button';
 import { showErrorToast } from '@/components/ui/Toast';

@@ -1,6 +1,6 @@
+import { XStack } from '@tamagui/stacks';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { IconButton } from '@/components/ui/IconButton';

@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { Count } from '@/components/ui/Count';
 import { PressableScale } from '@/components/ui/PressableScale';

@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';

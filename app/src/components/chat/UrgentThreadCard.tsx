@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { AlertStrip } from '@/components/ui/AlertStrip';
 import { Button } from '@/components/ui/Button';

@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { StatTile } from '@/components/ui/StatTile';
 import type { Schema } from '@/services/api/types';

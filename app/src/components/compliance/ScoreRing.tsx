@@ -1,7 +1,7 @@
+import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { YStack } from 'tamagui';
 
 import { Text } from '@/components/ui/Text';
 import type { ScoreBand } from '@/hooks/compliance/useCompliance';

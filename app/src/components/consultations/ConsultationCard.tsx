@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';

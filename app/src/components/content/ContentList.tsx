@@ -1,7 +1,7 @@
+import { XStack } from '@tamagui/stacks';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';

@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Field } from '@/components/form/Field';
 import { PhotoField } from '@/components/form/PhotoField';

@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { BaliMap } from '@/components/map/BaliMap';
 import { MapCredit } from '@/components/map/MapCredit';

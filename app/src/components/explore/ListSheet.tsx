@@ -1,9 +1,9 @@
+import { YStack } from '@tamagui/stacks';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { YStack } from 'tamagui';
 
 import { PressableScale } from '@/components/ui/PressableScale';
 import { animateTo, getHitSlop, shadow, size, space } from '@/theme';

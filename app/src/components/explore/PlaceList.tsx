@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
+import { YStack } from '@tamagui/stacks';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { PlaceRow } from '@/components/places/PlaceRow';
 import { EmptyState } from '@/components/ui/EmptyState';

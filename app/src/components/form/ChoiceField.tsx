@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import { useController, type FieldValues } from 'react-hook-form';
-import { XStack } from 'tamagui';
 
 import { Choice } from '@/components/ui/Choice';
 import type { Option } from '@/components/ui/OptionSheet';

@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { Children, isValidElement, type ReactNode } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 /** Fields side by side, in equal widths. */
 export function FieldRow({ children }: { children: ReactNode }) {

@@ -1,7 +1,7 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/Button';
 import { PhotoPreview } from '@/components/ui/PhotoPreview';

@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { Text } from '@/components/ui/Text';
 import type { GuestStay } from '@/services/queries/stays';

@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { StarRow } from '@/components/analytics/StarRow';
 import { Badge } from '@/components/ui/Badge';

@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import type { IconName } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';

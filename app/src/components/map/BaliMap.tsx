@@ -1,7 +1,7 @@
+import { YStack } from '@tamagui/stacks';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { YStack } from 'tamagui';
 
 import { Text } from '@/components/ui/Text';
 import { PLACE_CATEGORY_ICONS } from '@/constants/place-categories';

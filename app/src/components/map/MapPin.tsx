@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { memo, type ReactNode } from 'react';
-import { YStack } from 'tamagui';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';

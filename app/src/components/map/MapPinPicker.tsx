@@ -1,7 +1,7 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';

@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { BaliMap } from '@/components/map/BaliMap';
 import { MapCredit } from '@/components/map/MapCredit';

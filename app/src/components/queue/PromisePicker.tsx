@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { addMinutes } from 'date-fns/addMinutes';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { Choice } from '@/components/ui/Choice';
 import { SectionHeader } from '@/components/ui/SectionHeader';

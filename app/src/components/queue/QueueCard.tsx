@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { XStack, YStack } from '@tamagui/stacks';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { RequestStatusBadge } from '@/components/requests/RequestStatusBadge';
 import { Avatar } from '@/components/ui/Avatar';

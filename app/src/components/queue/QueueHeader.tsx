@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/Button';
 import { IconDisc } from '@/components/ui/IconDisc';

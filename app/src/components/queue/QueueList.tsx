@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
+import { YStack } from '@tamagui/stacks';
 import { useEffect, useRef, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/Button';
 import { ListBody } from '@/components/ui/ListBody';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';

@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { RequestTimeline } from '@/components/requests/RequestTimeline';
 import { Banner } from '@/components/ui/Banner';

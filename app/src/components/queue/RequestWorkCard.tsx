@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { StayChatButton } from '@/components/chat/StayChatButton';
 import { RequestLines } from '@/components/requests/RequestLines';

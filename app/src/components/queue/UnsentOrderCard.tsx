@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { XStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';

@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';

@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';

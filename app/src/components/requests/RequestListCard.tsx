@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { Badge } from '@/components/ui/Badge';
 import { Button, type ButtonProps } from '@/components/ui/Button';

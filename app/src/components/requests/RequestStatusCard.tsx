@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { StayChatButton } from '@/components/chat/StayChatButton';
 import { Avatar } from '@/components/ui/Avatar';

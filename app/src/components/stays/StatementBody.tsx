@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { RequestLines } from '@/components/requests/RequestLines';
 import { Banner } from '@/components/ui/Banner';

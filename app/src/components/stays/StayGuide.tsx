@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';

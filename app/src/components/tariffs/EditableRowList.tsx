@@ -1,6 +1,6 @@
+import { XStack } from '@tamagui/stacks';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { Badge } from '@/components/ui/Badge';
 import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';

@@ -1,6 +1,6 @@
+import { XStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { Button } from '@/components/ui/Button';
 import { Choice } from '@/components/ui/Choice';

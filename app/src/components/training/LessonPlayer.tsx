@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';

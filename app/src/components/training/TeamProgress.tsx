@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { IconLabel } from '@/components/ui/IconLabel';

@@ -1,4 +1,4 @@
-import { XStack } from 'tamagui';
+import { XStack } from '@tamagui/stacks';
 
 import { getHitSlop, opacity, size } from '@/theme';
 

@@ -1,4 +1,4 @@
-import { YStack } from 'tamagui';
+import { YStack } from '@tamagui/stacks';
 
 import { COMPACT_FONT_SCALE_LIMIT, discSize, size } from '@/theme';
 

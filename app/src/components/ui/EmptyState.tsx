@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { YStack } from 'tamagui';
 
 import type { ArtworkName } from '@/constants/artwork';
 import { discSize, radius, size, space, type Tone } from '@/theme';

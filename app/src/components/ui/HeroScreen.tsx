@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
+import { YStack } from '@tamagui/stacks';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { YStack } from 'tamagui';
 
 import { radius, size } from '@/theme';
 

@@ -1,4 +1,4 @@
-import { YStack } from 'tamagui';
+import { YStack } from '@tamagui/stacks';
 
 import { discSize, getHitSlop, opacity, shadow, type ColorToken, type DiscSize } from '@/theme';
 

@@ -1,4 +1,4 @@
-import { YStack } from 'tamagui';
+import { YStack } from '@tamagui/stacks';
 
 import { discSize, tones, type DiscSize, type IconSize, type Tone } from '@/theme';
 

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { YStack } from '@tamagui/stacks';
 import type { Ref } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { YStack } from 'tamagui';
 
 import { space, usePalette } from '@/theme';
 

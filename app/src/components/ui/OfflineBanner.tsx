@@ -1,5 +1,5 @@
+import { YStack, type YStackProps } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { YStack, type YStackProps } from 'tamagui';
 
 import { useIsOnline } from '@/hooks/useIsOnline';
 

@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import QRCode from 'react-native-qrcode-svg';
-import { YStack } from 'tamagui';
 
 import { size, usePalette } from '@/theme';
 

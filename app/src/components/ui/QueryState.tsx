@@ -1,8 +1,8 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { usePalette } from '@/theme';
 

@@ -1,7 +1,7 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { YStack } from 'tamagui';
 
 import { space } from '@/theme';
 

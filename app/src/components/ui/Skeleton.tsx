@@ -1,6 +1,6 @@
+import { XStack, YStack, type YStackProps } from '@tamagui/stacks';
 import { useEffect, type ReactNode } from 'react';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat } from 'react-native-reanimated';
-import { XStack, YStack, type YStackProps } from 'tamagui';
 
 import {
   animateTo,

@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { useEffect } from 'react';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { XStack, YStack } from 'tamagui';
 
 import { animateTo, duration, opacity, size, space } from '@/theme';
 

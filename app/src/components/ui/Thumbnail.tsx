@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { StyleSheet } from 'react-native';
-import { YStack } from 'tamagui';
 
 import { opacity, size as sizeTokens, thumbnailSize, type ThumbnailSize } from '@/theme';
 

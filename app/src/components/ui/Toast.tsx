@@ -1,8 +1,8 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastShowParams } from 'react-native-toast-message';
-import { XStack, YStack } from 'tamagui';
 
 import { getErrorMessage } from '@/services/api/errors';
 import { getHitSlop, shadow, size, space } from '@/theme';

@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { get, useController, useFormState, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { Banner } from '@/components/ui/Banner';
 import { IconLabel } from '@/components/ui/IconLabel';

@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { LocalizedTextField } from '@/components/form/LocalizedTextField';
 import { Chip } from '@/components/ui/Chip';

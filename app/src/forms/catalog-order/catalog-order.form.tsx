@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { XStack } from '@tamagui/stacks';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { FormScreen } from '@/components/form/FormScreen';
 import { RequestThumbnail } from '@/components/requests/RequestThumbnail';

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { YStack } from '@tamagui/stacks';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { PhoneField } from '@/components/auth/AccountFields';
 import { FormError } from '@/components/form/FormError';

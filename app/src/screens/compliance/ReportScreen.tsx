@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { ImprovementAreas } from '@/components/compliance/ImprovementAreas';
 import { MeasuredService } from '@/components/compliance/MeasuredService';

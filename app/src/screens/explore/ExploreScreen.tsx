@@ -1,8 +1,8 @@
+import { YStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { YStack } from 'tamagui';
 
 import { ExploreHeader } from '@/components/explore/ExploreHeader';
 import { ExploreMap } from '@/components/explore/ExploreMap';

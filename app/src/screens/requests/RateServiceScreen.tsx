@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { RatedRequestSummary } from '@/components/requests/RatedRequestSummary';
 import { IconDisc } from '@/components/ui/IconDisc';
