@@ -8,7 +8,11 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { ListSkeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useStayRequests } from '@/hooks/requests/useServiceRequest';
-import { useUnsentOrders, type UnsentOrder } from '@/hooks/requests/useUnsentOrders';
+import {
+  useOrphanedOrders,
+  useUnsentOrders,
+  type UnsentOrder,
+} from '@/hooks/requests/useUnsentOrders';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { RequestStatus, ServiceRequest } from '@/services/queries/service-requests';
 import type { GuestStay } from '@/services/queries/stays';
@@ -73,7 +77,7 @@ export function StayRequestList({ stay }: { stay: GuestStay }) {
   const { t } = useTranslation('requests');
   const query = useStayRequests(stay.id);
   const requests = query.data ?? [];
-  const unsentOrders = useUnsentOrders(stay.id, requests);
+  const unsentOrders = [...useOrphanedOrders(), ...useUnsentOrders(stay.id, requests)];
 
   const rows = [
     ...buildSection(

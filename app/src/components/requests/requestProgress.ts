@@ -60,10 +60,12 @@ export function describeUnsentOrder(
   { status, refusal }: UnsentOrder,
   t: Translate,
 ): RequestProgress {
+  // The server answers 404 for a stay that the guest was removed from.
+  const reason = refusal?.code === 'not_found' ? t('unsent.stayUnavailable') : refusal?.message;
   const texts = {
     pending: { headline: t('common:sending'), message: t('unsent.pending') },
     needsConfirmation: { headline: t('unsent.staleTitle'), message: t('unsent.stale') },
-    refused: { headline: t('common:notSent'), message: refusal?.message ?? '' },
+    refused: { headline: t('common:notSent'), message: reason ?? '' },
   };
   return {
     ...texts[status],

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { useGuestStays } from '@/hooks/stays/useGuestStays';
 import { useOutboxEntries } from '@/hooks/useOutbox';
 import { withdrawOrder } from '@/services/orders';
 import { createRequestCommand, type Order } from '@/services/outbox/commands/create-request';
@@ -21,6 +22,14 @@ export function useUnsentOrders(
     (entry) =>
       entry.payload.stayId === stayId &&
       !requests.some(({ clientId }) => clientId === entry.clientId),
+  );
+}
+
+/** The unsent orders of stays that the guest was removed from, which no stay's list shows. */
+export function useOrphanedOrders(): UnsentOrder[] {
+  const { data: stays } = useGuestStays();
+  return useOutboxEntries(createRequestCommand).filter(({ payload }) =>
+    stays?.every(({ id }) => id !== payload.stayId),
   );
 }
 

@@ -61,6 +61,7 @@ export const requests = defineNamespace({
     },
     unsent: {
       section: 'Not sent yet',
+      stayUnavailable: 'You are no longer part of this stay. Please ask the front desk.',
       pending: 'The team does not have it yet.',
       waiting: 'Offline. This request is saved, and sent when you reconnect.',
       staleTitle: 'Still want this?',
@@ -171,6 +172,7 @@ export const requests = defineNamespace({
     },
     unsent: {
       section: 'Belum terkirim',
+      stayUnavailable: 'Anda tidak lagi termasuk dalam masa inap ini. Silakan hubungi resepsionis.',
       pending: 'Tim belum menerimanya.',
       waiting: 'Offline. Pesanan tersimpan, dan dikirim saat Anda terhubung kembali.',
       staleTitle: 'Masih ingin memesan?',

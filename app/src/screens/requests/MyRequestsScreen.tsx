@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { OwnBookingList } from '@/components/bookings/OwnBookingList';
+import { OrphanedOrderList } from '@/components/requests/OrphanedOrderList';
 import { StayRequestList } from '@/components/requests/StayRequestList';
-import { NoStayState } from '@/components/stays/CurrentStayGate';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -30,7 +30,7 @@ export function MyRequestsScreen({ navigation, route }: TabScreenProps<'Requests
         <OwnBookingList />
       ) : (
         <QueryState query={stayQuery}>
-          {(stay) => (stay ? <StayRequestList stay={stay} /> : <NoStayState />)}
+          {(stay) => (stay ? <StayRequestList stay={stay} /> : <OrphanedOrderList />)}
         </QueryState>
       )}
     </Screen>

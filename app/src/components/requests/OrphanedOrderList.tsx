@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { NoStayState } from '@/components/stays/CurrentStayGate';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useOrphanedOrders } from '@/hooks/requests/useUnsentOrders';
+
+import { UnsentOrderListCard } from './RequestListCard';
+
+/** The request list of a guest who has no stay. */
+export function OrphanedOrderList() {
+  const { t } = useTranslation('requests');
+  const orders = useOrphanedOrders();
+  if (orders.length === 0) return <NoStayState />;
+  return (
+    <ScrollBody>
+      <SectionHeader title={t('unsent.section')} />
+      {orders.map((order) => (
+        <UnsentOrderListCard key={order.clientId} order={order} />
+      ))}
+    </ScrollBody>
+  );
+}
