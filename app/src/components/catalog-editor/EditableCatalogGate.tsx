@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { QueryState } from '@/components/ui/QueryState';
-import { Screen } from '@/components/ui/Screen';
-import { DetailSkeleton } from '@/components/ui/Skeleton';
+import { QueryFallbackScreen } from '@/components/ui/QueryFallbackScreen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { useMembership } from '@/hooks/account/useWorkspace';
 import { useCatalog } from '@/hooks/catalog/useCatalog';
@@ -17,11 +15,5 @@ interface EditableCatalogGateProps {
 export function EditableCatalogGate({ title, children }: EditableCatalogGateProps) {
   const query = useCatalog(useMembership().propertyId, true);
   if (query.data) return children(query.data);
-  return (
-    <Screen header={<StackHeader title={title} />}>
-      <QueryState query={query} skeleton={<DetailSkeleton />}>
-        {() => null}
-      </QueryState>
-    </Screen>
-  );
+  return <QueryFallbackScreen header={<StackHeader title={title} />} query={query} />;
 }

@@ -2,9 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AgentBookingView } from '@/components/bookings/AgentBookingView';
 import { GuestBookingView } from '@/components/bookings/GuestBookingView';
-import { QueryState } from '@/components/ui/QueryState';
-import { Screen } from '@/components/ui/Screen';
-import { DetailSkeleton } from '@/components/ui/Skeleton';
+import { QueryFallbackScreen } from '@/components/ui/QueryFallbackScreen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { useWorkspace } from '@/hooks/account/useWorkspace';
 import { useBooking } from '@/hooks/bookings/useBookings';
@@ -19,11 +17,5 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>) {
     // A notification can swap the booking, whose forms must then start empty.
     return <BookingView key={query.data.id} booking={query.data} onRefresh={query.refetch} />;
   }
-  return (
-    <Screen header={<StackHeader title={t('booking')} />}>
-      <QueryState query={query} skeleton={<DetailSkeleton />}>
-        {() => null}
-      </QueryState>
-    </Screen>
-  );
+  return <QueryFallbackScreen header={<StackHeader title={t('booking')} />} query={query} />;
 }

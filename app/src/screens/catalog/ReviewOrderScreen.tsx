@@ -2,9 +2,7 @@ import { CommonActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { CurrentStayGate } from '@/components/stays/CurrentStayGate';
-import { QueryState } from '@/components/ui/QueryState';
-import { Screen } from '@/components/ui/Screen';
-import { DetailSkeleton } from '@/components/ui/Skeleton';
+import { QueryFallbackScreen } from '@/components/ui/QueryFallbackScreen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { OrderForm } from '@/forms/order/order.form';
 import { useCatalog } from '@/hooks/catalog/useCatalog';
@@ -30,13 +28,7 @@ function OrderReview({ stay, category }: { stay: GuestStay; category: ServiceCat
     return (
       <OrderForm stay={stay} catalog={query.data} category={category} onQueued={openRequest} />
     );
-  return (
-    <Screen header={<StackHeader title={t('review.title')} />}>
-      <QueryState query={query} skeleton={<DetailSkeleton />}>
-        {() => null}
-      </QueryState>
-    </Screen>
-  );
+  return <QueryFallbackScreen header={<StackHeader title={t('review.title')} />} query={query} />;
 }
 
 export function ReviewOrderScreen({ route }: ScreenProps<'ReviewOrder'>) {

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryState } from '@/components/ui/QueryState';
-import { Screen } from '@/components/ui/Screen';
+import { QueryFallbackScreen } from '@/components/ui/QueryFallbackScreen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { showToast } from '@/components/ui/Toast';
 import { AuditForm } from '@/forms/audit/audit.form';
@@ -21,8 +20,9 @@ export function AuditScreen({ route, navigation }: ScreenProps<'Audit'>) {
     return <AuditForm {...route.params} criteria={criteriaQuery.data} onRecorded={showResult} />;
   }
   return (
-    <Screen header={<StackHeader title={t('audit.title')} subtitle={route.params.propertyName} />}>
-      <QueryState query={criteriaQuery}>{() => null}</QueryState>
-    </Screen>
+    <QueryFallbackScreen
+      header={<StackHeader title={t('audit.title')} subtitle={route.params.propertyName} />}
+      query={criteriaQuery}
+    />
   );
 }

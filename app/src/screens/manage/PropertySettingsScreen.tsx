@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryState } from '@/components/ui/QueryState';
-import { Screen } from '@/components/ui/Screen';
-import { DetailSkeleton } from '@/components/ui/Skeleton';
+import { QueryFallbackScreen } from '@/components/ui/QueryFallbackScreen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { PropertySettingsForm } from '@/forms/property-settings/property-settings.form';
 import { useMembership } from '@/hooks/account/useWorkspace';
@@ -16,11 +14,5 @@ export function PropertySettingsScreen() {
   if (settingsQuery.data) {
     return <PropertySettingsForm propertyId={propertyId} settings={settingsQuery.data} />;
   }
-  return (
-    <Screen header={<StackHeader title={t('title')} />}>
-      <QueryState query={settingsQuery} skeleton={<DetailSkeleton />}>
-        {() => null}
-      </QueryState>
-    </Screen>
-  );
+  return <QueryFallbackScreen header={<StackHeader title={t('title')} />} query={settingsQuery} />;
 }

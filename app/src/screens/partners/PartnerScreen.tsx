@@ -8,9 +8,7 @@ import { BackButton } from '@/components/ui/BackButton';
 import { Banner } from '@/components/ui/Banner';
 import { HeroScreen } from '@/components/ui/HeroScreen';
 import { IconButton } from '@/components/ui/IconButton';
-import { QueryState } from '@/components/ui/QueryState';
-import { Screen } from '@/components/ui/Screen';
-import { DetailSkeleton } from '@/components/ui/Skeleton';
+import { QueryFallbackScreen } from '@/components/ui/QueryFallbackScreen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { Text } from '@/components/ui/Text';
 import { usePartner, refetchPartners } from '@/hooks/partners/usePartners';
@@ -24,11 +22,10 @@ export function PartnerScreen({ route, navigation }: ScreenProps<'Partner'>) {
 
   if (!partner) {
     return (
-      <Screen header={<StackHeader title={t('detail.title')} />}>
-        <QueryState query={partnerQuery} skeleton={<DetailSkeleton />}>
-          {() => null}
-        </QueryState>
-      </Screen>
+      <QueryFallbackScreen
+        header={<StackHeader title={t('detail.title')} />}
+        query={partnerQuery}
+      />
     );
   }
 

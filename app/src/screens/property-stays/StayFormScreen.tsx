@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryState } from '@/components/ui/QueryState';
-import { Screen } from '@/components/ui/Screen';
-import { DetailSkeleton } from '@/components/ui/Skeleton';
+import { QueryFallbackScreen } from '@/components/ui/QueryFallbackScreen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { StayForm } from '@/forms/stay/stay.form';
 import { useMembership } from '@/hooks/account/useWorkspace';
@@ -33,13 +31,7 @@ function ExistingStay({ stayId }: { stayId: string }) {
   const update = useUpdateStay(stayId);
 
   if (!query.data) {
-    return (
-      <Screen header={<StackHeader title={t('detail.edit')} />}>
-        <QueryState query={query} skeleton={<DetailSkeleton />}>
-          {() => null}
-        </QueryState>
-      </Screen>
-    );
+    return <QueryFallbackScreen header={<StackHeader title={t('detail.edit')} />} query={query} />;
   }
   return (
     <StayForm

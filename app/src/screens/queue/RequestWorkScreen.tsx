@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { RequestStatusBadge } from '@/components/requests/RequestStatusBadge';
-import { QueryState } from '@/components/ui/QueryState';
-import { Screen } from '@/components/ui/Screen';
-import { DetailSkeleton } from '@/components/ui/Skeleton';
+import { QueryFallbackScreen } from '@/components/ui/QueryFallbackScreen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { RequestWorkForm } from '@/forms/request-work/request-work.form';
 import { useServiceRequest } from '@/hooks/requests/useServiceRequest';
@@ -19,11 +17,10 @@ export function RequestWorkScreen({ route }: ScreenProps<'RequestWork'>) {
 
   if (!request) {
     return (
-      <Screen header={<StackHeader title={t('requests:detailTitle')} />}>
-        <QueryState query={requestQuery} skeleton={<DetailSkeleton />}>
-          {() => null}
-        </QueryState>
-      </Screen>
+      <QueryFallbackScreen
+        header={<StackHeader title={t('requests:detailTitle')} />}
+        query={requestQuery}
+      />
     );
   }
 
