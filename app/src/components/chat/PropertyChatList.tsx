@@ -11,6 +11,7 @@ import { TabHeader } from '@/components/ui/TabHeader';
 import { useProfile } from '@/hooks/account/useProfile';
 import { useMembership } from '@/hooks/account/useWorkspace';
 import { useOwnThreads, usePropertyThreads } from '@/hooks/chat/useThreads';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 
 import { TeamThreadList } from './TeamThreadList';
 
@@ -35,7 +36,7 @@ export function PropertyChatList() {
   const { t } = useTranslation(['chat', 'common']);
   const { propertyId, propertyName } = useMembership();
   const [searchText, setSearchText] = useState('');
-  const search = searchText.trim();
+  const search = useDebouncedValue(searchText.trim());
   const query = usePropertyThreads(propertyId, search);
 
   return (

@@ -10,13 +10,14 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useBookingQueue, useBookingQueueCounts } from '@/hooks/bookings/useBookings';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { BookingQueue } from '@/services/queries/bookings';
 
 export function BookingQueueScreen() {
   const { t } = useTranslation(['bookingQueue', 'common']);
   const [queue, setQueue] = useState<BookingQueue>('quote');
   const [searchText, setSearchText] = useState('');
-  const reference = searchText.trim();
+  const reference = useDebouncedValue(searchText.trim());
   const counts = useBookingQueueCounts();
   const query = useBookingQueue(queue, reference);
 

@@ -9,6 +9,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useInboxCounts, useSupportThreads } from '@/hooks/chat/useThreads';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { InboxView } from '@/services/queries/chat-threads';
 
 export function InboxScreen() {
@@ -16,7 +17,7 @@ export function InboxScreen() {
   const [view, setView] = useState<InboxView>('open');
   const [searchText, setSearchText] = useState<string | null>(null);
   const isSearchOpen = searchText !== null;
-  const search = searchText?.trim() ?? '';
+  const search = useDebouncedValue(searchText?.trim() ?? '');
   const query = useSupportThreads(view, search);
   const counts = useInboxCounts();
 

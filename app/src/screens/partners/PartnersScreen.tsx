@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TabHeader } from '@/components/ui/TabHeader';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { TabScreenProps } from '@/navigation/types';
 
 const SECTIONS = ['properties', 'ranking', 'agents'] as const;
@@ -17,7 +18,8 @@ const SECTIONS = ['properties', 'ranking', 'agents'] as const;
 export function PartnersScreen({ navigation }: TabScreenProps<'Partners'>) {
   const { t } = useTranslation(['partners', 'common']);
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('properties');
-  const [search, setSearch] = useState('');
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim());
   const isProperties = section === 'properties';
 
   const headerAction =
@@ -44,12 +46,16 @@ export function PartnersScreen({ navigation }: TabScreenProps<'Partners'>) {
             onChange={setSection}
           />
           {isProperties && (
-            <SearchField value={search} onChangeText={setSearch} placeholder={t('search')} />
+            <SearchField
+              value={searchText}
+              onChangeText={setSearchText}
+              placeholder={t('search')}
+            />
           )}
         </>
       }
     >
-      {isProperties && <PartnerList search={search.trim()} />}
+      {isProperties && <PartnerList search={search} />}
       {section === 'ranking' && <PartnerRanking />}
       {section === 'agents' && <AgentList />}
     </Screen>
