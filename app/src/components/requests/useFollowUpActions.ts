@@ -19,7 +19,9 @@ export function useFollowUpActions(request: ServiceRequest | undefined): ButtonP
 
   const { id: requestId, category } = request;
   const actions: ButtonProps[] = [];
-  if (stay?.id === request.stayId && isStayActive && request.items.length > 0) {
+  // A photo is not copied, so a request that had only a photo has nothing to repeat.
+  const isRepeatable = request.items.length > 0 || request.note !== '';
+  if (stay?.id === request.stayId && isStayActive && isRepeatable) {
     const repeatOrder = () => {
       copyOrderToCart({ stayId: stay.id, category }, request);
       navigation.navigate('ReviewOrder', { category });

@@ -143,6 +143,13 @@ describe('My Requests', () => {
     expect(await findButton('Send request')).toBeEnabled();
     expect(screen.getAllByText('90,000 IDR')).not.toHaveLength(0);
   });
+
+  it('repeats the note of a request without items on Order again', async () => {
+    const request = buildCompletedRequest({ category: 'cleaning', items: [], note: 'New sheets' });
+    const { user } = await renderTab('Requests', { server: createServer(request) });
+    await user.press(await findButton('Order again'));
+    expect(await screen.findByDisplayValue('New sheets')).toBeOnTheScreen();
+  });
 });
 
 describe('Rate Service', () => {
