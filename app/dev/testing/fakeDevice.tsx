@@ -11,9 +11,9 @@ import type {
 import { FakeMapView } from './FakeMapView';
 
 export const FAKE_PHOTO = { uri: 'file:///cache/photo.jpg', width: 1600, height: 1200 };
-export const FAKE_POSITION = { lat: -8.5069, lng: 115.2625 };
+const FAKE_POSITION = { lat: -8.5069, lng: 115.2625 };
 
-export function createFakeKeyValueStorage(): KeyValueStorage {
+function createFakeKeyValueStorage(): KeyValueStorage {
   const values = new Map<string, string>();
   return {
     getItem: (key) => values.get(key) ?? null,
@@ -23,7 +23,7 @@ export function createFakeKeyValueStorage(): KeyValueStorage {
   };
 }
 
-export function createFakeSecureStorage(): SecureStorage {
+function createFakeSecureStorage(): SecureStorage {
   const storage = createFakeKeyValueStorage();
   return {
     getItem: async (key) => storage.getItem(key),

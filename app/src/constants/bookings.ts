@@ -17,7 +17,7 @@ export type BookingStage =
   | 'done'
   | 'cancelled';
 
-export const TARIFF_TYPES = ['vehicle', 'ticket', 'guide', 'admin'] as const;
+const TARIFF_TYPES = ['vehicle', 'ticket', 'guide', 'admin'] as const;
 export const TRAVEL_TYPES = ['transfer', ...TARIFF_TYPES] as const;
 export const GUIDE_LANGUAGES = ['en', 'id', 'zh', 'ja', 'ko', 'fr', 'de', 'ru'] as const;
 export const VEHICLE_CLASSES = ['car', 'van'] as const;

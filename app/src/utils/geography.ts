@@ -2,7 +2,7 @@ import { getLanguage } from '@/i18n';
 import type { Coordinates } from '@/services/device/types';
 
 const EARTH_RADIUS_KM = 6371;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 const COORDINATE_DECIMALS = 5;
 
 export const BALI_CENTER: Coordinates = { lat: -8.5, lng: 115.2 };

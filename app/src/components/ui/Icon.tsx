@@ -14,7 +14,3 @@ interface IconProps {
 export function Icon({ name, size = 'lg', color = '$accent' }: IconProps) {
   return <MaterialIcons aria-hidden name={name} size={iconSize[size]} color={useColor(color)} />;
 }
-
-export function isIconName(name: string | null | undefined): name is IconName {
-  return typeof name === 'string' && Object.hasOwn(MaterialIcons.glyphMap, name);
-}

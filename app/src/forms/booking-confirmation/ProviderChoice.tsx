@@ -8,13 +8,10 @@ import { OptionRow } from '@/components/ui/OptionRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { ListSkeleton } from '@/components/ui/Skeleton';
 import { useProviderRatings } from '@/hooks/bookings/useBookings';
-import { useProviders } from '@/hooks/providers/useProviders';
-import type { Schema } from '@/services/api/types';
+import { useProviders, type Provider } from '@/hooks/providers/useProviders';
 import { formatNumber } from '@/utils/money';
 
 import type { BookingConfirmationValues } from './booking-confirmation.schema';
-
-type Provider = Schema<'ProviderReply'>;
 
 interface ProviderChoiceProps {
   form: UseFormReturn<BookingConfirmationValues>;

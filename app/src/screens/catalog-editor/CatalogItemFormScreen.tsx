@@ -31,7 +31,7 @@ function ItemEditor({ route, navigation, catalog }: Props & { catalog: Catalog }
     const available = !isSoldOut;
     if (item && available !== item.available) await availabilityChange.mutateAsync(available);
     await saving.mutateAsync(draft);
-    showToast({ type: 'success', message: t('saved') });
+    showToast({ message: t('saved') });
     navigation.popTo('CatalogEditor', { category: draft.category });
   }
 

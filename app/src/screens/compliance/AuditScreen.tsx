@@ -12,7 +12,7 @@ export function AuditScreen({ route, navigation }: ScreenProps<'Audit'>) {
   const criteriaQuery = useCriteria();
 
   function showResult() {
-    showToast({ type: 'success', message: t('audit.submitted') });
+    showToast({ message: t('audit.submitted') });
     navigation.popTo('Compliance', route.params);
   }
 

@@ -11,7 +11,7 @@ export function RequestConsultationScreen({
   const { t } = useTranslation('consultations');
 
   function closeScreen() {
-    showToast({ type: 'success', message: t('requested') });
+    showToast({ message: t('requested') });
     navigation.goBack();
   }
 

@@ -12,7 +12,7 @@ export function EditEventScreen({ navigation, route }: ScreenProps<'EditEvent'>)
 
   async function submitDraft(draft: EventDraft) {
     await saveEvent.mutateAsync(draft);
-    showToast({ type: 'success', message: t('saved') });
+    showToast({ message: t('saved') });
     navigation.goBack();
   }
 

@@ -12,7 +12,7 @@ export function EditPlaceScreen({ navigation, route }: ScreenProps<'EditPlace'>)
 
   async function submitDraft(draft: PlaceDraft) {
     await savePlace.mutateAsync(draft);
-    showToast({ type: 'success', message: t('saved') });
+    showToast({ message: t('saved') });
     navigation.goBack();
   }
 

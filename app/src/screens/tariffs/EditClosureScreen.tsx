@@ -14,7 +14,7 @@ export function EditClosureScreen({ navigation, route }: ScreenProps<'EditClosur
       closure={closure}
       onSubmit={async (values) => {
         await mutation.mutateAsync(values);
-        showToast({ type: 'success', message: t('saved') });
+        showToast({ message: t('saved') });
         navigation.goBack();
       }}
     />

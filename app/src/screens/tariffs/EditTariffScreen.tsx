@@ -15,7 +15,7 @@ export function EditTariffScreen({ navigation, route }: ScreenProps<'EditTariff'
       tariff={tariff}
       onSubmit={async (values) => {
         await mutation.mutateAsync({ ...values, type });
-        showToast({ type: 'success', message: t('saved') });
+        showToast({ message: t('saved') });
         navigation.goBack();
       }}
     />

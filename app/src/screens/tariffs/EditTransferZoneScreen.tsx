@@ -14,7 +14,7 @@ export function EditTransferZoneScreen({ navigation, route }: ScreenProps<'EditT
       zone={zone}
       onSubmit={async (values) => {
         await mutation.mutateAsync(values);
-        showToast({ type: 'success', message: t('saved') });
+        showToast({ message: t('saved') });
         navigation.goBack();
       }}
     />

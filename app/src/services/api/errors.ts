@@ -28,7 +28,7 @@ export function createConnectionError(code: 'offline' | 'timeout'): ApiError {
   return new ApiError(NO_REPLY_STATUS, { code, message, fields: [], current: null });
 }
 
-export function isConnectionError(error: unknown): boolean {
+function isConnectionError(error: unknown): boolean {
   return error instanceof ApiError && error.status === NO_REPLY_STATUS;
 }
 

@@ -1,5 +1,8 @@
 import { infiniteQueryOptions, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 
+/** The largest `limit` that the server accepts. */
+export const MAX_PAGE_SIZE = 200;
+
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;

@@ -9,7 +9,7 @@ export interface VersionedEntity {
 }
 
 /** Keeps a late event or reply from overwriting a newer state. */
-export function pickNewerEntity<Entity extends VersionedEntity>(
+function pickNewerEntity<Entity extends VersionedEntity>(
   current: Entity | undefined,
   incoming: Entity,
 ): Entity {
@@ -17,10 +17,7 @@ export function pickNewerEntity<Entity extends VersionedEntity>(
 }
 
 /** Updates `entity` where `items` has it, and else returns `items` as they are. */
-export function replaceEntity<Entity extends VersionedEntity>(
-  items: Entity[],
-  entity: Entity,
-): Entity[] {
+function replaceEntity<Entity extends VersionedEntity>(items: Entity[], entity: Entity): Entity[] {
   return items.map((item) => (item.id === entity.id ? pickNewerEntity(item, entity) : item));
 }
 

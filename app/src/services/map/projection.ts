@@ -1,3 +1,5 @@
+import { RADIANS_PER_DEGREE } from '@/utils/geography';
+
 import type { Coordinates } from '../device/types';
 import type { MapCamera, Point } from './types';
 
@@ -9,7 +11,6 @@ export const CAMERA_ANIMATION_MS = 400;
 
 // MapLibre draws the world this many points wide at zoom 0.
 const WORLD_SIZE = 512;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 function getPointsPerRadian(zoom: number): number {
   return (WORLD_SIZE * 2 ** zoom) / (2 * Math.PI);
@@ -24,7 +25,7 @@ export function projectLocation({ lat, lng }: Coordinates, zoom: number): Point 
   };
 }
 
-export function unprojectPoint({ x, y }: Point, zoom: number): Coordinates {
+function unprojectPoint({ x, y }: Point, zoom: number): Coordinates {
   const scale = getPointsPerRadian(zoom);
   return {
     lat: Math.atan(Math.sinh(-y / scale)) / RADIANS_PER_DEGREE,

@@ -1,7 +1,7 @@
 import { queryOptions } from '@tanstack/react-query';
 
 import { api, getData } from '../api/client';
-import { fetchAllPages, getPagedQueryOptions, type Page } from '../api/pagination';
+import { fetchAllPages, getPagedQueryOptions, MAX_PAGE_SIZE, type Page } from '../api/pagination';
 import type { paths } from '../api/schema.generated';
 import type { Schema } from '../api/types';
 import { updateQueries, upsertEntity } from '../cache/entities';
@@ -16,7 +16,6 @@ export type QueueQuery = NonNullable<paths[typeof QUEUE_PATH]['get']['parameters
 
 export const OPEN_QUEUE_KEY = ['queue', 'open'];
 const FINISHED_QUEUE_KEY = ['queue', 'finished'];
-const MAX_PAGE_SIZE = 200;
 
 function fetchQueuePage(propertyId: string, query: QueueQuery): Promise<Page<ServiceRequest>> {
   return getData(api.GET(QUEUE_PATH, { params: { path: { propertyId }, query } }));

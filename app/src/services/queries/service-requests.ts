@@ -2,7 +2,7 @@ import { queryOptions } from '@tanstack/react-query';
 
 import { api, getData } from '../api/client';
 import { hasErrorCode } from '../api/errors';
-import { fetchAllPages } from '../api/pagination';
+import { fetchAllPages, MAX_PAGE_SIZE } from '../api/pagination';
 import type { Schema } from '../api/types';
 import { storeEntity, updateQueries, upsertEntity } from '../cache/entities';
 import { queryClient } from '../cache/query-client';
@@ -16,7 +16,6 @@ export type RequestStatus = Schema<'RequestStatus'>;
 
 export const REQUESTS_KEY = ['serviceRequests'];
 const STAY_REQUESTS_KEY = [...REQUESTS_KEY, 'stay'];
-const MAX_PAGE_SIZE = 200;
 
 /** All requests of a stay, newest first. */
 export function getStayRequestsQuery(stayId: string) {
