@@ -1,3 +1,4 @@
+import { findButton } from '@dev/testing/buttons';
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServer } from '@dev/testing/fakeServer';
@@ -12,8 +13,6 @@ import { renderScreen } from '@dev/testing/renderApp';
 import type { Catalog } from '@/services/queries/catalog';
 
 const HOURS_PATH = '/api/v1/properties/{propertyId}/service-hours/{category}';
-
-const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
 
 function renderEditor(catalog: Partial<Catalog> = {}) {
   const server = createFakeServer();

@@ -1,3 +1,4 @@
+import { findButton } from '@dev/testing/buttons';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { NASI_GORENG, YOUNG_COCONUT } from '@dev/testing/fixtures/catalog';
@@ -6,8 +7,6 @@ import { getCurrentRoute, renderScreen } from '@dev/testing/renderApp';
 const ITEMS_PATH = '/api/v1/properties/{propertyId}/catalog-items';
 const ITEM_PATH = '/api/v1/catalog-items/{itemId}';
 const AVAILABILITY_PATH = '/api/v1/catalog-items/{itemId}/availability';
-
-const findButton = (name: string) => screen.findByRole('button', { name });
 
 async function renderForm(itemId?: string) {
   const params = { category: 'food' as const, itemId };

@@ -1,11 +1,10 @@
+import { findButton } from '@dev/testing/buttons';
 import { createFakeServer } from '@dev/testing/fakeServer';
 import { PROPERTY_ID } from '@dev/testing/fixtures/accounts';
 import { buildCatalogItem, seedCatalog } from '@dev/testing/fixtures/catalog';
 import { buildGuestStay, seedGuestStays } from '@dev/testing/fixtures/stays';
 import { renderScreen, restartApp } from '@dev/testing/renderApp';
 import { screen } from '@testing-library/react-native';
-
-const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
 
 async function renderFood(server = createFakeServer()) {
   const app = await renderScreen('Catalog', { category: 'food' }, { server });

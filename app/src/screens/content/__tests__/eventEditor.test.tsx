@@ -1,12 +1,9 @@
+import { findButton } from '@dev/testing/buttons';
 import { createFakeServer } from '@dev/testing/fakeServer';
 import { buildEvent } from '@dev/testing/fixtures/explore';
 import { buildPage } from '@dev/testing/fixtures/pages';
 import { renderTab, type RenderedApp } from '@dev/testing/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
-
-function findButton(name: string | RegExp) {
-  return screen.findByRole('button', { name });
-}
 
 async function openEditor(buttonName: string | RegExp = /Galungan/, event = buildEvent()) {
   const server = createFakeServer();

@@ -1,3 +1,4 @@
+import { findButton } from '@dev/testing/buttons';
 import { createFakeServer } from '@dev/testing/fakeServer';
 import { buildPlace } from '@dev/testing/fixtures/explore';
 import { buildPage } from '@dev/testing/fixtures/pages';
@@ -5,10 +6,6 @@ import { renderTab, type RenderedApp } from '@dev/testing/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 const PHOTO = { id: 'photo-1', url: '/api/v1/places/place-1/photo', thumbnailUrl: '/thumbnail' };
-
-function findButton(name: string | RegExp) {
-  return screen.findByRole('button', { name });
-}
 
 async function openPlaces(place = buildPlace()) {
   const server = createFakeServer();

@@ -1,3 +1,4 @@
+import { getButton } from '@dev/testing/buttons';
 import { createFakeDevice } from '@dev/testing/fakeDevice';
 import { createFakeServer } from '@dev/testing/fakeServer';
 import { buildPlace } from '@dev/testing/fixtures/explore';
@@ -38,10 +39,6 @@ async function renderExplore({ permission = 'granted', position = KUTA }: PhoneS
   await screen.findByText('Near your villa');
   await screen.findAllByTestId('place-row');
   return app;
-}
-
-function getButton(name: string | RegExp) {
-  return screen.getByRole('button', { name });
 }
 
 function getRowLabels(): string[] {

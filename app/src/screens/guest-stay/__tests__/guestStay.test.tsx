@@ -1,3 +1,4 @@
+import { findButton } from '@dev/testing/buttons';
 import { createFakeServer } from '@dev/testing/fakeServer';
 import { buildGuestStay, seedGuestStays } from '@dev/testing/fixtures/stays';
 import { renderApp, renderScreen } from '@dev/testing/renderApp';
@@ -5,8 +6,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildRequestLine } from '@/utils/catalog';
 import { NASI_GORENG } from '@dev/testing/fixtures/catalog';
-
-const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
 
 function createJoinServer() {
   const server = createFakeServer();

@@ -1,3 +1,4 @@
+import { findButton } from '@dev/testing/buttons';
 import { createFakeServer } from '@dev/testing/fakeServer';
 import { PROPERTY_ID } from '@dev/testing/fixtures/accounts';
 import { FRESH_TOWELS, seedCatalog } from '@dev/testing/fixtures/catalog';
@@ -18,8 +19,6 @@ import { buildRequestLine } from '@/utils/catalog';
 
 const CREATE_PATH = '/api/v1/service-requests';
 const TRANSITION_PATH = '/api/v1/service-requests/{requestId}/transitions';
-
-const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
 
 async function renderHome({
   stays = [buildGuestStay()],

@@ -1,3 +1,4 @@
+import { findButton } from '@dev/testing/buttons';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServer } from '@dev/testing/fakeServer';
@@ -9,10 +10,6 @@ import { renderScreen, renderTab } from '@dev/testing/renderApp';
 import type { Partner } from '@/hooks/partners/usePartners';
 
 const PARTNER_PATH = '/api/v1/partners/{propertyId}';
-
-function findButton(name: string | RegExp) {
-  return screen.findByRole('button', { name });
-}
 
 function openPartners(partners: Partner[]) {
   const server = createFakeServer();

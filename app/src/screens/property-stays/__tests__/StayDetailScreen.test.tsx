@@ -1,3 +1,4 @@
+import { findButton } from '@dev/testing/buttons';
 import { screen, within } from '@testing-library/react-native';
 
 import { createFakeServer } from '@dev/testing/fakeServer';
@@ -5,8 +6,6 @@ import { buildGuestStay, STAY_ID } from '@dev/testing/fixtures/stays';
 import { renderScreen } from '@dev/testing/renderApp';
 
 const STAY_PATH = '/api/v1/stays/{stayId}';
-
-const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
 
 function renderStay(role: 'staff' | 'manager', stay = buildGuestStay()) {
   const server = createFakeServer();

@@ -1,3 +1,4 @@
+import { findButton } from '@dev/testing/buttons';
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServer } from '@dev/testing/fakeServer';
@@ -8,8 +9,6 @@ import { staySchema } from '@/forms/stay/stay.schema';
 
 const STAYS_PATH = '/api/v1/properties/{propertyId}/stays';
 const STAY_PATH = '/api/v1/stays/{stayId}';
-
-const findButton = (name: string) => screen.findByRole('button', { name });
 
 async function fillNewStay() {
   const app = await renderScreen('StayForm', {}, { role: 'manager' });

@@ -1,3 +1,4 @@
+import { findButton } from '@dev/testing/buttons';
 import { createFakeServer } from '@dev/testing/fakeServer';
 import { buildServiceRequest } from '@dev/testing/fixtures/serviceRequests';
 import { STAY_ID } from '@dev/testing/fixtures/stays';
@@ -8,8 +9,6 @@ import type { RouteParams } from '@/navigation/types';
 
 const REQUESTS_PATH = '/api/v1/properties/{propertyId}/service-requests';
 const PREFILL = { stayId: STAY_ID, note: 'The shower is cold' };
-
-const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
 
 async function renderManualRequest(params?: RouteParams['ManualRequest']) {
   const server = createFakeServer();

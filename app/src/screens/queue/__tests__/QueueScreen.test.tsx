@@ -1,3 +1,4 @@
+import { getButton } from '@dev/testing/buttons';
 import { createFakeServer } from '@dev/testing/fakeServer';
 import { buildProfile, PROPERTY_ID } from '@dev/testing/fixtures/accounts';
 import { seedQueue } from '@dev/testing/fixtures/queue';
@@ -49,8 +50,6 @@ function listRooms() {
     .sort((first, second) => getOffset(first) - getOffset(second))
     .map((element) => element.props.children);
 }
-
-const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
 
 describe('live updates', () => {
   it('shows a request that arrives over the socket', async () => {

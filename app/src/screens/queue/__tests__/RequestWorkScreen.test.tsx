@@ -1,3 +1,4 @@
+import { findButton } from '@dev/testing/buttons';
 import { createFakeServer } from '@dev/testing/fakeServer';
 import { PROPERTY_ID } from '@dev/testing/fixtures/accounts';
 import {
@@ -38,8 +39,6 @@ async function renderRequestWork(request = buildServiceRequest()) {
     server.getRequests('post', TRANSITIONS_PATH).map(({ body }) => body);
   return { ...app, listTransitions };
 }
-
-const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
 
 it('accepts with the chosen time and the typed note', async () => {
   const { user, listTransitions } = await renderRequestWork();

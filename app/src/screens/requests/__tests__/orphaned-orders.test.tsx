@@ -1,3 +1,4 @@
+import { findButton } from '@dev/testing/buttons';
 import { PROPERTY_ID } from '@dev/testing/fixtures/accounts';
 import { buildGuestStay, seedGuestStays, STAY_ID } from '@dev/testing/fixtures/stays';
 import { renderTab } from '@dev/testing/renderApp';
@@ -5,8 +6,6 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { queryClient } from '@/services/cache/query-client';
 import { guestStaysQuery, type GuestStay } from '@/services/queries/stays';
-
-const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
 
 async function orderAndLoseStay(remainingStays: GuestStay[]) {
   const { user, server } = await renderTab('Requests');

@@ -1,3 +1,4 @@
+import { findButton } from '@dev/testing/buttons';
 import { createFakeServer } from '@dev/testing/fakeServer';
 import {
   buildAcceptedRequest,
@@ -23,8 +24,6 @@ const RATING = {
   tags: [],
   createdAt: getTimestamp(),
 };
-
-const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
 
 function createServer(...requests: ServiceRequest[]) {
   const server = createFakeServer();
