@@ -25,7 +25,9 @@ export default defineConfig({
       name: 'screenshots',
       testDir: 'e2e/screenshots',
       testMatch: '*.screens.ts',
-      use: { deviceScaleFactor: 2 },
+      use: {
+        deviceScaleFactor: Number(process.env.SCALE_FACTOR ?? 1),
+      },
     },
   ],
   // Each server picks a free port; the named group stores its URL in an environment variable.

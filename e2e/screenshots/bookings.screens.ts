@@ -71,8 +71,11 @@ defineScreens('bookings', [
   {
     name: 'detail-confirmed',
     user: 'guest',
-    open: openOwnBookings,
-    interact: clickButtons(/Car with driver/),
+    async open(page) {
+      await openOwnBookings(page);
+      await clickButtons(/Car with driver/)(page);
+    },
+    dataPath: /\/bookings\/[\w-]+$/,
   },
   { name: 'detail-unpaid', ...transferForm, interact: bookTransfer },
   {
@@ -93,6 +96,11 @@ defineScreens('bookings', [
     name: 'agent-confirmation',
     ...queue,
     interact: clickButtons(/^Confirm:/, /Licensed guide/, 'Confirm booking'),
+  },
+  {
+    name: 'agent-edit',
+    ...queue,
+    interact: clickButtons(/^Confirm:/, /Licensed guide/, /^(Edit|Change)/),
   },
   {
     name: 'medical-form',

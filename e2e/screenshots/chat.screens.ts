@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { attachPhoto, postMessage, sendFromComposer, WATERFALL_PHOTO_PATH } from '../support/chat';
 import { navigateTo, setOffline } from '../support/fixtures';
-import { createProperty, createStaffMember } from '../support/properties';
+import { createProperty, createStaffMember, getDemoProperty } from '../support/properties';
 import { defineScreens } from '../support/screens';
 import { createGuest } from '../support/stays';
 
@@ -56,6 +56,11 @@ defineScreens('chat', [
       await sendFromComposer(page, 'Could we leave at 07:30?');
     },
   },
+  {
+    name: 'staff-list-empty',
+    user: async () => (await createProperty()).manager,
+    open: openChatTab,
+  },
   { name: 'staff-list', user: 'staff', open: openChatTab, dataPath: /properties.*chat-threads$/ },
   {
     name: 'staff-thread',
@@ -72,8 +77,9 @@ defineScreens('chat', [
   {
     name: 'saved-replies-editor',
     user: 'staff',
-    open: openChatTab,
-    interact: pressButtons(/Hiro Tanaka.*dripping/, 'Saved replies', 'Edit saved replies'),
+    open: async (page) =>
+      navigateTo(page, 'SavedReplies', { propertyId: (await getDemoProperty()).id }),
+    dataPath: /\/saved-replies$/,
   },
   { name: 'inbox', user: 'agent', dataPath: /\/support-threads$/ },
   { name: 'agent-thread', user: 'agent', interact: pressButtons(/Noah Fischer/) },

@@ -35,7 +35,12 @@ defineScreens('compliance', [
     open: openCompliance,
     interact: pressButtons(/^Guest courtesy/),
   },
-  { name: 'history', user: 'manager', open: openForDemoProperty('AuditHistory') },
+  {
+    name: 'history',
+    user: 'manager',
+    open: openForDemoProperty('AuditHistory'),
+    dataPath: /\/compliance$/,
+  },
   { name: 'reports', user: 'manager', open: openReports, dataPath: /\/reports$/ },
   {
     name: 'reports-empty',
@@ -43,21 +48,37 @@ defineScreens('compliance', [
     open: openManage,
     interact: pressButtons(/^Compliance/, 'Reports'),
   },
-  { name: 'report', user: 'manager', open: openReports, interact: pressButtons(/^Audit of/) },
+  {
+    name: 'report',
+    user: 'manager',
+    async open(page) {
+      await openReports(page);
+      await pressButtons(/^Audit of/)(page);
+    },
+    dataPath: /\/reports\/[\w-]+$/,
+  },
   {
     name: 'ranking',
     user: 'agent',
-    open: (page) => navigateTo(page, 'Partners'),
-    interact: selectTab('Ranking'),
+    async open(page) {
+      await navigateTo(page, 'Partners');
+      await selectTab('Ranking')(page);
+    },
+    dataPath: /\/compliance-summaries$/,
   },
-  { name: 'audit', user: 'agent', open: openForDemoProperty('Audit') },
+  {
+    name: 'audit',
+    user: 'agent',
+    open: openForDemoProperty('Audit'),
+    dataPath: /\/compliance-criteria$/,
+  },
   {
     name: 'audit-action',
     user: 'agent',
     open: openForDemoProperty('Audit'),
     interact: pressButtons('Add an action'),
   },
-  { name: 'learn', user: 'staff', open: openLearn },
+  { name: 'learn', user: 'staff', open: openLearn, dataPath: /\/training-modules$/ },
   { name: 'guide', user: 'staff', open: openLearn, interact: pressButtons(/^Safe food/) },
   { name: 'lesson', user: 'staff', open: openLearn, interact: pressButtons(/^Serving an order/) },
   {

@@ -74,6 +74,12 @@ defineScreens('guest', [
     dataPath: /\/statement$/,
   },
   {
+    name: 'statement-empty',
+    user: createGuestWithCatalog,
+    open: (page) => navigateTo(page, 'Statement'),
+  },
+  { name: 'catalog-empty', user: async () => createGuest(await createProperty()), open: openFood },
+  {
     name: 'catalog',
     user: 'guest',
     open: openFood,

@@ -59,6 +59,7 @@ defineScreens('management', [
     interact: (page) => pressButton(page, /Arriving today/),
   },
   { name: 'follow-ups', user: 'manager', open: openFollowUps, dataPath: /\/follow-ups$/ },
+  { name: 'follow-ups-empty', user: createManager, open: openFollowUps },
   {
     name: 'settings',
     user: 'manager',

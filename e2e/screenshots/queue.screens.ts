@@ -72,4 +72,9 @@ defineScreens('queue', [
     open: (page) => navigateTo(page, 'SoldOut'),
     dataPath: /\/catalog$/,
   },
+  {
+    name: 'sold-out-empty',
+    user: async () => (await createProperty()).manager,
+    open: (page) => navigateTo(page, 'SoldOut'),
+  },
 ]);

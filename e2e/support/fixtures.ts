@@ -14,6 +14,18 @@ interface OpenAppOptions extends BrowserContextOptions {
 /** Opens the app on a phone of its own, signed in as `user`, or signed out for null. */
 export type OpenApp = (user: DemoRole | TestUser | null, options?: OpenAppOptions) => Promise<Page>;
 
+/** Loads the app in `page`, which must have `previewApiUrl`. */
+export async function loadApp(page: Page, path = '/'): Promise<void> {
+  await page.goto(getEnvironmentValue('E2E_PREVIEW_URL') + path);
+  await page.waitForFunction(() => window.previewControls?.isReady(), null, POLLING);
+}
+
+export async function signIn(page: Page, user: DemoRole | TestUser | null): Promise<void> {
+  if (!user) return;
+  const { token } = typeof user === 'string' ? getDemoUser(user) : user;
+  await page.evaluate((session) => window.previewControls?.signIn(session), { token });
+}
+
 export const test = base.extend<{ openApp: OpenApp }>({
   openApp: async ({ browser }, use) => {
     const pages: Page[] = [];
@@ -26,13 +38,8 @@ export const test = base.extend<{ openApp: OpenApp }>({
 
       await page.addInitScript((apiUrl) => (window.previewApiUrl = apiUrl), getApiUrl());
       await beforeLoad?.(page);
-      await page.goto(getEnvironmentValue('E2E_PREVIEW_URL') + path);
-      await page.waitForFunction(() => window.previewControls?.isReady(), null, POLLING);
-
-      if (user) {
-        const { token } = typeof user === 'string' ? getDemoUser(user) : user;
-        await page.evaluate((session) => window.previewControls?.signIn(session), { token });
-      }
+      await loadApp(page, path);
+      await signIn(page, user);
       return page;
     });
 

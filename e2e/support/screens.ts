@@ -4,13 +4,14 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Page, Request, Route } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../scripts/lib/commands';
-import { expect, setOffline, test, type OpenApp } from './fixtures';
+import { expect, setOffline, signIn } from './fixtures';
+import { test } from './reusedPage';
 import type { DemoRole, TestUser } from './users';
 
 const ALL_VARIANTS = ['light', 'dark', 'narrow', 'offline', 'loading', 'error'];
 const VARIANTS = process.env.VARIANTS?.split(',') ?? ALL_VARIANTS;
 const NARROW_VIEWPORT = { width: 360, height: 740 };
-const ANIMATION_DURATION_MS = 500;
+const RENDER_DELAY_MS = 300;
 const PROGRESS_DELAY_MS = 1200;
 const RETRY_TIMEOUT_MS = 30_000;
 // A phone has no tab order, and allows the selected state on a button.
@@ -32,7 +33,7 @@ export interface ScreenDefinition {
   dataPath?: RegExp;
 }
 
-/** Returns a function that waits until no request is in flight and animations have ended. */
+/** Returns a function that waits until no request is in flight and the screen has rendered. */
 function trackRequests(page: Page): () => Promise<void> {
   const pendingRequests = new Set<Request>();
   page.on('request', (request) => pendingRequests.add(request));
@@ -41,7 +42,7 @@ function trackRequests(page: Page): () => Promise<void> {
   return async () => {
     await page.locator('#root [role]').first().waitFor({ state: 'attached' });
     await expect(async () => {
-      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await page.waitForTimeout(RENDER_DELAY_MS);
       expect([...pendingRequests].map((request) => request.url())).toEqual([]);
     }).toPass({ timeout: RETRY_TIMEOUT_MS });
   };
@@ -60,24 +61,16 @@ async function checkAccessibility(page: Page): Promise<void> {
   expect.soft(descriptions, 'accessibility violations').toEqual([]);
 }
 
-async function openScreen(
-  openApp: OpenApp,
-  screen: ScreenDefinition,
-  beforeLoad: (page: Page) => Promise<unknown>,
-): Promise<Page> {
-  const user = typeof screen.user === 'function' ? await screen.user() : screen.user;
-  const page = await openApp(user, { beforeLoad });
+async function openScreen(page: Page, screen: ScreenDefinition): Promise<void> {
+  await signIn(page, typeof screen.user === 'function' ? await screen.user() : screen.user);
   await screen.open?.(page);
-  return page;
 }
 
 /** Captures every variant of a loaded screen from one page, which is much faster than reloading. */
 function defineLoadedTest(screen: ScreenDefinition, basePath: string): void {
-  test(screen.name, async ({ openApp }) => {
-    let waitUntilIdle = async (): Promise<void> => {};
-    const page = await openScreen(openApp, screen, async (newPage) => {
-      waitUntilIdle = trackRequests(newPage);
-    });
+  test(screen.name, async ({ reusedPage: page }) => {
+    const waitUntilIdle = trackRequests(page);
+    await openScreen(page, screen);
     await waitUntilIdle();
     await screen.interact?.(page);
 
@@ -108,7 +101,7 @@ function defineLoadedTest(screen: ScreenDefinition, basePath: string): void {
 
 /** Holds the screen's main call to capture its skeleton, then fails it to capture its error. */
 function defineUnloadedTest(screen: ScreenDefinition, basePath: string, dataPath: RegExp): void {
-  test(`${screen.name} (loading, error)`, async ({ openApp }) => {
+  test(`${screen.name} (loading, error)`, async ({ reusedPage: page }) => {
     const heldRoutes: Route[] = [];
     let isFailing = false;
     const failRoute = (route: Route): Promise<void> =>
@@ -121,12 +114,11 @@ function defineUnloadedTest(screen: ScreenDefinition, basePath: string, dataPath
           current: null,
         },
       });
-    const page = await openScreen(openApp, screen, (newPage) =>
-      newPage.route(
-        (url) => url.pathname.startsWith('/api/') && dataPath.test(url.pathname),
-        (route) => (isFailing ? failRoute(route) : heldRoutes.push(route)),
-      ),
+    await page.route(
+      (url) => url.pathname.startsWith('/api/') && dataPath.test(url.pathname),
+      (route) => (isFailing ? failRoute(route) : heldRoutes.push(route)),
     );
+    await openScreen(page, screen);
 
     await expect.poll(() => heldRoutes.length, `a call to ${dataPath}`).toBeGreaterThan(0);
     await page.waitForTimeout(PROGRESS_DELAY_MS);
@@ -138,7 +130,7 @@ function defineUnloadedTest(screen: ScreenDefinition, basePath: string, dataPath
       .getByRole('button', { name: /retry|try again/i })
       .first()
       .waitFor({ timeout: RETRY_TIMEOUT_MS });
-    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await page.waitForTimeout(RENDER_DELAY_MS);
     await page.screenshot({ path: `${basePath}.error.png` });
   });
 }
