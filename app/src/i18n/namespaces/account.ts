@@ -51,10 +51,10 @@ export const account = defineNamespace({
     },
     workspace: {
       title: 'Ganti ruang kerja',
-      guest: 'Inap saya sendiri',
+      guest: 'Masa inap saya',
       agent: 'Dukungan Tamiu',
     },
-    joinStay: 'Gabung masa inap',
+    joinStay: 'Gabung ke masa inap',
     joinStayHint: 'Dengan kode dari hotel atau vila Anda',
     settings: 'Pengaturan',
     language: 'Bahasa',

@@ -61,7 +61,7 @@ export const analytics = defineNamespace({
     metrics: {
       requests: 'Permintaan',
       medianResponse: 'Median respons',
-      overdue: 'Lewat batas',
+      overdue: 'Terlambat',
       neverAccepted: 'Tidak diterima',
       onTime: 'Selesai tepat waktu',
     },

@@ -70,7 +70,7 @@ export const auth = defineNamespace({
       phoneHint: 'Untuk nomor luar Indonesia, awali dengan kode negara, misalnya +61.',
       phoneError: 'Masukkan nomor telepon, misalnya 0812 3456 7890',
       code: 'Kode 6 angka',
-      codeError: 'Masukkan keenam angka',
+      codeError: 'Masukkan 6 angka kodenya',
     },
     signUp: {
       title: 'Buat akun',

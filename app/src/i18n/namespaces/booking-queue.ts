@@ -104,7 +104,7 @@ export const bookingQueue = defineNamespace({
       upcoming: 'Dikonfirmasi',
       closed: 'Selesai',
     },
-    emptyTitle: 'Tidak ada apa-apa',
+    emptyTitle: 'Tidak ada pemesanan',
     emptyMessages: {
       quote: 'Pemesanan tanpa tarif menunggu harga dari Anda di sini.',
       payment: 'Laporan transfer dari tamu menunggu di sini sampai Anda memeriksa rekening.',
@@ -133,7 +133,7 @@ export const bookingQueue = defineNamespace({
       lateReceipt:
         'Apakah {{amount}} untuk tagihan {{number}} sudah masuk? Dana ini tidak bisa lagi melunasi pemesanan, jadi perlu dikembalikan.',
       refund: 'Apakah {{amount}} untuk tagihan {{number}} sudah Anda kembalikan ke tamu?',
-      complete: 'Tamu lalu diminta memberi nilai. Ini tidak dapat diurungkan.',
+      complete: 'Tamu akan diminta memberi nilai. Tindakan ini tidak dapat dibatalkan.',
       price: 'Tamu mendapat tagihan baru yang berlaku 24 jam.',
       reject: 'Tamu melihat alasan Anda dan dapat membayar lagi.',
       cancel: 'Tamu melihat alasan Anda. Dana yang sudah dibayar perlu dikembalikan.',

@@ -122,7 +122,7 @@ export const bookings = defineNamespace({
       paymentExpired: 'Tagihan berlaku 24 jam. Anda bisa membayar dengan tagihan baru.',
       checkingPayment: 'Anda tidak perlu membayar lagi. Kami kabari begitu dana masuk.',
       awaitingConfirmation: 'Kami sedang mengonfirmasi ke penyedia dan akan mengabari Anda.',
-      confirmed: 'Semua sudah diatur. Kontak Anda ada di bawah.',
+      confirmed: 'Semua sudah diatur. Kontak penyedia ada di bawah.',
       done: 'Terima kasih telah memesan lewat Tamiu.',
       cancelled: 'Pemesanan ini tidak jadi dilaksanakan.',
     },
@@ -174,7 +174,7 @@ export const bookings = defineNamespace({
     provider: { plate: 'Nomor pelat', vetted: 'Terverifikasi', certified: 'Bersertifikat' },
     support: { title: 'Chat dengan dukungan', subtitle: 'Perubahan dan pertanyaan, kapan saja' },
     terms: {
-      beforeConfirmation: 'Gratis dibatalkan sebelum dikonfirmasi. Dana Anda kami kembalikan.',
+      beforeConfirmation: 'Pembatalan gratis sebelum dikonfirmasi. Dana Anda kami kembalikan.',
       afterConfirmation: 'Untuk mengubah atau membatalkan pemesanan ini, hubungi dukungan.',
     },
     cancel: {

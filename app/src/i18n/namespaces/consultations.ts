@@ -68,7 +68,7 @@ export const consultations = defineNamespace({
     keep: 'Jangan batalkan',
     emptyTitle: 'Belum ada konsultasi',
     emptyMessage: 'Tanyakan apa saja kepada ahli Tamiu, dari sif malam sampai audit berikutnya.',
-    agentEmptyTitle: 'Tidak ada apa pun',
+    agentEmptyTitle: 'Belum ada permintaan',
     agentEmptyMessage: 'Permintaan mitra muncul di sini, dan Anda diberi tahu setiap kali.',
   },
 });

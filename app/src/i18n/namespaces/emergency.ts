@@ -54,18 +54,20 @@ export const emergency = defineNamespace({
       share: 'Bagikan lokasi ke dukungan',
       show: 'Tampilkan koordinat saya',
       failures: {
-        denied: 'Tamiu tidak diizinkan memakai lokasi ponsel. Anda bisa mengizinkannya di Setelan.',
+        denied:
+          'Tamiu tidak diizinkan memakai lokasi ponsel. Anda bisa mengizinkannya di Pengaturan.',
         noSignal: 'Ponsel tidak menemukan lokasinya. Nyalakan lokasi, atau pergi ke luar ruangan.',
       },
       delivered: {
-        phone: 'Dukungan sudah menerima lokasi ponsel Anda dan akan membalas di chat darurat.',
-        property: 'Dukungan menerima lokasi properti. Jika Anda di tempat lain, sampaikan di chat.',
+        phone: 'Tim dukungan sudah menerima lokasi ponsel Anda dan akan membalas di chat darurat.',
+        property:
+          'Tim dukungan menerima lokasi properti. Jika Anda di tempat lain, sampaikan di chat.',
       },
     },
     notDelivered: 'Tidak terkirim, telepon sekarang',
-    notDeliveredHint: 'Dukungan belum menerima pesan darurat Anda.',
+    notDeliveredHint: 'Tim dukungan belum menerima pesan darurat Anda.',
     urgentChat: 'Chat darurat dengan dukungan',
-    urgentChatHint: 'Ditangani paling dulu',
+    urgentChatHint: 'Langsung diprioritaskan',
     medicalHelp: 'Bantuan medis',
     vetted: 'Diverifikasi Tamiu',
     noProviders: 'Belum ada klinik yang diverifikasi. Hubungi 119 atau 118 untuk ambulans.',

@@ -58,7 +58,7 @@ export const explore = defineNamespace({
     distanceFrom: '{{distance}} dari {{name}}',
     expandList: 'Perluas daftar',
     collapseList: 'Tampilkan peta',
-    openSettings: 'Setelan',
+    openSettings: 'Pengaturan',
     origins: {
       villa: { marker: 'Vila Anda', title: 'Dekat vila Anda', back: 'Kembali ke vila' },
       hotel: { marker: 'Hotel Anda', title: 'Dekat hotel Anda', back: 'Kembali ke hotel' },
@@ -67,8 +67,8 @@ export const explore = defineNamespace({
       phone: { marker: 'Anda', title: 'Di dekat Anda' },
     },
     locationNotes: {
-      denied: 'Akses lokasi mati, jadi tempat diurutkan dari {{name}}.',
-      blocked: 'Akses lokasi mati, jadi tempat diurutkan dari {{name}}.',
+      denied: 'Akses lokasi nonaktif, jadi tempat diurutkan dari {{name}}.',
+      blocked: 'Akses lokasi nonaktif, jadi tempat diurutkan dari {{name}}.',
       unavailable: 'Lokasi Anda tidak ditemukan, jadi tempat diurutkan dari {{name}}.',
       outsideBali: 'Anda tidak berada di Bali, jadi tempat diurutkan dari {{name}}.',
     },

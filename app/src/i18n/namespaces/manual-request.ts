@@ -24,7 +24,7 @@ export const manualRequest = defineNamespace({
   },
   id: {
     title: 'Catat permintaan',
-    submit: 'Masukkan antrean',
+    submit: 'Kirim ke antrean',
     logged: 'Permintaan kamar {{room}} dicatat',
     room: 'Kamar',
     roomPlaceholder: 'Pilih kamar atau tamu',

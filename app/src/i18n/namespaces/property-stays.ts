@@ -109,7 +109,7 @@ export const propertyStays = defineNamespace({
       arrivesToday: 'Tiba hari ini',
       arrivesTomorrow: 'Tiba besok',
       leavesToday: 'Pulang hari ini, {{time}}',
-      lateCheckout: 'Check-out lambat, {{time}}',
+      lateCheckout: 'Late check-out, {{time}}',
       notJoined: 'Belum bergabung',
       joined: '{{count}} bergabung',
     },
@@ -150,7 +150,7 @@ export const propertyStays = defineNamespace({
       done: 'Dipindahkan ke kamar {{room}}',
     },
     checkout: {
-      title: 'Check-out lambat',
+      title: 'Late check-out',
       hint: 'Check-out pukul {{time}}',
       time: 'Check-out pada {{day}} (WITA)',
       standard: '{{time}}, standar',
@@ -169,7 +169,7 @@ export const propertyStays = defineNamespace({
       hint: 'Untuk check-out lebih awal atau pembatalan',
       confirmTitle: 'Akhiri masa inap di kamar {{room}}?',
       message:
-        'Tamu tidak dapat memesan lagi dan kodenya tidak berlaku. Ini tidak dapat diurungkan.',
+        'Tamu tidak dapat memesan lagi dan kodenya tidak berlaku. Tindakan ini tidak dapat dibatalkan.',
       openRequests_one: '{{count}} permintaan masih berjalan dan tetap ada di antrean.',
       openRequests_other: '{{count}} permintaan masih berjalan dan tetap ada di antrean.',
       charges: 'Perlu dibayar',

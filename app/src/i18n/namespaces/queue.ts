@@ -52,7 +52,7 @@ export const queue = defineNamespace({
       finished: 'Riwayat',
     },
     overdueFor: 'Terlambat · menunggu {{duration}}',
-    lateBy: 'Lewat janji · seharusnya pukul {{time}}',
+    lateBy: 'Melewati janji · seharusnya pukul {{time}}',
     byTime: 'sebelum {{time}}',
     accept: 'Terima',
     acceptRoom: 'Terima, kamar {{room}}',

@@ -45,7 +45,7 @@ export const requestWork = defineNamespace({
     asSoonAsPossible: 'Secepatnya',
     promisedTime: 'Waktu yang dijanjikan',
     promisedBy: 'Dijanjikan {{time}}',
-    asAsked: 'Sesuai tamu',
+    asAsked: 'Pilihan tamu',
     assignTo: 'Tugaskan ke',
     self: '{{name}} (saya)',
     internalNote: 'Catatan internal',

@@ -195,7 +195,7 @@ export const travel = defineNamespace({
       de: 'Jerman',
       ru: 'Rusia',
     },
-    freeCancellation: 'Gratis dibatalkan sampai pemesanan dikonfirmasi.',
+    freeCancellation: 'Pembatalan gratis sampai pemesanan dikonfirmasi.',
     offline: 'Perlu koneksi untuk memesan. Isian Anda tetap tersimpan.',
     quote: {
       priced: 'Sudah termasuk pajak',
