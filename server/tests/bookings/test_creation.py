@@ -16,11 +16,7 @@ from tests.bookings.factories import (
     create_tariff,
 )
 from tests.chat.factories import resolve_thread
-
-
-async def list_notification_titles(actor):
-    items = (await actor.client.get("/notifications")).json()["items"]
-    return [item["title"]["en"] for item in items]
+from tests.support.lists import list_notification_titles
 
 
 async def test_booking_with_a_tariff_is_quoted_and_invoiced(booking):

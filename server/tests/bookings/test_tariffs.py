@@ -10,16 +10,13 @@ from tests.bookings.factories import (
     build_plan,
     fetch_booking,
 )
+from tests.support.lists import list_items
 
 BODY_BY_PATH = {
     "/tariffs": TARIFF_BODY,
     "/transfer-zones": ZONE_BODY,
     "/service-closures": CLOSURE_BODY,
 }
-
-
-async def list_items(actor, path):
-    return (await actor.client.get(path)).json()["items"]
 
 
 @pytest.mark.usefixtures("week_before_nyepi", "travel_data")

@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 from tamiu.stays.models import StayMember
+from tests.support.lists import list_items
 
 LOCATION = {"lat": -8.5069, "lng": 115.2625, "source": "phone"}
 
@@ -17,16 +18,8 @@ async def send_message(actor, thread_id, body="Hello", **fields):
     return (await post_message(actor, thread_id, body, **fields)).raise_for_status().json()
 
 
-async def list_items(actor, path, **params):
-    return (await actor.client.get(path, params=params)).raise_for_status().json()["items"]
-
-
 async def list_messages(actor, thread_id, **params):
     return await list_items(actor, f"/chat-threads/{thread_id}/messages", **params)
-
-
-async def list_notification_kinds(actor):
-    return [item["kind"] for item in await list_items(actor, "/notifications")]
 
 
 async def get_thread(actor, thread_id):

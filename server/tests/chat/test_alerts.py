@@ -5,7 +5,8 @@ import pytest
 
 from tamiu.chat.alerts import send_due_chat_alerts
 from tamiu.notifications.jobs import send_due_sms
-from tests.chat.factories import claim_thread, get_thread, list_notification_kinds, send_message
+from tests.chat.factories import claim_thread, get_thread, send_message
+from tests.support.lists import list_notification_kinds
 
 
 @pytest.fixture

@@ -1,13 +1,7 @@
 from tamiu.chat.alerts import send_due_chat_alerts
-from tests.chat.factories import (
-    LOCATION,
-    claim_thread,
-    list_items,
-    list_messages,
-    list_notification_kinds,
-    send_message,
-)
+from tests.chat.factories import LOCATION, claim_thread, list_messages, send_message
 from tests.support.factory import upload_photo
+from tests.support.lists import list_items, list_notification_kinds
 
 
 async def delete_account(actor):

@@ -2,15 +2,8 @@ import asyncio
 
 import pytest
 
-from tests.chat.factories import (
-    LOCATION,
-    claim_thread,
-    get_thread,
-    list_items,
-    list_notification_kinds,
-    resolve_thread,
-    send_message,
-)
+from tests.chat.factories import LOCATION, claim_thread, get_thread, resolve_thread, send_message
+from tests.support.lists import list_items, list_notification_kinds
 
 
 @pytest.fixture

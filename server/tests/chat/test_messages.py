@@ -10,13 +10,12 @@ from tests.chat.factories import (
     add_family_member,
     build_message,
     get_thread,
-    list_items,
     list_messages,
-    list_notification_kinds,
     post_message,
     send_message,
 )
 from tests.support.factory import upload_photo
+from tests.support.lists import list_items, list_notification_kinds
 
 TRANSLATIONS = {"en": "On our way.", "id": "Kami segera datang."}
 

@@ -1,5 +1,5 @@
 from tamiu.chat.saved_replies import MAX_SAVED_REPLIES
-from tests.chat.factories import list_items
+from tests.support.lists import list_items
 
 TEXT = {"en": "On our way.", "id": "Kami segera datang."}
 

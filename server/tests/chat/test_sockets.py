@@ -4,10 +4,10 @@ from tests.chat.factories import (
     add_family_member,
     build_message,
     get_thread,
-    list_items,
     list_messages,
     send_message,
 )
+from tests.support.lists import list_items
 
 
 async def mark_read(socket, thread_id, sequence):

@@ -2,7 +2,8 @@ from datetime import timedelta
 
 import pytest
 
-from tests.chat.factories import get_thread, list_items, resolve_thread, send_message
+from tests.chat.factories import get_thread, resolve_thread, send_message
+from tests.support.lists import list_items
 
 
 async def list_rooms(actor, villa, **params):

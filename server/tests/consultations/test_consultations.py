@@ -4,6 +4,7 @@ from uuid import uuid4
 import pytest
 
 from tests.consultations.factories import build_request, request_consultation
+from tests.support.lists import list_notification_titles
 
 
 @pytest.fixture
@@ -14,11 +15,6 @@ async def consultation(agent, manager, villa):
 async def transition(actor, consultation, status, **fields):
     path = f"/consultations/{consultation['id']}/transitions"
     return await actor.client.post(path, json={"status": status, **fields})
-
-
-async def list_notification_titles(actor):
-    notifications = (await actor.client.get("/notifications")).json()["items"]
-    return [notification["title"]["en"] for notification in notifications]
 
 
 async def test_request_notifies_the_agents(agent, consultation):

@@ -3,12 +3,8 @@ from datetime import timedelta
 
 import pytest
 
-from tests.service_requests.factories import (
-    complete_order,
-    fetch_request,
-    list_notifications,
-    place_order,
-)
+from tests.service_requests.factories import complete_order, fetch_request, place_order
+from tests.support.lists import list_notifications
 
 
 @pytest.fixture

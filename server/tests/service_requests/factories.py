@@ -40,8 +40,3 @@ async def fetch_request(actor, request):
 async def fetch_queue(staff, property, **params):
     response = await staff.client.get(f"/properties/{property.id}/service-requests", params=params)
     return response.json()["items"]
-
-
-async def list_notifications(actor, kind):
-    notifications = (await actor.client.get("/notifications")).json()["items"]
-    return [notification for notification in notifications if notification["kind"] == kind]

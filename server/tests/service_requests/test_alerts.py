@@ -4,7 +4,8 @@ from datetime import timedelta
 from tamiu.notifications.jobs import send_due_emails
 from tamiu.properties.models import StaffRole
 from tamiu.service_requests.jobs import send_due_request_alerts
-from tests.service_requests.factories import fetch_request, list_notifications, move_request
+from tests.service_requests.factories import fetch_request, move_request
+from tests.support.lists import list_notifications
 
 
 async def test_accepting_inside_the_sla_prevents_the_alert(clock, order, staff, manager, run_job):

@@ -10,11 +10,11 @@ from tests.service_requests.factories import (
     build_order_body,
     fetch_queue,
     fetch_request,
-    list_notifications,
     place_order,
     post_order,
 )
 from tests.support.factory import upload_photo
+from tests.support.lists import list_notifications
 
 
 async def test_total_is_computed_on_the_server(order):

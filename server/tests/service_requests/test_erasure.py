@@ -45,3 +45,11 @@ async def test_deleting_a_staff_account_unassigns_its_open_requests(order, staff
     await staff.client.delete("/me")
 
     assert (await fetch_request(manager, order))["assignedTo"] is None
+
+
+async def test_deletion_erases_a_reject_reason_written_to_the_guest(order, guest, staff):
+    await move_request(staff, order, "rejected", rejectReason="Sorry Emma, it has nuts")
+
+    await guest.client.delete("/me")
+
+    assert (await fetch_request(staff, order))["rejectReason"] is None

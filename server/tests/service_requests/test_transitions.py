@@ -6,13 +6,8 @@ from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
 from tamiu.core.clock import get_now
-from tests.service_requests.factories import (
-    fetch_queue,
-    fetch_request,
-    list_notifications,
-    move_request,
-    place_order,
-)
+from tests.service_requests.factories import fetch_queue, fetch_request, move_request, place_order
+from tests.support.lists import list_notifications
 
 ALLOWED_MOVES = {
     "new": {"accepted", "rejected", "cancelled"},

@@ -4,8 +4,8 @@ from datetime import timedelta
 import pytest
 
 from tamiu.stays.membership import MAX_MEMBER_COUNT
-from tests.service_requests.factories import list_notifications
 from tests.stays.factories import join_stay, post_stay
+from tests.support.lists import list_notifications
 
 INVALID_CODE_MESSAGE = "Code not valid for an active stay"
 

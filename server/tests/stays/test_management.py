@@ -7,8 +7,8 @@ import pytest
 from tamiu.core.clock import combine_wita, get_wita_date
 from tamiu.stays import codes
 from tamiu.stays.jobs import start_and_end_due_stays
-from tests.service_requests.factories import list_notifications
 from tests.stays.factories import build_stay_body, join_stay, post_stay
+from tests.support.lists import list_notifications
 
 
 async def list_rooms(staff, villa, **params):

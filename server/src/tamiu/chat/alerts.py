@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, Text, cast, delete, select
 
 from tamiu.accounts.models import User
 from tamiu.accounts.recipients import select_agent_ids
@@ -12,6 +12,7 @@ from tamiu.chat.schemas import MessageReply
 from tamiu.context import Context
 from tamiu.core.clock import get_now
 from tamiu.core.i18n import LocalizedText
+from tamiu.notifications.models import Notification
 from tamiu.notifications.service import NotificationContent, alert_users, notify_users
 from tamiu.properties.recipients import select_manager_ids, select_staff_ids
 from tamiu.stays.access import select_member_ids
@@ -119,3 +120,14 @@ async def build_property_alert(
     )
     data = {"threadId": thread.id, "propertyId": property_id}
     return NotificationContent("chat_unanswered", UNANSWERED_TITLE, body, data)
+
+
+async def delete_support_notifications(context: Context, agent_id: UUID) -> None:
+    """Delete what an agent who leaves was told about other users' support threads."""
+    # A support thread has the id of its user, and these notifications quote that user.
+    quotes_thread_user = Notification.data["threadId"].astext == cast(
+        Notification.quoted_user_id, Text
+    )
+    await context.db.execute(
+        delete(Notification).where(Notification.user_id == agent_id, quotes_thread_user)
+    )

@@ -36,7 +36,9 @@ async def erase_service_requests(context: Context, user: User) -> None:
     # A manual request quotes the guest, not the staff member who logged it.
     quotes_user = ((ServiceRequest.created_by == user.id) & ~is_manual) | (names_user & is_manual)
     await update_requests(context, names_user, guest_name="")
-    await update_requests(context, quotes_user, note="", photo_id=None, body_hash="")
+    await update_requests(
+        context, quotes_user, note="", photo_id=None, reject_reason=None, body_hash=""
+    )
     await context.db.execute(
         delete(RequestNote).where(
             RequestNote.request_id.in_(select(ServiceRequest.id).where(names_user | quotes_user))

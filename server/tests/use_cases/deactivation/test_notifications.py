@@ -2,8 +2,9 @@ from datetime import timedelta
 
 from tamiu.notifications.jobs import send_due_emails
 from tamiu.service_requests.jobs import send_due_request_alerts
-from tests.chat.factories import list_notification_kinds, send_message
+from tests.chat.factories import send_message
 from tests.service_requests.factories import place_order
+from tests.support.lists import list_notification_kinds, list_notification_titles
 
 
 async def test_deactivated_staff_loses_the_propertys_notifications(
@@ -36,3 +37,15 @@ async def test_manager_of_a_deactivated_property_gets_no_overdue_alert(
 
     assert "request_overdue" not in await list_notification_kinds(manager)
     assert sent_emails == []
+
+
+async def test_deactivated_agent_keeps_only_notifications_of_their_own_support_chat(
+    factory, guest, agent
+):
+    other_agent = await factory.create_user("Sari", is_agent=True)
+    await send_message(guest, guest.id, "My son has a fever")
+    await send_message(other_agent, agent.id)
+
+    await other_agent.client.post(f"/agents/{agent.id}/deactivate")
+
+    assert await list_notification_titles(agent) == ["Sari"]

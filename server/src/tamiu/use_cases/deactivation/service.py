@@ -7,6 +7,7 @@ from sqlalchemy import delete, select
 from tamiu.access.caller import Caller
 from tamiu.access.revocation import disconnect_sockets
 from tamiu.accounts.models import User
+from tamiu.chat.alerts import delete_support_notifications
 from tamiu.chat.workflow import unassign_threads
 from tamiu.consultations.service import unassign_consultations
 from tamiu.context import Context
@@ -49,6 +50,7 @@ async def deactivate_agent(context: Context, user_id: UUID) -> None:
     user.is_agent = False
     await unassign_threads(context, user_id)
     await unassign_consultations(context, user_id)
+    await delete_support_notifications(context, user_id)
     await sending.revoke_sent_invitations(context, user_id)
     disconnect_sockets(context, user_id)
 
