@@ -4,7 +4,7 @@ from datetime import timedelta
 import pytest
 
 from tamiu.chat.alerts import send_due_chat_alerts
-from tamiu.notifications.jobs import send_due_sms
+from tamiu.notifications.jobs import send_due_emails, send_due_sms
 from tests.chat.factories import claim_thread, get_thread, send_message
 from tests.support.lists import list_notification_kinds
 
@@ -83,13 +83,14 @@ async def test_claimed_urgent_thread_with_no_answer_alerts_again(guest, agent, a
     assert await count_alerts(agent) == 1
 
 
-async def test_urgent_alert_goes_by_sms_without_the_guests_words(
+async def test_urgent_alert_goes_by_sms_and_email_without_the_guests_words(
     factory, guest, run_job, sent_sms, sent_emails
 ):
     await factory.create_user(is_agent=True, phone="+6281234567890")
     await send_message(guest, guest.id, "My son has a fever", urgent=True)
 
     await run_job(send_due_sms)
+    await run_job(send_due_emails)
 
     assert (len(sent_sms), len(sent_emails)) == (1, 1)
     assert "Emma Larsen needs help now" in str(sent_sms)
