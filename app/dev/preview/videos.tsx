@@ -6,14 +6,11 @@ import type { VideoPlayerProps, VideosAdapter } from '@/services/device/videos.t
 /** A browser's video element cannot send the bearer token, so this one fetches the file first. */
 function BrowserVideoPlayer({ source, accessibilityLabel, onEnd, onError }: VideoPlayerProps) {
   const [objectUrl, setObjectUrl] = useState<string>();
-  const loadVideo = useEffectEvent(async (uri: string) => {
-    try {
-      const response = await fetch(uri, { headers: source.headers });
-      setObjectUrl(URL.createObjectURL(await response.blob()));
-    } catch {
-      onError();
-    }
-  });
+  const loadVideo = useEffectEvent((uri: string) =>
+    fetch(uri, { headers: source.headers })
+      .then((response) => response.blob())
+      .then((blob) => setObjectUrl(URL.createObjectURL(blob)), onError),
+  );
   useEffect(() => void loadVideo(source.uri), [source.uri]);
 
   return (

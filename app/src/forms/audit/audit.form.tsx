@@ -15,6 +15,7 @@ import {
   type Criterion,
 } from '@/hooks/compliance/useCompliance';
 import { useNow } from '@/hooks/useNow';
+import { hasErrorCode } from '@/services/api/errors';
 import { getServerTime } from '@/services/clock';
 import { getAuditDraft, setAuditDraft } from '@/stores/audit-draft.store';
 import { toPlainDate } from '@/utils/dates';
@@ -60,7 +61,13 @@ export function AuditForm({ propertyId, propertyName, criteria, onRecorded }: Au
   );
 
   async function submitAudit(audit: AuditOutput) {
-    await recordAudit.mutateAsync(audit);
+    try {
+      await recordAudit.mutateAsync(audit);
+    } catch (error) {
+      // An earlier version of this draft was stored, so the edited one can only be a new audit.
+      if (hasErrorCode(error, 'client_id_reused')) form.setValue('clientId', randomUUID());
+      throw error;
+    }
     setAuditDraft(propertyId, undefined);
     onRecorded();
   }
