@@ -2,10 +2,10 @@ import { XStack, YStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmergencyButton } from '@/components/emergency/EmergencyButton';
 import { LanguageSwitch } from '@/components/auth/LanguageSwitch';
 import { LogoMark } from '@/components/auth/LogoMark';
 import { SignInNotice } from '@/components/auth/SignInNotice';
+import { EmergencyButton } from '@/components/emergency/EmergencyButton';
 import { Button } from '@/components/ui/Button';
 import { HeroScreen } from '@/components/ui/HeroScreen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -34,7 +34,6 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   return (
     <HeroScreen
       artwork="scene-split-gate"
-      height="signIn"
       variant="sheet"
       leading={<LanguageSwitch />}
       trailing={<EmergencyButton />}
@@ -66,21 +65,21 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       <YStack display={method === 'phone' ? 'flex' : 'none'}>
         <PhoneNumberForm onSubmit={requestPhoneCode} />
       </YStack>
-      <XStack flexWrap="wrap" justifyContent="space-between">
+      <YStack gap="$xs">
         <Button
           label={t('signUp.title')}
-          variant="text"
+          variant="tonal"
           size="medium"
           onPress={() => navigation.navigate('SignUp')}
         />
-      </XStack>
-      <Button
-        label={t('invitation:entry')}
-        icon="badge"
-        variant="tonal"
-        size="medium"
-        onPress={() => navigation.navigate('Invitation')}
-      />
+        <Button
+          label={t('invitation:entry')}
+          icon="badge"
+          variant="text"
+          size="medium"
+          onPress={() => navigation.navigate('Invitation')}
+        />
+      </YStack>
     </HeroScreen>
   );
 }
