@@ -84,6 +84,6 @@ export function findLastEvent({ events }: Booking, kind: Schema<'BookingEventKin
 }
 
 /** "13 Jan, 19:00". */
-export function formatEventTime(instant: DateInput): string {
+export function formatHistoryTime(instant: DateInput): string {
   return `${formatDate(instant, 'd MMM')}, ${formatTime(instant)}`;
 }

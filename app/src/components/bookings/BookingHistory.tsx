@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Timeline, type TimelineStep } from '@/components/ui/Timeline';
 import type { Booking } from '@/services/queries/bookings';
-import { formatEventTime } from '@/utils/bookings';
+import { formatHistoryTime } from '@/utils/bookings';
 import { TIME_ZONE_LABEL } from '@/utils/dates';
 import { formatPrice } from '@/utils/money';
 
@@ -28,7 +28,7 @@ export function BookingHistory({ events }: { events: BookingEvent[] }) {
     return {
       label: t(`events.${kind}`),
       state: FAILURE_KINDS.includes(kind) ? 'failed' : 'done',
-      time: formatEventTime(createdAt),
+      time: formatHistoryTime(createdAt),
       description: [actor, amount, reason].filter(Boolean).join(' · '),
     };
   }

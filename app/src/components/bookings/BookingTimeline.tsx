@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Timeline, type TimelineStep } from '@/components/ui/Timeline';
 import type { Booking } from '@/services/queries/bookings';
-import { findLastEvent, formatEventTime } from '@/utils/bookings';
+import { findLastEvent, formatHistoryTime } from '@/utils/bookings';
 
 function buildStep(label: string, instant: string | undefined): TimelineStep {
   return instant
-    ? { label, state: 'done', time: formatEventTime(instant) }
+    ? { label, state: 'done', time: formatHistoryTime(instant) }
     : { label, state: 'upcoming' };
 }
 
