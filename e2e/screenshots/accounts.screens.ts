@@ -3,13 +3,12 @@ import type { Page } from '@playwright/test';
 import { unwrapData } from '../support/api';
 import { navigateTo } from '../support/fixtures';
 import { createProperty } from '../support/properties';
-import { defineScreens } from '../support/screens';
+import { defineScreens, pressButtons } from '../support/screens';
 import { createGuest } from '../support/stays';
 import { createUser, type TestUser } from '../support/users';
 
 const openAccount = (page: Page): Promise<void> => navigateTo(page, 'Account');
 const openInbox = (page: Page): Promise<void> => navigateTo(page, 'Notifications');
-const pressButton = (name: string) => (page: Page) => page.getByRole('button', { name }).click();
 
 async function createNotifiedGuest(): Promise<TestUser> {
   const guest = await createGuest(await createProperty());
@@ -22,7 +21,7 @@ async function createNotifiedGuest(): Promise<TestUser> {
 
 defineScreens('accounts', [
   { name: 'sign-in', user: null },
-  { name: 'sign-in-invalid', user: null, interact: pressButton('Sign in') },
+  { name: 'sign-in-invalid', user: null, interact: pressButtons('Sign in') },
   {
     name: 'sign-in-phone',
     user: null,
@@ -49,9 +48,9 @@ defineScreens('accounts', [
     name: 'workspaces',
     user: 'manager',
     open: openAccount,
-    interact: pressButton('Switch workspace'),
+    interact: pressButtons('Switch workspace'),
   },
-  { name: 'deletion', user: 'guest', open: openAccount, interact: pressButton('Delete account') },
+  { name: 'deletion', user: 'guest', open: openAccount, interact: pressButtons('Delete account') },
   { name: 'edit-profile', user: 'manager', open: (page) => navigateTo(page, 'EditProfile') },
   { name: 'inbox', user: createNotifiedGuest, open: openInbox, dataPath: /\/notifications$/ },
   { name: 'inbox-empty', user: createUser, open: openInbox },

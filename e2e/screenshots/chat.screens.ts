@@ -3,20 +3,13 @@ import type { Page } from '@playwright/test';
 import { attachPhoto, postMessage, sendFromComposer, WATERFALL_PHOTO_PATH } from '../support/chat';
 import { navigateTo, setOffline } from '../support/fixtures';
 import { createProperty, createStaffMember, getDemoProperty } from '../support/properties';
-import { defineScreens } from '../support/screens';
+import { defineScreens, pressButtons } from '../support/screens';
 import { createGuest } from '../support/stays';
 
 const createNewGuest = async () => createGuest(await createProperty());
 const openChatTab = (page: Page) => navigateTo(page, 'Chat');
 const openEmergencyHelp = (page: Page) => navigateTo(page, 'EmergencyHelp');
 const openProviders = (page: Page) => navigateTo(page, 'Providers');
-
-/** Returns a step that presses the named buttons in turn. */
-function pressButtons(...names: (string | RegExp)[]) {
-  return async (page: Page): Promise<void> => {
-    for (const name of names) await page.getByRole('button', { name }).first().click();
-  };
-}
 
 async function createGreetedGuest() {
   const property = await createProperty();

@@ -1,18 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { navigateTo } from '../support/fixtures';
-import { defineScreens } from '../support/screens';
+import { defineScreens, pressButtons } from '../support/screens';
 
 const openExplore = (page: Page) => navigateTo(page, 'Explore');
 const openEvents = (page: Page) => navigateTo(page, 'Events');
 const openPlaceEditors = (page: Page) => navigateTo(page, 'ManagePlaces');
 const openEventEditors = (page: Page) => navigateTo(page, 'ManageEvents');
-
-function pressButtons(...names: (string | RegExp)[]) {
-  return async (page: Page) => {
-    for (const name of names) await page.getByRole('button', { name }).first().click();
-  };
-}
 
 function searchPlaces(text: string, ...buttonNames: RegExp[]) {
   return async (page: Page) => {

@@ -2,12 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { unwrapData } from '../support/api';
 import { navigateTo, setOffline } from '../support/fixtures';
-import {
-  createGuestWithCatalog,
-  pressButton,
-  reviewNasiGoreng,
-  submitStayCode,
-} from '../support/ordering';
+import { pressButton } from '../support/locators';
+import { createGuestWithCatalog, reviewNasiGoreng, submitStayCode } from '../support/ordering';
 import { createProperty } from '../support/properties';
 import { defineScreens } from '../support/screens';
 import { createGuest, createStay, getPlainDate } from '../support/stays';

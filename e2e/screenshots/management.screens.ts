@@ -2,13 +2,10 @@ import type { Page } from '@playwright/test';
 
 import { unwrapData } from '../support/api';
 import { navigateTo } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { createProperty, createStaffMember, getDemoProperty } from '../support/properties';
-import { defineScreens } from '../support/screens';
+import { defineScreens, pressButtons } from '../support/screens';
 import { createEmail, getDemoUser, type TestUser } from '../support/users';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).first().click();
-}
 
 function scrollToHeading(page: Page, name: string): Promise<void> {
   return page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
@@ -56,7 +53,7 @@ defineScreens('management', [
     name: 'manage-arrivals',
     user: 'manager',
     open: openManage,
-    interact: (page) => pressButton(page, /Arriving today/),
+    interact: pressButtons(/Arriving today/),
   },
   { name: 'follow-ups', user: 'manager', open: openFollowUps, dataPath: /\/follow-ups$/ },
   { name: 'follow-ups-empty', user: createManager, open: openFollowUps },
@@ -85,21 +82,21 @@ defineScreens('management', [
     name: 'team-member',
     user: 'manager',
     open: openStaffAdmin,
-    interact: (page) => pressButton(page, /Wayan/),
+    interact: pressButtons(/Wayan/),
   },
   {
     name: 'team-invite',
     user: 'manager',
     open: openStaffAdmin,
-    interact: (page) => pressButton(page, 'Invite'),
+    interact: pressButtons('Invite'),
   },
   {
     name: 'team-invitation-sent',
     user: createManagerWithTeam,
     open: openStaffAdmin,
     async interact(page) {
-      await pressButton(page, /komang/);
-      await pressButton(page, 'Send again');
+      await getButton(page, /komang/).click();
+      await getButton(page, 'Send again').click();
     },
   },
   { name: 'invitation-code', user: null, open: (page) => navigateTo(page, 'Invitation') },

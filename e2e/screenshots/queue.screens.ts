@@ -1,15 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { navigateTo } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { createProperty } from '../support/properties';
-import { defineScreens } from '../support/screens';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).first().click();
-}
+import { defineScreens, pressButtons } from '../support/screens';
 
 async function openNewRequest(page: Page): Promise<void> {
-  await pressButton(page, /^New: \d/);
+  await getButton(page, /^New: \d/).click();
   await page
     .getByTestId('queue-card')
     .filter({ hasText: 'IDR' })
@@ -19,26 +16,26 @@ async function openNewRequest(page: Page): Promise<void> {
 }
 
 async function fillManualRequest(page: Page): Promise<void> {
-  await pressButton(page, /^Room: /);
-  await pressButton(page, /Emma Larsen/);
+  await getButton(page, /^Room: /).click();
+  await getButton(page, /Emma Larsen/).click();
   await page.getByRole('radio', { name: 'Food & Drink' }).click();
-  await pressButton(page, 'Add items');
-  await pressButton(page, 'Increase Nasi Goreng');
+  await getButton(page, 'Add items').click();
+  await getButton(page, 'Increase Nasi Goreng').click();
 }
 
 const openManualRequest = (page: Page) => navigateTo(page, 'ManualRequest');
 
 defineScreens('queue', [
   { name: 'queue', user: 'staff', dataPath: /\/service-requests$/ },
-  { name: 'in-progress', user: 'staff', interact: (page) => pressButton(page, /^In progress: /) },
-  { name: 'finished', user: 'staff', interact: (page) => pressButton(page, 'Finished') },
+  { name: 'in-progress', user: 'staff', interact: pressButtons(/^In progress: /) },
+  { name: 'finished', user: 'staff', interact: pressButtons('Finished') },
   { name: 'empty', user: async () => (await createProperty()).manager },
   { name: 'work-new', user: 'staff', interact: openNewRequest },
   {
     name: 'work-accepted',
     user: 'staff',
     async interact(page) {
-      await pressButton(page, /^Accepted: /);
+      await getButton(page, /^Accepted: /).click();
       await page.getByTestId('queue-card').getByText(/^by /).first().click();
     },
   },
@@ -47,14 +44,14 @@ defineScreens('queue', [
     user: 'staff',
     async interact(page) {
       await openNewRequest(page);
-      await pressButton(page, 'Reject');
+      await getButton(page, 'Reject').click();
     },
   },
   {
     name: 'manual-room',
     user: 'staff',
     open: openManualRequest,
-    interact: (page) => pressButton(page, /^Room: /),
+    interact: pressButtons(/^Room: /),
   },
   { name: 'manual-items', user: 'staff', open: openManualRequest, interact: fillManualRequest },
   {
@@ -63,7 +60,7 @@ defineScreens('queue', [
     open: openManualRequest,
     async interact(page) {
       await fillManualRequest(page);
-      await pressButton(page, 'Done');
+      await getButton(page, 'Done').click();
     },
   },
   {

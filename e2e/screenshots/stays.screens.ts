@@ -2,15 +2,11 @@ import type { Page } from '@playwright/test';
 
 import { navigateTo } from '../support/fixtures';
 import { createProperty } from '../support/properties';
-import { defineScreens } from '../support/screens';
+import { defineScreens, pressButtons } from '../support/screens';
 
 const openStays = (page: Page) => navigateTo(page, 'Stays');
 
-async function pressButtons(page: Page, ...names: RegExp[]) {
-  for (const name of names) await page.getByRole('button', { name }).click();
-}
-
-const openStay = (page: Page, ...names: RegExp[]) => pressButtons(page, /Emma Larsen/, ...names);
+const openStay = (page: Page, ...names: RegExp[]) => pressButtons(/Emma Larsen/, ...names)(page);
 
 defineScreens('stays', [
   { name: 'list', user: 'manager', open: openStays, dataPath: /\/stays$/ },
@@ -52,7 +48,7 @@ defineScreens('stays', [
     async interact(page) {
       await page.getByRole('textbox', { name: 'Guest name' }).fill('Clara Nowak');
       await page.getByRole('textbox', { name: 'Room', exact: true }).fill('12');
-      await pressButtons(page, /Create stay/);
+      await pressButtons(/Create stay/)(page);
       await page.getByRole('button', { name: 'Save with the overlap' }).waitFor();
     },
   },

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { unwrapData } from './api';
+import { pressButton } from './locators';
 import { createProperty, type TestProperty } from './properties';
 import { createGuest, createRequest, transitionRequest, type TestGuest } from './stays';
 
@@ -28,10 +29,6 @@ export async function listRequests(guest: TestGuest) {
   const params = { path: { stayId: guest.stay.id } };
   return (await unwrapData(guest.api.GET('/api/v1/stays/{stayId}/service-requests', { params })))
     .items;
-}
-
-export function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).first().click();
 }
 
 export async function submitStayCode(page: Page, code: string): Promise<void> {

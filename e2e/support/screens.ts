@@ -5,6 +5,7 @@ import type { Page, Request, Route } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../scripts/lib/commands';
 import { expect, setOffline, signIn } from './fixtures';
+import { getButton } from './locators';
 import { test } from './reusedPage';
 import type { DemoRole, TestUser } from './users';
 
@@ -151,6 +152,6 @@ export function defineScreens(feature: string, screens: ScreenDefinition[]): voi
 /** Returns a step that presses the first button of each name, in order. */
 export function pressButtons(...names: (string | RegExp)[]): (page: Page) => Promise<void> {
   return async (page) => {
-    for (const name of names) await page.getByRole('button', { name }).first().click();
+    for (const name of names) await getButton(page, name).click();
   };
 }

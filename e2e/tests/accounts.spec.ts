@@ -12,14 +12,15 @@ function fillField(page: Page, label: string, text: string) {
   return page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text);
 }
 
-function pressButton(page: Page, name: string) {
+/** A sheet, or the screen on top, comes last in the document. */
+function pressLastButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true }).last().click();
 }
 
 async function submitCredentials(page: Page, email: string, password = TEST_PASSWORD) {
   await fillField(page, 'E-mail', email);
   await fillField(page, 'Password', password);
-  await pressButton(page, 'Sign in');
+  await pressLastButton(page, 'Sign in');
 }
 
 async function expectAccountOf(page: Page, name: string) {
@@ -39,11 +40,11 @@ async function waitForCode(kind: 'sms' | 'emails', recipient: string) {
 test('a new guest signs up and stays signed in after a restart', async ({ openApp }) => {
   const page = await openApp(null);
 
-  await pressButton(page, 'Create an account');
+  await pressLastButton(page, 'Create an account');
   await fillField(page, 'Your name', 'Liam Carter');
   await fillField(page, 'E-mail', `Liam-${randomUUID()}@Example.com `);
   await fillField(page, 'Password', TEST_PASSWORD);
-  await pressButton(page, 'Create account');
+  await pressLastButton(page, 'Create account');
   await expectAccountOf(page, 'Liam Carter');
   await page.reload();
 
@@ -67,11 +68,11 @@ test('a new phone number signs in with its SMS code and a name', async ({ openAp
 
   await page.getByRole('tab', { name: 'Phone' }).click();
   await fillField(page, 'Phone number', `0812-${subscriberNumber}`);
-  await pressButton(page, 'Send code');
+  await pressLastButton(page, 'Send code');
   await fillField(page, '6-digit code', await waitForCode('sms', `+62812${subscriberNumber}`));
-  await pressButton(page, 'Sign in');
+  await pressLastButton(page, 'Sign in');
   await fillField(page, 'Your name', 'Putu Sari');
-  await pressButton(page, 'Create account');
+  await pressLastButton(page, 'Create account');
 
   await expectAccountOf(page, 'Putu Sari');
 });
@@ -82,11 +83,11 @@ test("a password reset signs in, and ends the user's other session", async ({ op
   const page = await openApp(null);
 
   await fillField(page, 'E-mail', user.email);
-  await pressButton(page, 'Forgot password?');
-  await pressButton(page, 'Send code');
+  await pressLastButton(page, 'Forgot password?');
+  await pressLastButton(page, 'Send code');
   await fillField(page, '6-digit code', await waitForCode('emails', user.email));
   await fillField(page, 'New password', 'a new password');
-  await pressButton(page, 'Save and sign in');
+  await pressLastButton(page, 'Save and sign in');
 
   await expectAccountOf(page, 'Sofia Marchetti');
   await expect(otherPage.getByText('Your session has ended.')).toBeVisible();
@@ -97,7 +98,7 @@ test('the next user of a phone finds nothing of the previous one', async ({ open
   const page = await openApp(await createUser('Sofia Marchetti'));
   await navigateTo(page, 'Account');
 
-  await pressButton(page, 'Sign out');
+  await pressLastButton(page, 'Sign out');
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await submitCredentials(page, nextUser.email);
 
@@ -124,8 +125,8 @@ test('a deleted account cannot sign in again', async ({ openApp }) => {
   const page = await openApp(user);
   await navigateTo(page, 'Account');
 
-  await pressButton(page, 'Delete account');
-  await pressButton(page, 'Delete my account');
+  await pressLastButton(page, 'Delete account');
+  await pressLastButton(page, 'Delete my account');
   await expect(page.getByText('Your account has been deleted')).toBeVisible();
   await submitCredentials(page, user.email);
 

@@ -1,12 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { expect, navigateTo, setOffline, test } from '../support/fixtures';
+import { getVisibleText } from '../support/locators';
 import { createProperty } from '../support/properties';
 import { createGuest } from '../support/stays';
-
-function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text, { exact: true }).filter({ visible: true }).first();
-}
 
 async function fillTransferForm(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Travel Services' }).click();

@@ -1,14 +1,9 @@
-import type { Page } from '@playwright/test';
-
 import { attachPhoto, postMessage, sendFromComposer, WATERFALL_PHOTO_PATH } from '../support/chat';
 import { expect, navigateTo, setOffline, test } from '../support/fixtures';
+import { getVisibleText } from '../support/locators';
 import { createProperty, createStaffMember } from '../support/properties';
 import { createGuest } from '../support/stays';
 import { createUser } from '../support/users';
-
-function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
-}
 
 async function createParticipants() {
   const property = await createProperty();

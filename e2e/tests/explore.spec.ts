@@ -2,12 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { getPlaceRows, restartOffline, waitUntilCached } from '../support/explore';
 import { expect, navigateTo, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 
 const KUTA = { latitude: -8.7185, longitude: 115.1686 };
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).first();
-}
 
 async function searchPlaces(page: Page, text: string): Promise<void> {
   await getButton(page, 'Search places').click();

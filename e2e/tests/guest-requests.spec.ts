@@ -2,11 +2,11 @@ import type { Page } from '@playwright/test';
 
 import { unwrapData } from '../support/api';
 import { expect, navigateTo, setOffline, test } from '../support/fixtures';
+import { pressButton } from '../support/locators';
 import {
   createCompletedRequest,
   createGuestWithCatalog,
   listRequests,
-  pressButton,
   reviewNasiGoreng,
 } from '../support/ordering';
 import { createProperty } from '../support/properties';

@@ -1,6 +1,7 @@
 import { unwrapData } from '../support/api';
 import { expect, test } from '../support/fixtures';
-import { pressButton, submitStayCode } from '../support/ordering';
+import { pressButton } from '../support/locators';
+import { submitStayCode } from '../support/ordering';
 import { createProperty } from '../support/properties';
 import { createStay } from '../support/stays';
 import { createUser } from '../support/users';

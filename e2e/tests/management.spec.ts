@@ -1,6 +1,7 @@
 import { unwrapData } from '../support/api';
 import { expect, navigateTo, test } from '../support/fixtures';
-import { createCompletedRequest, pressButton } from '../support/ordering';
+import { pressButton } from '../support/locators';
+import { createCompletedRequest } from '../support/ordering';
 import { createProperty, createStaffMember } from '../support/properties';
 import { createGuest } from '../support/stays';
 import { createUser } from '../support/users';

@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { test } from '../support/emptyServer';
 import { expect } from '../support/fixtures';
-import { pressButton, submitStayCode } from '../support/ordering';
+import { pressButton } from '../support/locators';
+import { submitStayCode } from '../support/ordering';
 import { TEST_PASSWORD } from '../support/users';
 
 const AGENT_EMAIL = 'nyoman@example.com';

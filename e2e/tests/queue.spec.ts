@@ -1,7 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { expect, navigateTo, setOffline, test } from '../support/fixtures';
-import { pressButton, reviewNasiGoreng } from '../support/ordering';
+import { pressButton } from '../support/locators';
+import { reviewNasiGoreng } from '../support/ordering';
 import { createProperty, createStaffMember, setSlaMinutes } from '../support/properties';
 import { createCatalogItem, createGuest, createRequest, createStay } from '../support/stays';
 
