@@ -1,9 +1,11 @@
 import type { Page } from '@playwright/test';
 
+import { unwrapData } from '../support/api';
 import { navigateTo } from '../support/fixtures';
 import { createProperty } from '../support/properties';
 import { defineScreens } from '../support/screens';
 import { createGuest } from '../support/stays';
+import { getDemoUser } from '../support/users';
 
 const createNewGuest = async () => createGuest(await createProperty());
 
@@ -72,8 +74,9 @@ defineScreens('bookings', [
     name: 'detail-confirmed',
     user: 'guest',
     async open(page) {
-      await openOwnBookings(page);
-      await clickButtons(/Car with driver/)(page);
+      const { items } = await unwrapData(getDemoUser('guest').api.GET('/api/v1/bookings'));
+      const booking = items.find(({ status }) => status === 'confirmed');
+      await navigateTo(page, 'BookingDetail', { bookingId: booking?.id });
     },
     dataPath: /\/bookings\/[\w-]+$/,
   },

@@ -4,7 +4,6 @@ const sharedColors = {
   onPrimary: '#ffffff',
   onArtwork: '#ffffff',
   scrim: '#092022',
-  backdrop: 'rgba(9, 32, 34, 0.55)',
   qrBackground: '#ffffff',
   qrForeground: '#162222',
   transparent: 'transparent',
@@ -12,6 +11,7 @@ const sharedColors = {
 
 const lightColors = {
   ...sharedColors,
+  backdrop: 'rgba(9, 32, 34, 0.55)',
   background: '#f2f8f8',
   surface: '#ffffff',
   surfaceVariant: '#e5f0f0',
@@ -53,6 +53,7 @@ export type ColorScheme = 'light' | 'dark';
 
 const darkColors: Palette = {
   ...sharedColors,
+  backdrop: 'rgba(0, 0, 0, 0.75)',
   background: '#111818',
   surface: '#1a2323',
   surfaceVariant: '#253030',

@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { useComplianceRanking } from '@/hooks/compliance/useCompliance';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { Schema } from '@/services/api/types';
+import { discSize } from '@/theme';
 import { formatDate } from '@/utils/dates';
 
 import { ScoreLabel } from './ScoreLabel';
@@ -30,9 +31,18 @@ function RankingCard({
     <ListGroup>
       <ListRow
         leading={
-          <Text variant="heading" color="$textSecondary" flexShrink={0}>
-            {overall === null ? '–' : rank}
-          </Text>
+          <YStack
+            minWidth={discSize.lg}
+            minHeight={discSize.lg}
+            alignItems="center"
+            justifyContent="center"
+            borderRadius="$pill"
+            backgroundColor="$surfaceVariant"
+          >
+            <Text variant="heading" color="$accent">
+              {overall === null ? '–' : rank}
+            </Text>
+          </YStack>
         }
         title={propertyName}
         subtitle={auditDate ? t('auditedOn', { date: formatDate(auditDate) }) : t('notAudited')}
@@ -56,7 +66,7 @@ export function PartnerRanking() {
   const dueCount = rankingQuery.data?.filter((summary) => summary.isAuditDue).length;
 
   const header = (
-    <YStack gap="$md" paddingBottom="$md">
+    <YStack gap="$md">
       <ListGroup>
         <ListRow
           icon="forum"

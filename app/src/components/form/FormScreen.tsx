@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { StackHeader, type StackHeaderProps } from '@/components/ui/StackHeader';
+import { space } from '@/theme';
 
 import { DiscardGuard } from './DiscardGuard';
 import { FormError } from './FormError';
@@ -53,7 +54,9 @@ export function FormScreen<Values extends FieldValues, Output>({
         </ActionBar>
       }
     >
-      <ScrollBody gap="lg">{children}</ScrollBody>
+      <ScrollBody gap="lg" contentContainerStyle={{ paddingTop: space.md }}>
+        {children}
+      </ScrollBody>
       <DiscardGuard isDirty={isDirty && !isDraftSaved} isSubmittingRef={isSubmittingRef} />
     </Screen>
   );

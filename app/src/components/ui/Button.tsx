@@ -17,6 +17,8 @@ import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 
+const MAIN_ACTION_MIN_WIDTH = 128;
+
 interface VariantStyle {
   fill: ColorToken;
   foreground: ColorToken;
@@ -74,6 +76,7 @@ export function Button({
   const metrics = SIZES[size];
   const spinnerColor = useColor(foreground);
   const hasContainer = fill !== '$transparent' || border !== undefined;
+  const isMainAction = variant === 'primary' && size === 'large';
 
   return (
     <PressableScale
@@ -86,6 +89,7 @@ export function Button({
     >
       <XStack
         minHeight={metrics.height}
+        minWidth={isMainAction ? MAIN_ACTION_MIN_WIDTH : undefined}
         paddingHorizontal={hasContainer ? metrics.padding : 0}
         paddingVertical="$xs"
         gap="$inline"

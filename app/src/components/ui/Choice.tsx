@@ -48,7 +48,7 @@ export function Choice({
         minHeight={isTile ? size.listRow : size.controlMedium}
         paddingLeft={leading ? '$xs' : isTile ? '$sm' : '$lg'}
         paddingRight={isTile ? '$sm' : '$lg'}
-        paddingVertical="$xs"
+        paddingVertical={isTile ? '$sm' : '$xs'}
         gap="$inline"
         alignItems="center"
         justifyContent="center"

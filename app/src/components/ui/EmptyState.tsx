@@ -1,6 +1,6 @@
 import { YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { ArtworkName } from '@/constants/artwork';
 import { discSize, radius, size, space, type Tone } from '@/theme';
@@ -10,6 +10,10 @@ import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Photo } from './Photo';
 import { Text } from './Text';
+
+/** In a shorter window the picture is smaller, so that the action stays above the tab bar. */
+const TALL_WINDOW_HEIGHT = 800;
+const SHORT_ARTWORK_HEIGHT = 144;
 
 export interface EmptyStateProps {
   title: string;
@@ -31,10 +35,12 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps) {
+  const isWindowTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
+  const height = isWindowTall ? size.emptyImageHeight : SHORT_ARTWORK_HEIGHT;
   return (
     <YStack flexGrow={1} paddingVertical="$xxl" gap="$xl" justifyContent="center">
       <YStack paddingHorizontal="$xxl" gap="$sm" alignItems="center">
-        {artwork && <Photo artwork={artwork} style={styles.artwork} />}
+        {artwork && <Photo artwork={artwork} style={[styles.artwork, { height }]} />}
         <YStack
           marginTop={artwork ? -(discSize.xxl / 2 + space.lg) : 0}
           padding="$inline"
@@ -63,7 +69,6 @@ export function EmptyState({
 const styles = StyleSheet.create({
   artwork: {
     width: size.emptyImageWidth,
-    height: size.emptyImageHeight,
     borderTopLeftRadius: size.emptyImageWidth / 2,
     borderTopRightRadius: size.emptyImageWidth / 2,
     borderBottomLeftRadius: radius.card,

@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { usePalette } from '@/theme';
+import { shadow, usePalette } from '@/theme';
 
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
@@ -35,7 +35,8 @@ function DelayedProgress() {
       gap="$sm"
       alignItems="center"
       borderRadius="$pill"
-      backgroundColor="$accentTonal"
+      backgroundColor="$surface"
+      boxShadow={shadow.floating}
     >
       <ActivityIndicator aria-label={t('loading')} color={palette.accent} />
       <Text aria-live="polite" variant="label" color="$accent">

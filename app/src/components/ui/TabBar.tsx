@@ -98,7 +98,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps) {
                     <XStack
                       position="absolute"
                       top={-space.inline}
-                      left={space.md}
+                      left={space.lg}
                       padding="$xxs"
                       borderRadius="$pill"
                       backgroundColor={isFocused ? '$tabHighlight' : '$surface'}

@@ -14,7 +14,8 @@ export function TabHeader({ title, subtitle, trailing }: TabHeaderProps) {
     <XStack
       minHeight="$header"
       paddingHorizontal="$lg"
-      paddingVertical="$xs"
+      paddingTop="$xs"
+      paddingBottom={subtitle ? '$sm' : '$xs'}
       gap="$sm"
       alignItems="center"
     >

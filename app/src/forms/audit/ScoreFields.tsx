@@ -37,6 +37,7 @@ function ScoreField({ control, criterion }: { control: AuditControl; criterion: 
             ref={ref}
             aria-label={label}
             inputMode="numeric"
+            placeholder="0–100"
             value={value}
             onChangeText={onChange}
             onBlur={onBlur}

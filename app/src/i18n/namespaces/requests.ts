@@ -135,7 +135,7 @@ export const requests = defineNamespace({
       in_progress: 'Sedang dikerjakan',
       preparing: 'Sedang disiapkan',
       completed: 'Sudah selesai',
-      rejected: 'Maaf, belum bisa',
+      rejected: 'Maaf, tidak dapat dipenuhi',
       cancelled: 'Pesanan dibatalkan',
     },
     messages: {
