@@ -3,7 +3,7 @@ import { defineConfig } from '@playwright/test';
 import { findChromium } from './e2e/support/chromium';
 
 export default defineConfig({
-  globalSetup: './e2e/support/globalSetup.ts',
+  globalSetup: './e2e/support/global-setup.ts',
   forbidOnly: Boolean(process.env.CI),
   workers: Number(process.env.E2E_WORKERS ?? 1),
   timeout: 90_000,
@@ -34,7 +34,7 @@ export default defineConfig({
   webServer: [
     {
       name: 'Preview',
-      command: 'tsx scripts/servePreview.ts',
+      command: 'tsx scripts/serve-preview.ts',
       wait: { stdout: /Preview: (?<e2e_preview_url>\S+)/ },
       timeout: 600_000,
     },

@@ -3,7 +3,7 @@ import Constants from 'expo-constants';
 import { createElement } from 'react';
 
 import { App } from '@/App';
-import { createNativeDevice } from '@/services/device/nativeDevice';
+import { createNativeDevice } from '@/services/device/native-device';
 import type { AppConfig } from '@/services/runtime';
 
 const { apiUrl, sentryDsn }: Partial<AppConfig> = Constants.expoConfig?.extra ?? {};

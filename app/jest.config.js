@@ -19,7 +19,7 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,dev}/**/*.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver.js',
-    setupFilesAfterEnv: ['<rootDir>/dev/testing/jestSetup.ts'],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/jest-setup.ts'],
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',

@@ -11,7 +11,7 @@ import {
   ROOT_DIRECTORY,
   SERVER_DIRECTORY,
 } from './lib/commands';
-import { copyMapWorker } from './lib/mapWorker';
+import { copyMapWorker } from './lib/map-worker';
 import { requireFreePort, requireServerPackages } from './lib/prerequisites';
 
 const API_PORT = Number(process.env.PORT ?? 8000);

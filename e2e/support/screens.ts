@@ -6,7 +6,7 @@ import type { Page, Request, Route } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../../scripts/lib/commands';
 import { expect, setOffline, signIn } from './fixtures';
 import { getButton } from './locators';
-import { test } from './reusedPage';
+import { test } from './reused-page';
 import type { DemoRole, TestUser } from './users';
 
 const ALL_VARIANTS = ['light', 'dark', 'narrow', 'offline', 'loading', 'error'];

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { test } from '../support/emptyServer';
+import { test } from '../support/empty-server';
 import { expect } from '../support/fixtures';
 import { pressButton } from '../support/locators';
 import { submitStayCode } from '../support/ordering';

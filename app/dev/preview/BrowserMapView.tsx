@@ -13,7 +13,7 @@ import {
 } from '@/services/map/projection';
 import type { MapMarker, MapViewProps } from '@/services/map/types';
 
-// scripts/lib/mapWorker.ts copies this file to public/.
+// scripts/lib/map-worker.ts copies this file to public/.
 setWorkerUrl('/maplibre-gl-worker.mjs');
 
 function BrowserMarker({ map, location, offset, content, onPress }: MapMarker & { map: Map }) {

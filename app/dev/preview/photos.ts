@@ -1,4 +1,4 @@
-import { pickPhoto } from '@/services/device/photoPicker';
+import { pickPhoto } from '@/services/device/photo-picker';
 import type { PhotosAdapter } from '@/services/device/types';
 
 import { createTabStorage } from './storage';

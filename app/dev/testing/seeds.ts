@@ -8,5 +8,5 @@ export { seedManagement } from './fixtures/management';
 export { seedNotifications } from './fixtures/notifications';
 export { seedProviders } from './fixtures/providers';
 export { seedQueue } from './fixtures/queue';
-export { seedStayRequests } from './fixtures/serviceRequests';
+export { seedStayRequests } from './fixtures/service-requests';
 export { seedGuestStays } from './fixtures/stays';

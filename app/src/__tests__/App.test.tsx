@@ -1,8 +1,8 @@
 import { buildProfile, seedProfile } from '@dev/testing/fixtures/accounts';
 import { buildNotification } from '@dev/testing/fixtures/notifications';
 import { buildPage } from '@dev/testing/fixtures/pages';
-import { createFakeServer } from '@dev/testing/fakeServer';
-import { renderApp, renderScreen, renderTab, restartApp } from '@dev/testing/renderApp';
+import { createFakeServer } from '@dev/testing/fake-server';
+import { renderApp, renderScreen, renderTab, restartApp } from '@dev/testing/render-app';
 import { advanceTime } from '@dev/testing/timers';
 import { act, screen } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';

@@ -1,6 +1,6 @@
 export * from './colors';
 export * from './motion';
-export * from './navigationTheme';
+export * from './navigation-theme';
 export * from './ThemeProvider';
 export * from './tokens';
 export * from './typography';

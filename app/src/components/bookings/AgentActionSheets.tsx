@@ -15,7 +15,7 @@ import {
 import type { Booking } from '@/services/queries/bookings';
 import { formatRupiah } from '@/utils/money';
 
-import type { AgentAction, InvoiceAction } from './agentActions';
+import type { AgentAction, InvoiceAction } from './agent-actions';
 
 interface SheetsProps<Action> {
   booking: Booking;

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatRupiah } from '@/utils/money';
 
-import { ACTION_ICONS, getAgentActions, type AgentAction } from './agentActions';
+import { ACTION_ICONS, getAgentActions, type AgentAction } from './agent-actions';
 import { AgentActionSheets } from './AgentActionSheets';
 import { BookingHistory } from './BookingHistory';
 import { BookingScaffold, type BookingViewProps } from './BookingScaffold';

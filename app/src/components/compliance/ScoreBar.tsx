@@ -4,7 +4,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import type { ScoreBand } from '@/hooks/compliance/useCompliance';
 
-import { BAND_STYLES, MAX_SCORE } from './scoreBands';
+import { BAND_STYLES, MAX_SCORE } from './score-bands';
 import { ScoreLabel } from './ScoreLabel';
 
 interface ScoreBarProps {

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import type { Audit } from '@/hooks/compliance/useCompliance';
 import { formatDate } from '@/utils/dates';
 
-import { BAND_STYLES } from './scoreBands';
+import { BAND_STYLES } from './score-bands';
 import { ScoreRing } from './ScoreRing';
 
 interface ScoreCardProps {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/Text';
 import type { ScoreBand } from '@/hooks/compliance/useCompliance';
 
-import { BAND_STYLES } from './scoreBands';
+import { BAND_STYLES } from './score-bands';
 
 /** A score with its band in words, so that colour is never the only sign. */
 export function ScoreLabel({ score, band }: { score: number; band: ScoreBand }) {

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import type { ScoreBand } from '@/hooks/compliance/useCompliance';
 import { useColor } from '@/theme';
 
-import { BAND_STYLES, MAX_SCORE } from './scoreBands';
+import { BAND_STYLES, MAX_SCORE } from './score-bands';
 
 const DIAMETER = 116;
 const STROKE_WIDTH = 10;

@@ -5,7 +5,7 @@ import {
   describeRequest,
   describeUnsentOrder,
   type RequestProgress,
-} from '@/components/requests/requestProgress';
+} from '@/components/requests/request-progress';
 import { RequestThumbnail } from '@/components/requests/RequestThumbnail';
 import { Card } from '@/components/ui/Card';
 import { Entrance } from '@/components/ui/Entrance';

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { space } from '@/theme';
 
-import { HOME_TILES } from './homeTiles';
+import { HOME_TILES } from './home-tiles';
 
 export function ServiceGrid() {
   const { t } = useTranslation(['common', 'requests', 'travel']);

@@ -20,7 +20,7 @@ import {
   type RequestContent,
 } from '@/utils/service-requests';
 
-import { describeRequest, describeUnsentOrder } from './requestProgress';
+import { describeRequest, describeUnsentOrder } from './request-progress';
 import { RequestThumbnail } from './RequestThumbnail';
 import { useFollowUpActions } from './useFollowUpActions';
 

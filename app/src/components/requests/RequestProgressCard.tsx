@@ -9,7 +9,7 @@ import { useNow } from '@/hooks/useNow';
 import { countDays, formatRelativeDay, formatTime, TIME_ZONE_LABEL } from '@/utils/dates';
 import type { RequestContent } from '@/utils/service-requests';
 
-import type { RequestProgress } from './requestProgress';
+import type { RequestProgress } from './request-progress';
 import { RequestThumbnail } from './RequestThumbnail';
 
 function PromisedTime({ promisedAt }: { promisedAt: string }) {

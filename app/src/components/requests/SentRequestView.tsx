@@ -13,7 +13,7 @@ import { formatRelativeDay } from '@/utils/dates';
 
 import { CancelRequestButton } from './CancelRequestButton';
 import { OrderCard } from './OrderCard';
-import { describeRequest } from './requestProgress';
+import { describeRequest } from './request-progress';
 import { RequestProgressCard } from './RequestProgressCard';
 import { RequestStatusCard } from './RequestStatusCard';
 import { useFollowUpActions } from './useFollowUpActions';

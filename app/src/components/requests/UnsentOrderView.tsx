@@ -10,7 +10,7 @@ import { getEntryPhotoUri } from '@/services/outbox/entries';
 import { formatDateTime } from '@/utils/dates';
 
 import { OrderCard } from './OrderCard';
-import { describeUnsentOrder } from './requestProgress';
+import { describeUnsentOrder } from './request-progress';
 import { RequestProgressCard } from './RequestProgressCard';
 import { UnsentOrderActions } from './UnsentOrderActions';
 

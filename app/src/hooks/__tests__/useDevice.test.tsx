@@ -1,4 +1,4 @@
-import { createFakeDevice } from '@dev/testing/fakeDevice';
+import { createFakeDevice } from '@dev/testing/fake-device';
 import { renderHook } from '@testing-library/react-native';
 
 import { DeviceContext, useDevice } from '@/hooks/useDevice';

@@ -1,5 +1,5 @@
-import { createFakeDevice } from '@dev/testing/fakeDevice';
-import { renderTab, restartApp } from '@dev/testing/renderApp';
+import { createFakeDevice } from '@dev/testing/fake-device';
+import { renderTab, restartApp } from '@dev/testing/render-app';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 async function renderWithDeniedPermission() {

@@ -21,7 +21,7 @@ export { map } from './map';
 export { notifications } from './notifications';
 export { partners } from './partners';
 export { propertyStays } from './property-stays';
-export { propertySettings } from './propertySettings';
+export { propertySettings } from './property-settings';
 export { providers } from './providers';
 export { queue } from './queue';
 export { requestWork } from './request-work';

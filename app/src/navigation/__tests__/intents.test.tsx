@@ -1,6 +1,6 @@
-import { createFakeDevice } from '@dev/testing/fakeDevice';
+import { createFakeDevice } from '@dev/testing/fake-device';
 import { SESSION_TOKEN } from '@dev/testing/fixtures/accounts';
-import { getCurrentRoute, renderApp } from '@dev/testing/renderApp';
+import { getCurrentRoute, renderApp } from '@dev/testing/render-app';
 import { advanceTime } from '@dev/testing/timers';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';

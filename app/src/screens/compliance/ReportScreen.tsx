@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ImprovementAreas } from '@/components/compliance/ImprovementAreas';
 import { MeasuredService } from '@/components/compliance/MeasuredService';
-import { getReportTitle } from '@/components/compliance/reportTitle';
+import { getReportTitle } from '@/components/compliance/report-title';
 import { ScoreCard } from '@/components/compliance/ScoreCard';
 import { Banner } from '@/components/ui/Banner';
 import { QueryState } from '@/components/ui/QueryState';

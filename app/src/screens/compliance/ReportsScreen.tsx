@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getReportTitle } from '@/components/compliance/reportTitle';
+import { getReportTitle } from '@/components/compliance/report-title';
 import { ScoreLabel } from '@/components/compliance/ScoreLabel';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListBody } from '@/components/ui/ListBody';

@@ -1,6 +1,6 @@
-import { createFakeDevice } from '@dev/testing/fakeDevice';
+import { createFakeDevice } from '@dev/testing/fake-device';
 import { buildProfile, seedProfile, SESSION_TOKEN } from '@dev/testing/fixtures/accounts';
-import { startTestServices } from '@dev/testing/testRuntime';
+import { startTestServices } from '@dev/testing/test-runtime';
 import { advanceTime } from '@dev/testing/timers';
 
 import { clearSession, getToken } from '@/stores/session.store';

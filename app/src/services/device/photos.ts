@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 
-import { pickPhoto } from './photoPicker';
+import { pickPhoto } from './photo-picker';
 import type { PhotosAdapter } from './types';
 
 function getPersistedFile(fileName: string): File {

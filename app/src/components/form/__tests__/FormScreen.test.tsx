@@ -1,5 +1,5 @@
-import { FAKE_PHOTO } from '@dev/testing/fakeDevice';
-import { renderComponent } from '@dev/testing/renderComponent';
+import { FAKE_PHOTO } from '@dev/testing/fake-device';
+import { renderComponent } from '@dev/testing/render-component';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';

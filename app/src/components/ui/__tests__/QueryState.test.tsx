@@ -1,4 +1,4 @@
-import { renderComponent } from '@dev/testing/renderComponent';
+import { renderComponent } from '@dev/testing/render-component';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { QueryState } from '../QueryState';

@@ -1,5 +1,5 @@
-import { createFakeDevice } from '@dev/testing/fakeDevice';
-import { renderComponent } from '@dev/testing/renderComponent';
+import { createFakeDevice } from '@dev/testing/fake-device';
+import { renderComponent } from '@dev/testing/render-component';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';

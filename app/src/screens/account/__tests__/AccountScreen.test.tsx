@@ -1,5 +1,5 @@
-import { createFakeDevice } from '@dev/testing/fakeDevice';
-import { renderTab, restartApp, type RenderedApp } from '@dev/testing/renderApp';
+import { createFakeDevice } from '@dev/testing/fake-device';
+import { renderTab, restartApp, type RenderedApp } from '@dev/testing/render-app';
 import { advanceTime } from '@dev/testing/timers';
 import { act, screen } from '@testing-library/react-native';
 

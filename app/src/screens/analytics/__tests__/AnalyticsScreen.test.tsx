@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer } from '@dev/testing/fake-server';
 import { buildAnalytics, EMPTY_METRICS } from '@dev/testing/fixtures/analytics';
 import { NASI_GORENG } from '@dev/testing/fixtures/catalog';
-import { renderScreen } from '@dev/testing/renderApp';
+import { renderScreen } from '@dev/testing/render-app';
 
 import type { Analytics } from '@/hooks/analytics/useAnalytics';
 import { buildRequestLine } from '@/utils/catalog';

@@ -1,4 +1,4 @@
-import { renderApp, renderScreen, type RenderedApp } from '@dev/testing/renderApp';
+import { renderApp, renderScreen, type RenderedApp } from '@dev/testing/render-app';
 import { advanceTime } from '@dev/testing/timers';
 import { screen } from '@testing-library/react-native';
 

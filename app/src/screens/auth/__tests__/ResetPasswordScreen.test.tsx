@@ -1,4 +1,4 @@
-import { renderApp, renderScreen, type RenderedApp } from '@dev/testing/renderApp';
+import { renderApp, renderScreen, type RenderedApp } from '@dev/testing/render-app';
 import { screen } from '@testing-library/react-native';
 
 const EMAIL = 'emma@example.com';

@@ -1,5 +1,5 @@
-import { createFakeServer } from '@dev/testing/fakeServer';
-import { renderApp, type RenderedApp } from '@dev/testing/renderApp';
+import { createFakeServer } from '@dev/testing/fake-server';
+import { renderApp, type RenderedApp } from '@dev/testing/render-app';
 import { screen, waitFor } from '@testing-library/react-native';
 
 async function submitCredentials({ user }: RenderedApp, email = 'emma@example.com') {

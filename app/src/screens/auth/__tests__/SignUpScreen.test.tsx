@@ -1,4 +1,4 @@
-import { renderApp, type RenderedApp } from '@dev/testing/renderApp';
+import { renderApp, type RenderedApp } from '@dev/testing/render-app';
 import { screen } from '@testing-library/react-native';
 
 async function submitSignUp({ user }: RenderedApp, password = 'correct horse') {

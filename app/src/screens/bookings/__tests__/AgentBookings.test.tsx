@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer } from '@dev/testing/fake-server';
 import {
   BOOKING_ID,
   buildBooking,
@@ -11,7 +11,7 @@ import {
 } from '@dev/testing/fixtures/bookings';
 import { buildPage } from '@dev/testing/fixtures/pages';
 import { buildProvider } from '@dev/testing/fixtures/providers';
-import { getCurrentRoute, renderScreen, renderTab } from '@dev/testing/renderApp';
+import { getCurrentRoute, renderScreen, renderTab } from '@dev/testing/render-app';
 
 import type { Booking } from '@/services/queries/bookings';
 

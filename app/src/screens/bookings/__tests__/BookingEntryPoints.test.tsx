@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer } from '@dev/testing/fake-server';
 import { buildSupportThread, seedThread, SUPPORT_THREAD_ID } from '@dev/testing/fixtures/chat';
 import { buildEvent, buildPlace } from '@dev/testing/fixtures/explore';
 import { buildPage } from '@dev/testing/fixtures/pages';
-import { getCurrentRoute, renderScreen } from '@dev/testing/renderApp';
+import { getCurrentRoute, renderScreen } from '@dev/testing/render-app';
 
 import { addPlainDays, formatDate, toInstant, toPlainDate } from '@/utils/dates';
 

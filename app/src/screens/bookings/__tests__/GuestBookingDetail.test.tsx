@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer } from '@dev/testing/fake-server';
 import {
   BOOKING_ID,
   buildBooking,
@@ -10,7 +10,7 @@ import {
   buildPaidBooking,
   PAYMENT_PATH,
 } from '@dev/testing/fixtures/bookings';
-import { getCurrentRoute, renderScreen } from '@dev/testing/renderApp';
+import { getCurrentRoute, renderScreen } from '@dev/testing/render-app';
 
 import type { Booking } from '@/services/queries/bookings';
 

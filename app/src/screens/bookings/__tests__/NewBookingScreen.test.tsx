@@ -1,11 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer } from '@dev/testing/fake-server';
 import { AIRPORT_ESTIMATE, buildBooking } from '@dev/testing/fixtures/bookings';
 import { buildPlace } from '@dev/testing/fixtures/explore';
 import { buildPage } from '@dev/testing/fixtures/pages';
 import { buildGuestStay, seedGuestStays } from '@dev/testing/fixtures/stays';
-import { getCurrentRoute, renderScreen } from '@dev/testing/renderApp';
+import { getCurrentRoute, renderScreen } from '@dev/testing/render-app';
 
 import type { BookingPreset } from '@/forms/booking/booking.defaults';
 import { addPlainDays, toInstant, toPlainDate } from '@/utils/dates';

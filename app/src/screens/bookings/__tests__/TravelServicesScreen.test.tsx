@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer } from '@dev/testing/fake-server';
 import { buildBooking, buildServiceClosure } from '@dev/testing/fixtures/bookings';
 import { buildPage } from '@dev/testing/fixtures/pages';
 import { buildGuestStay, seedGuestStays } from '@dev/testing/fixtures/stays';
-import { getCurrentRoute, renderScreen, renderTab } from '@dev/testing/renderApp';
+import { getCurrentRoute, renderScreen, renderTab } from '@dev/testing/render-app';
 
 it('opens from Home and lists the lowest price of a service', async () => {
   const { user } = await renderTab('Home');

@@ -1,14 +1,14 @@
 import { findButton } from '@dev/testing/buttons';
 import { screen } from '@testing-library/react-native';
 
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer } from '@dev/testing/fake-server';
 import {
   buildCatalogItem,
   NASI_GORENG,
   seedCatalog,
   YOUNG_COCONUT,
 } from '@dev/testing/fixtures/catalog';
-import { renderScreen } from '@dev/testing/renderApp';
+import { renderScreen } from '@dev/testing/render-app';
 
 import type { Catalog } from '@/services/queries/catalog';
 

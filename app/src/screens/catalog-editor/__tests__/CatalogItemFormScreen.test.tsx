@@ -2,7 +2,7 @@ import { findButton } from '@dev/testing/buttons';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { NASI_GORENG, YOUNG_COCONUT } from '@dev/testing/fixtures/catalog';
-import { getCurrentRoute, renderScreen } from '@dev/testing/renderApp';
+import { getCurrentRoute, renderScreen } from '@dev/testing/render-app';
 
 const ITEMS_PATH = '/api/v1/properties/{propertyId}/catalog-items';
 const ITEM_PATH = '/api/v1/catalog-items/{itemId}';

@@ -1,9 +1,9 @@
 import { findButton } from '@dev/testing/buttons';
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer } from '@dev/testing/fake-server';
 import { PROPERTY_ID } from '@dev/testing/fixtures/accounts';
 import { buildCatalogItem, seedCatalog } from '@dev/testing/fixtures/catalog';
 import { buildGuestStay, seedGuestStays } from '@dev/testing/fixtures/stays';
-import { renderScreen, restartApp } from '@dev/testing/renderApp';
+import { renderScreen, restartApp } from '@dev/testing/render-app';
 import { screen } from '@testing-library/react-native';
 
 async function renderFood(server = createFakeServer()) {

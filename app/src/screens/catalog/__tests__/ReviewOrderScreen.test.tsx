@@ -1,8 +1,8 @@
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer } from '@dev/testing/fake-server';
 import { PROPERTY_ID } from '@dev/testing/fixtures/accounts';
 import { buildCatalogItem, seedCatalog } from '@dev/testing/fixtures/catalog';
-import { seedStayRequests } from '@dev/testing/fixtures/serviceRequests';
-import { renderScreen, type RenderedApp } from '@dev/testing/renderApp';
+import { seedStayRequests } from '@dev/testing/fixtures/service-requests';
+import { renderScreen, type RenderedApp } from '@dev/testing/render-app';
 import { screen } from '@testing-library/react-native';
 
 const CREATE_PATH = '/api/v1/service-requests';

@@ -1,4 +1,4 @@
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer } from '@dev/testing/fake-server';
 import {
   buildMessage,
   buildSupportThread,
@@ -6,7 +6,7 @@ import {
   FROM_KADEK,
 } from '@dev/testing/fixtures/chat';
 import { buildPage } from '@dev/testing/fixtures/pages';
-import { getCurrentRoute, renderTab } from '@dev/testing/renderApp';
+import { getCurrentRoute, renderTab } from '@dev/testing/render-app';
 import { screen, waitFor } from '@testing-library/react-native';
 
 const PROPERTY_THREADS_PATH = '/api/v1/properties/{propertyId}/chat-threads';

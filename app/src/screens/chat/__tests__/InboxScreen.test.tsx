@@ -1,4 +1,4 @@
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer } from '@dev/testing/fake-server';
 import {
   buildMessage,
   buildSupportThread,
@@ -6,7 +6,7 @@ import {
   SUPPORT_THREAD_ID,
 } from '@dev/testing/fixtures/chat';
 import { buildPage } from '@dev/testing/fixtures/pages';
-import { getCurrentRoute, renderScreen, renderTab } from '@dev/testing/renderApp';
+import { getCurrentRoute, renderScreen, renderTab } from '@dev/testing/render-app';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { ChatThread } from '@/services/queries/chat-threads';

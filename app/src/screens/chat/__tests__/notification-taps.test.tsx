@@ -1,7 +1,7 @@
-import { createFakeDevice } from '@dev/testing/fakeDevice';
+import { createFakeDevice } from '@dev/testing/fake-device';
 import { PROPERTY_ID } from '@dev/testing/fixtures/accounts';
 import { STAY_ID } from '@dev/testing/fixtures/stays';
-import { getCurrentRoute, renderApp } from '@dev/testing/renderApp';
+import { getCurrentRoute, renderApp } from '@dev/testing/render-app';
 import { act, waitFor } from '@testing-library/react-native';
 
 import { selectWorkspace, useWorkspaceStore } from '@/stores/workspace.store';

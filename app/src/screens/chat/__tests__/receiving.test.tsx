@@ -1,8 +1,8 @@
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer } from '@dev/testing/fake-server';
 import { buildMessage, buildThread, FROM_KADEK, seedThread } from '@dev/testing/fixtures/chat';
 import { buildPage } from '@dev/testing/fixtures/pages';
 import { STAY_ID } from '@dev/testing/fixtures/stays';
-import { renderScreen } from '@dev/testing/renderApp';
+import { renderScreen } from '@dev/testing/render-app';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import * as bubbleModule from '@/components/chat/Bubble';

@@ -1,8 +1,8 @@
-import { FAKE_PHOTO } from '@dev/testing/fakeDevice';
-import { Refusal } from '@dev/testing/fakeHttpServer';
+import { FAKE_PHOTO } from '@dev/testing/fake-device';
+import { Refusal } from '@dev/testing/fake-http-server';
 import { buildMessage, listSentMessages } from '@dev/testing/fixtures/chat';
 import { STAY_ID } from '@dev/testing/fixtures/stays';
-import { renderScreen, restartApp, type RenderedApp } from '@dev/testing/renderApp';
+import { renderScreen, restartApp, type RenderedApp } from '@dev/testing/render-app';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { queryClient } from '@/services/cache/query-client';

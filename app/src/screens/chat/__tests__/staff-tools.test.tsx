@@ -1,4 +1,4 @@
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer } from '@dev/testing/fake-server';
 import { PROPERTY_ID } from '@dev/testing/fixtures/accounts';
 import {
   buildMessage,
@@ -8,7 +8,7 @@ import {
 } from '@dev/testing/fixtures/chat';
 import { buildPage } from '@dev/testing/fixtures/pages';
 import { STAY_ID } from '@dev/testing/fixtures/stays';
-import { getCurrentRoute, renderScreen } from '@dev/testing/renderApp';
+import { getCurrentRoute, renderScreen } from '@dev/testing/render-app';
 import { screen, waitFor } from '@testing-library/react-native';
 
 const SAVED_REPLY = { id: 'reply-1', text: { en: 'Breakfast is at 7.', id: 'Sarapan pukul 7.' } };

@@ -1,7 +1,7 @@
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer } from '@dev/testing/fake-server';
 import { AUDIT, COMPLIANCE, PROPERTY_PARAMS } from '@dev/testing/fixtures/compliance';
 import { buildPage } from '@dev/testing/fixtures/pages';
-import { getCurrentRoute, renderScreen, renderTab, restartApp } from '@dev/testing/renderApp';
+import { getCurrentRoute, renderScreen, renderTab, restartApp } from '@dev/testing/render-app';
 import { act, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '@/navigation/navigation-ref';

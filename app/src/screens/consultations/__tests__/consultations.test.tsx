@@ -1,6 +1,6 @@
 import { PROPERTY_ID } from '@dev/testing/fixtures/accounts';
 import { CONSULTATION } from '@dev/testing/fixtures/compliance';
-import { renderScreen } from '@dev/testing/renderApp';
+import { renderScreen } from '@dev/testing/render-app';
 import { screen, waitFor } from '@testing-library/react-native';
 
 const TRANSITIONS_PATH = '/api/v1/consultations/{consultationId}/transitions';

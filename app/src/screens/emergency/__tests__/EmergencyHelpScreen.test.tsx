@@ -1,4 +1,4 @@
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer } from '@dev/testing/fake-server';
 import {
   buildSupportThread,
   listSentMessages,
@@ -7,7 +7,7 @@ import {
 } from '@dev/testing/fixtures/chat';
 import { buildPage } from '@dev/testing/fixtures/pages';
 import { buildGuestStay, seedGuestStays } from '@dev/testing/fixtures/stays';
-import { renderApp, renderScreen, restartApp, type RenderedApp } from '@dev/testing/renderApp';
+import { renderApp, renderScreen, restartApp, type RenderedApp } from '@dev/testing/render-app';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { signOut } from '@/services/session';

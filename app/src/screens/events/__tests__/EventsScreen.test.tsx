@@ -1,7 +1,7 @@
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer } from '@dev/testing/fake-server';
 import { buildEvent } from '@dev/testing/fixtures/explore';
 import { buildPage } from '@dev/testing/fixtures/pages';
-import { renderScreen, renderTab } from '@dev/testing/renderApp';
+import { renderScreen, renderTab } from '@dev/testing/render-app';
 import { screen } from '@testing-library/react-native';
 
 import type { CalendarEvent } from '@/services/queries/events';

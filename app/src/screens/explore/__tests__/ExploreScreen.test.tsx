@@ -1,10 +1,10 @@
 import { getButton } from '@dev/testing/buttons';
-import { createFakeDevice } from '@dev/testing/fakeDevice';
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeDevice } from '@dev/testing/fake-device';
+import { createFakeServer } from '@dev/testing/fake-server';
 import { buildPlace } from '@dev/testing/fixtures/explore';
 import { buildPage } from '@dev/testing/fixtures/pages';
 import { seedGuestStays } from '@dev/testing/fixtures/stays';
-import { getCurrentRoute, renderTab, restartApp } from '@dev/testing/renderApp';
+import { getCurrentRoute, renderTab, restartApp } from '@dev/testing/render-app';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Coordinates, PermissionStatus } from '@/services/device/types';

@@ -1,5 +1,5 @@
 import { buildPlace } from '@dev/testing/fixtures/explore';
-import { renderScreen } from '@dev/testing/renderApp';
+import { renderScreen } from '@dev/testing/render-app';
 import { screen } from '@testing-library/react-native';
 
 const PLACE = buildPlace();

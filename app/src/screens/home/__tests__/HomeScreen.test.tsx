@@ -1,5 +1,5 @@
 import { findButton } from '@dev/testing/buttons';
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer } from '@dev/testing/fake-server';
 import { PROPERTY_ID } from '@dev/testing/fixtures/accounts';
 import { FRESH_TOWELS, seedCatalog } from '@dev/testing/fixtures/catalog';
 import {
@@ -8,9 +8,9 @@ import {
   buildServiceRequest,
   getTimestamp,
   seedStayRequests,
-} from '@dev/testing/fixtures/serviceRequests';
+} from '@dev/testing/fixtures/service-requests';
 import { buildGuestStay, seedGuestStays, STAY_ID } from '@dev/testing/fixtures/stays';
-import { getCurrentRoute, renderApp } from '@dev/testing/renderApp';
+import { getCurrentRoute, renderApp } from '@dev/testing/render-app';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { ServiceRequest } from '@/services/queries/service-requests';

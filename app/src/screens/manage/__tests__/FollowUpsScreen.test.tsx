@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer } from '@dev/testing/fake-server';
 import { buildPage } from '@dev/testing/fixtures/pages';
-import { renderScreen } from '@dev/testing/renderApp';
+import { renderScreen } from '@dev/testing/render-app';
 
 import type { FollowUp } from '@/hooks/manage/useFollowUps';
 

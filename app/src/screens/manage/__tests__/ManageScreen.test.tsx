@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer } from '@dev/testing/fake-server';
 import { buildOverview } from '@dev/testing/fixtures/management';
 import { buildPage } from '@dev/testing/fixtures/pages';
 import {
   buildAcceptedRequest,
   buildServiceRequest,
   getTimestamp,
-} from '@dev/testing/fixtures/serviceRequests';
-import { getCurrentRoute, renderTab } from '@dev/testing/renderApp';
+} from '@dev/testing/fixtures/service-requests';
+import { getCurrentRoute, renderTab } from '@dev/testing/render-app';
 
 import type { Overview } from '@/hooks/manage/useOverview';
 import type { ServiceRequest } from '@/services/queries/service-requests';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeServer } from '@dev/testing/fakeServer';
-import { getCurrentRoute, renderScreen } from '@dev/testing/renderApp';
+import { createFakeServer } from '@dev/testing/fake-server';
+import { getCurrentRoute, renderScreen } from '@dev/testing/render-app';
 
 import type { PropertySettings } from '@/hooks/manage/usePropertySettings';
 

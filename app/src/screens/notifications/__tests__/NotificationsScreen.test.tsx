@@ -1,7 +1,7 @@
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer } from '@dev/testing/fake-server';
 import { buildNotification } from '@dev/testing/fixtures/notifications';
 import { buildPage } from '@dev/testing/fixtures/pages';
-import { renderApp, renderScreen } from '@dev/testing/renderApp';
+import { renderApp, renderScreen } from '@dev/testing/render-app';
 import { advanceTime } from '@dev/testing/timers';
 import { screen } from '@testing-library/react-native';
 

@@ -1,11 +1,11 @@
 import { findButton } from '@dev/testing/buttons';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer } from '@dev/testing/fake-server';
 import { PROPERTY_ID } from '@dev/testing/fixtures/accounts';
 import { buildPartner, buildTeamMember, INVITATION_TOKEN } from '@dev/testing/fixtures/management';
 import { buildPage } from '@dev/testing/fixtures/pages';
-import { renderScreen, renderTab } from '@dev/testing/renderApp';
+import { renderScreen, renderTab } from '@dev/testing/render-app';
 
 import type { Partner } from '@/hooks/partners/usePartners';
 

@@ -1,9 +1,9 @@
 import { findButton } from '@dev/testing/buttons';
 import { screen, within } from '@testing-library/react-native';
 
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer } from '@dev/testing/fake-server';
 import { buildGuestStay, STAY_ID } from '@dev/testing/fixtures/stays';
-import { renderScreen } from '@dev/testing/renderApp';
+import { renderScreen } from '@dev/testing/render-app';
 
 const STAY_PATH = '/api/v1/stays/{stayId}';
 

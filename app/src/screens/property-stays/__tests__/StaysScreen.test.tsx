@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer } from '@dev/testing/fake-server';
 import { buildPage } from '@dev/testing/fixtures/pages';
 import { buildGuestStay } from '@dev/testing/fixtures/stays';
-import { renderTab } from '@dev/testing/renderApp';
+import { renderTab } from '@dev/testing/render-app';
 
 import { toInstant, toPlainDate } from '@/utils/dates';
 

@@ -1,7 +1,7 @@
-import { createFakeServer, type FakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer, type FakeServer } from '@dev/testing/fake-server';
 import { buildPage } from '@dev/testing/fixtures/pages';
 import { buildProvider } from '@dev/testing/fixtures/providers';
-import { getCurrentRoute, renderScreen } from '@dev/testing/renderApp';
+import { getCurrentRoute, renderScreen } from '@dev/testing/render-app';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Provider } from '@/hooks/providers/useProviders';

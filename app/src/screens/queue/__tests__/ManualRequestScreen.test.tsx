@@ -1,8 +1,8 @@
 import { findButton } from '@dev/testing/buttons';
-import { createFakeServer } from '@dev/testing/fakeServer';
-import { buildServiceRequest } from '@dev/testing/fixtures/serviceRequests';
+import { createFakeServer } from '@dev/testing/fake-server';
+import { buildServiceRequest } from '@dev/testing/fixtures/service-requests';
 import { STAY_ID } from '@dev/testing/fixtures/stays';
-import { renderScreen } from '@dev/testing/renderApp';
+import { renderScreen } from '@dev/testing/render-app';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { RouteParams } from '@/navigation/types';

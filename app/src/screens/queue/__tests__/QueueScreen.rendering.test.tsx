@@ -1,7 +1,7 @@
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer } from '@dev/testing/fake-server';
 import { seedQueue } from '@dev/testing/fixtures/queue';
-import { buildAcceptedRequest } from '@dev/testing/fixtures/serviceRequests';
-import { renderApp } from '@dev/testing/renderApp';
+import { buildAcceptedRequest } from '@dev/testing/fixtures/service-requests';
+import { renderApp } from '@dev/testing/render-app';
 import { advanceTime } from '@dev/testing/timers';
 import { screen } from '@testing-library/react-native';
 

@@ -1,5 +1,5 @@
 import { getButton } from '@dev/testing/buttons';
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer } from '@dev/testing/fake-server';
 import { buildProfile, PROPERTY_ID } from '@dev/testing/fixtures/accounts';
 import { seedQueue } from '@dev/testing/fixtures/queue';
 import {
@@ -7,8 +7,8 @@ import {
   buildCompletedRequest,
   buildServiceRequest,
   getTimestamp,
-} from '@dev/testing/fixtures/serviceRequests';
-import { renderApp } from '@dev/testing/renderApp';
+} from '@dev/testing/fixtures/service-requests';
+import { renderApp } from '@dev/testing/render-app';
 import { advanceTime } from '@dev/testing/timers';
 import { screen } from '@testing-library/react-native';
 

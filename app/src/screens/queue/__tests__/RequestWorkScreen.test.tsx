@@ -1,5 +1,5 @@
 import { findButton } from '@dev/testing/buttons';
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer } from '@dev/testing/fake-server';
 import { PROPERTY_ID } from '@dev/testing/fixtures/accounts';
 import {
   buildAcceptedRequest,
@@ -8,8 +8,8 @@ import {
   getTimestamp,
   REQUEST_ID,
   seedStayRequests,
-} from '@dev/testing/fixtures/serviceRequests';
-import { getCurrentRoute, renderApp, renderScreen } from '@dev/testing/renderApp';
+} from '@dev/testing/fixtures/service-requests';
+import { getCurrentRoute, renderApp, renderScreen } from '@dev/testing/render-app';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 const TRANSITIONS_PATH = '/api/v1/service-requests/{requestId}/transitions';

@@ -1,5 +1,5 @@
 import { NASI_GORENG } from '@dev/testing/fixtures/catalog';
-import { renderScreen } from '@dev/testing/renderApp';
+import { renderScreen } from '@dev/testing/render-app';
 import { screen } from '@testing-library/react-native';
 
 const AVAILABILITY_PATH = '/api/v1/catalog-items/{itemId}/availability';

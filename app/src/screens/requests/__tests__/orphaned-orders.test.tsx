@@ -1,7 +1,7 @@
 import { findButton } from '@dev/testing/buttons';
 import { PROPERTY_ID } from '@dev/testing/fixtures/accounts';
 import { buildGuestStay, seedGuestStays, STAY_ID } from '@dev/testing/fixtures/stays';
-import { renderTab } from '@dev/testing/renderApp';
+import { renderTab } from '@dev/testing/render-app';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { queryClient } from '@/services/cache/query-client';

@@ -1,5 +1,5 @@
 import { findButton } from '@dev/testing/buttons';
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer } from '@dev/testing/fake-server';
 import {
   buildAcceptedRequest,
   buildCompletedRequest,
@@ -7,9 +7,9 @@ import {
   getTimestamp,
   REQUEST_ID,
   seedStayRequests,
-} from '@dev/testing/fixtures/serviceRequests';
+} from '@dev/testing/fixtures/service-requests';
 import { STAY_ID } from '@dev/testing/fixtures/stays';
-import { getCurrentRoute, renderApp, renderScreen, renderTab } from '@dev/testing/renderApp';
+import { getCurrentRoute, renderApp, renderScreen, renderTab } from '@dev/testing/render-app';
 import { act, screen } from '@testing-library/react-native';
 
 import type { ServiceRequest } from '@/services/queries/service-requests';

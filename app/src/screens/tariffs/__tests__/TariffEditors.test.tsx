@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer } from '@dev/testing/fake-server';
 import { buildServiceClosure, buildTariff } from '@dev/testing/fixtures/bookings';
 import { buildPage } from '@dev/testing/fixtures/pages';
-import { renderTab } from '@dev/testing/renderApp';
+import { renderTab } from '@dev/testing/render-app';
 
 const ZONE = {
   id: 'zone-1',

@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createFakeServer, type FakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer, type FakeServer } from '@dev/testing/fake-server';
 import { buildProfile, PROPERTY_ID, SESSION_TOKEN } from '@dev/testing/fixtures/accounts';
 import { buildInvitation, INVITATION_TOKEN } from '@dev/testing/fixtures/management';
-import { getCurrentRoute, renderApp, renderScreen } from '@dev/testing/renderApp';
+import { getCurrentRoute, renderApp, renderScreen } from '@dev/testing/render-app';
 
 import type { InvitationPreview } from '@/hooks/team/useInvitation';
 

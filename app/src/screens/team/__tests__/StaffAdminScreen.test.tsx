@@ -1,13 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer } from '@dev/testing/fake-server';
 import { PROPERTY_ID } from '@dev/testing/fixtures/accounts';
 import {
   buildInvitation,
   buildTeamMember,
   INVITATION_TOKEN,
 } from '@dev/testing/fixtures/management';
-import { renderScreen } from '@dev/testing/renderApp';
+import { renderScreen } from '@dev/testing/render-app';
 
 import type { Team } from '@/services/queries/teams';
 

@@ -1,8 +1,8 @@
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer } from '@dev/testing/fake-server';
 import { PROPERTY_ID } from '@dev/testing/fixtures/accounts';
 import { buildModule } from '@dev/testing/fixtures/compliance';
 import { buildPage } from '@dev/testing/fixtures/pages';
-import { renderScreen, renderTab } from '@dev/testing/renderApp';
+import { renderScreen, renderTab } from '@dev/testing/render-app';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 const MODULES_PATH = '/api/v1/training-modules';

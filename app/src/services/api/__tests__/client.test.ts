@@ -1,6 +1,6 @@
 import { buildProfile, SESSION_TOKEN } from '@dev/testing/fixtures/accounts';
 import { buildPage } from '@dev/testing/fixtures/pages';
-import { API_URL, startTestServices } from '@dev/testing/testRuntime';
+import { API_URL, startTestServices } from '@dev/testing/test-runtime';
 import { advanceTime, createDeferred } from '@dev/testing/timers';
 
 import { getServerTime, syncClock } from '@/services/clock';

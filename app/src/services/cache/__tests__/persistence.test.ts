@@ -1,4 +1,4 @@
-import { startTestServices, type TestRuntime } from '@dev/testing/testRuntime';
+import { startTestServices, type TestRuntime } from '@dev/testing/test-runtime';
 import { advanceTime } from '@dev/testing/timers';
 import type { QueryMeta } from '@tanstack/react-query';
 

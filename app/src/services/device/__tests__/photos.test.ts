@@ -2,7 +2,7 @@ import { File, Paths } from 'expo-file-system';
 
 import { photos } from '../photos';
 
-jest.mock('../photoPicker', () => ({}));
+jest.mock('../photo-picker', () => ({}));
 
 function createCachedPhoto() {
   const file = new File(Paths.cache, 'picked.jpg');

@@ -1,5 +1,5 @@
 import { buildProfile } from '@dev/testing/fixtures/accounts';
-import { startTestServices, type TestOptions } from '@dev/testing/testRuntime';
+import { startTestServices, type TestOptions } from '@dev/testing/test-runtime';
 import { advanceTime, createDeferred } from '@dev/testing/timers';
 import fc from 'fast-check';
 

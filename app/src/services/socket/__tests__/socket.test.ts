@@ -1,6 +1,6 @@
-import { Refusal } from '@dev/testing/fakeHttpServer';
+import { Refusal } from '@dev/testing/fake-http-server';
 import { SESSION_TOKEN } from '@dev/testing/fixtures/accounts';
-import { startTestServices } from '@dev/testing/testRuntime';
+import { startTestServices } from '@dev/testing/test-runtime';
 import { advanceTime, createDeferred } from '@dev/testing/timers';
 
 import { queryClient } from '@/services/cache/query-client';

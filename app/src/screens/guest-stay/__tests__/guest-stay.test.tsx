@@ -1,7 +1,7 @@
 import { findButton } from '@dev/testing/buttons';
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer } from '@dev/testing/fake-server';
 import { buildGuestStay, seedGuestStays } from '@dev/testing/fixtures/stays';
-import { renderApp, renderScreen } from '@dev/testing/renderApp';
+import { renderApp, renderScreen } from '@dev/testing/render-app';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildRequestLine } from '@/utils/catalog';

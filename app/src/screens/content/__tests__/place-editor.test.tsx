@@ -1,8 +1,8 @@
 import { findButton } from '@dev/testing/buttons';
-import { createFakeServer } from '@dev/testing/fakeServer';
+import { createFakeServer } from '@dev/testing/fake-server';
 import { buildPlace } from '@dev/testing/fixtures/explore';
 import { buildPage } from '@dev/testing/fixtures/pages';
-import { renderTab, type RenderedApp } from '@dev/testing/renderApp';
+import { renderTab, type RenderedApp } from '@dev/testing/render-app';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 const PHOTO = { id: 'photo-1', url: '/api/v1/places/place-1/photo', thumbnailUrl: '/thumbnail' };

@@ -1,4 +1,4 @@
-import { createKeyValueStorage } from '../keyValueStorage';
+import { createKeyValueStorage } from '../key-value-storage';
 
 it('returns a stored value', () => {
   const storage = createKeyValueStorage();

@@ -1,6 +1,6 @@
-import { createAlertSound } from '@/services/device/alertSound';
+import { createAlertSound } from '@/services/device/alert-sound';
 import { haptics } from '@/services/device/haptics';
-import { keepAwake } from '@/services/device/keepAwake';
+import { keepAwake } from '@/services/device/keep-awake';
 import { encodeDestination, links } from '@/services/device/links';
 import { location } from '@/services/device/location';
 import type { DeviceAdapters } from '@/services/device/types';

@@ -1,6 +1,6 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
-import { createAlertSound } from '../alertSound';
+import { createAlertSound } from '../alert-sound';
 
 const mockPlayer = { seekTo: jest.fn(), play: jest.fn() };
 jest.mock('expo-audio', () => ({

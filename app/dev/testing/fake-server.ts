@@ -4,8 +4,8 @@ import { act } from '@testing-library/react-native';
 import type { ClientEvents, ServerEvents } from '@/services/socket/events';
 import type { Transport } from '@/services/transport';
 
-import { FakeHttpServer, Refusal } from './fakeHttpServer';
-import { FakeSocket } from './fakeSocket';
+import { FakeHttpServer, Refusal } from './fake-http-server';
+import { FakeSocket } from './fake-socket';
 import * as seeds from './seeds';
 
 /** With `loginPage` the phone reports a connection, and every address answers 200 with HTML. */

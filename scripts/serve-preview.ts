@@ -5,7 +5,7 @@ import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 
 import { EXPO_OFFLINE_ENV, PREVIEW_DIRECTORY, runCommand } from './lib/commands';
-import { copyMapWorker } from './lib/mapWorker';
+import { copyMapWorker } from './lib/map-worker';
 
 const OUTPUT_DIRECTORY = path.join(PREVIEW_DIRECTORY, 'dist');
 // A browser detects the type of images, fonts and audio itself.

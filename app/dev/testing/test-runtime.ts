@@ -11,8 +11,8 @@ import { setLanguage } from '@/stores/preferences.store';
 import type { Profile } from '@/stores/session.store';
 import type { Role } from '@/stores/workspace.store';
 
-import { createFakeDevice, type FakeDevice } from './fakeDevice';
-import { createFakeServer, type FakeServer } from './fakeServer';
+import { createFakeDevice, type FakeDevice } from './fake-device';
+import { createFakeServer, type FakeServer } from './fake-server';
 import { buildProfile, seedProfile, SESSION_TOKEN } from './fixtures/accounts';
 
 export const API_URL = 'http://api.test';

@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import { qrScanner } from '../qrScanner';
+import { qrScanner } from '../qr-scanner';
 
 jest.mock('expo-camera', () => ({ Camera: {}, CameraView: 'CameraView' }));
 

@@ -6,7 +6,7 @@ import { navigationRef } from '@/navigation/navigation-ref';
 import type { TabName } from '@/navigation/tabs';
 import type { RouteName, RouteParams } from '@/navigation/types';
 
-import { createTestRuntime, type TestOptions, type TestRuntime } from './testRuntime';
+import { createTestRuntime, type TestOptions, type TestRuntime } from './test-runtime';
 
 export interface RenderedApp extends TestRuntime {
   user: ReturnType<typeof userEvent.setup>;

@@ -9,7 +9,7 @@ import { DeviceContext } from '@/hooks/useDevice';
 import '@/i18n';
 import { fontAssets, ThemeProvider } from '@/theme';
 
-import { createFakeDevice, type FakeDevice } from './fakeDevice';
+import { createFakeDevice, type FakeDevice } from './fake-device';
 
 const Stack = createNativeStackNavigator();
 const INITIAL_STATE = { routes: [{ name: 'Previous' }, { name: 'Subject' }] };

@@ -1,7 +1,7 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
-import { pickPhoto } from '../photoPicker';
+import { pickPhoto } from '../photo-picker';
 
 jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
