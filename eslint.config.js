@@ -29,6 +29,7 @@ const ALERT_IMPORT = {
 // Metro does not tree-shake, so a package's index adds all of its modules to the bundle.
 const INDEX_IMPORTS = [
   { name: 'date-fns', message: 'Import each function from date-fns/<name>.' },
+  { name: 'date-fns-tz', message: 'Import each function from date-fns-tz/<name>.' },
   { name: 'tamagui', message: 'Import from @tamagui/stacks or @tamagui/core.' },
 ];
 

@@ -1,4 +1,5 @@
-import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
@@ -26,7 +27,7 @@ const UTC_OFFSET = `+0${UTC_OFFSET_HOURS}:00`;
 /** The WITA calendar day of `value`, as "2027-01-09". */
 export function toPlainDate(value: DateInput): string {
   if (typeof value === 'string' && PLAIN_DATE.test(value)) return value;
-  return formatInTimeZone(value, UTC_OFFSET, PLAIN_DATE_PATTERN);
+  return format(toZonedTime(value, UTC_OFFSET), PLAIN_DATE_PATTERN);
 }
 
 /** The instant at which WITA clocks show `time` ("07:00") on `plainDate`. */
@@ -74,7 +75,7 @@ export function formatDateRange(start: DateInput, end: DateInput): string {
 
 /** "19:00", in WITA. */
 export function formatTime(value: DateInput): string {
-  // `formatInTimeZone` would shift a time that falls in the phone's own daylight-saving gap.
+  // `toZonedTime` would shift a time that falls in the phone's own daylight-saving gap.
   return addHours(value, UTC_OFFSET_HOURS).toISOString().slice(11, 16);
 }
 
