@@ -1,13 +1,21 @@
 from tamiu.accounts.codes import issue_code
 from tests.support.access import EVERYONE, SIGNED_IN, AccessRule, Call
 
-ACCOUNT = {"name": "Sofia Marin", "email": "sofia@example.com", "password": "correct horse"}
 PHONE = "+6281234567890"
 
 
+def build_account(world):
+    email = f"sofia-{world.villa.id.hex}@example.com"
+    return {"name": "Sofia Marin", "email": email, "password": "correct horse"}
+
+
+async def arrange_sign_up(world):
+    return Call(json=build_account(world))
+
+
 async def arrange_sign_in(world):
-    await world.guest.client.post("/auth/sign-up", json=ACCOUNT)
-    return Call(json=ACCOUNT)
+    await world.guest.client.post("/auth/sign-up", json=build_account(world))
+    return Call(json=build_account(world))
 
 
 async def arrange_phone_sign_in(world):
@@ -17,20 +25,20 @@ async def arrange_phone_sign_in(world):
 
 
 async def arrange_password_reset(world):
-    await arrange_sign_in(world)
+    account = (await arrange_sign_in(world)).json
     async with world.factory.runtime.begin() as context:
-        code = await issue_code(context, ACCOUNT["email"])
-    return Call(json={**ACCOUNT, "code": code})
+        code = await issue_code(context, account["email"])
+    return Call(json={**account, "code": code})
 
 
 RULES = {
     "getSignInOptions": AccessRule(EVERYONE),
-    "signUp": AccessRule(EVERYONE, Call(json=ACCOUNT)),
+    "signUp": AccessRule(EVERYONE, arrange_sign_up),
     "signIn": AccessRule(EVERYONE, arrange_sign_in),
     "signOut": AccessRule(SIGNED_IN),
     "sendPhoneCode": AccessRule(EVERYONE, Call(json={"phone": PHONE})),
     "signInByPhone": AccessRule(EVERYONE, arrange_phone_sign_in),
-    "sendPasswordResetCode": AccessRule(EVERYONE, Call(json={"email": ACCOUNT["email"]})),
+    "sendPasswordResetCode": AccessRule(EVERYONE, arrange_sign_in),
     "resetPassword": AccessRule(EVERYONE, arrange_password_reset),
     "getProfile": AccessRule(SIGNED_IN),
     "updateProfile": AccessRule(SIGNED_IN, Call(json={"name": "Emma"})),

@@ -112,7 +112,8 @@ async def post_invoice_action(agent, booking, action, invoice_index=-1, **body):
 
 def build_page_url(factory, booking, invoice_index=-1):
     invoice_id = UUID(booking["invoices"][invoice_index]["id"])
-    return f"http://localhost/pay/{build_payment_token(factory.runtime.settings, invoice_id)}"
+    settings = factory.runtime.settings
+    return f"{settings.public_url}/pay/{build_payment_token(settings, invoice_id)}"
 
 
 async def report_transfer(factory, booking, invoice_index=-1):

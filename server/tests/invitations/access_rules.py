@@ -14,7 +14,8 @@ async def arrange_invitation_id(world):
 
 
 async def arrange_new_account(world):
-    invitation = await invite(world.manager, world.villa)
+    email = f"kadek-{world.villa.id.hex}@example.com"
+    invitation = await invite(world.manager, world.villa, email=email)
     return Call(json={"token": invitation["token"], "name": "Kadek", "password": PASSWORD})
 
 
