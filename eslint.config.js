@@ -101,6 +101,12 @@ module.exports = defineConfig([
     files: ['app/index.ts', 'app/src/**'],
     rules: { 'no-console': 'error', 'no-restricted-globals': ['error', '__DEV__'] },
   },
+  {
+    // tsc does not read the tests, so their imports are resolved here.
+    files: TEST_FILES,
+    settings: { 'import/resolver': { typescript: { project: 'app/tsconfig.test.json' } } },
+    rules: { 'import/no-unresolved': 'error' },
+  },
   restrictImports(['app/index.ts', 'app/src/**'], []),
   ...layerConfigs,
   {
