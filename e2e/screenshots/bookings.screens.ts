@@ -103,7 +103,7 @@ defineScreens('bookings', [
   {
     name: 'agent-edit',
     ...queue,
-    interact: clickButtons(/^Confirm:/, /Licensed guide/, /^(Edit|Change)/),
+    interact: clickButtons(/Private ride/, 'Edit booking'),
   },
   {
     name: 'medical-form',

@@ -44,7 +44,6 @@ defineScreens('chat', [
       await attachPhoto(page, WATERFALL_PHOTO_PATH);
       await sendFromComposer(page, 'Is this waterfall far from us?');
       await page.getByText('Sent', { exact: true }).waitFor();
-      await page.waitForLoadState('networkidle');
       await setOffline(page, true);
       await sendFromComposer(page, 'Could we leave at 07:30?');
     },

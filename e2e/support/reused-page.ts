@@ -19,7 +19,8 @@ export const test = base.extend<{ reusedPage: Page }, { workerPage: Page }>({
       page.setDefaultNavigationTimeout(0);
       await page.addInitScript((apiUrl) => {
         window.previewApiUrl = apiUrl;
-        sessionStorage.clear();
+        // The payment frame is sandboxed and has no storage.
+        if (window === window.top) sessionStorage.clear();
       }, getApiUrl());
       await use(page);
       await page.close();

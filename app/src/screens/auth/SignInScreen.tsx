@@ -65,21 +65,20 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       <YStack display={method === 'phone' ? 'flex' : 'none'}>
         <PhoneNumberForm onSubmit={requestPhoneCode} />
       </YStack>
-      <YStack gap="$xs">
+      <XStack columnGap="$lg" flexWrap="wrap" justifyContent="space-between">
         <Button
           label={t('signUp.title')}
-          variant="tonal"
+          variant="text"
           size="medium"
           onPress={() => navigation.navigate('SignUp')}
         />
         <Button
           label={t('invitation:entry')}
-          icon="badge"
           variant="text"
           size="medium"
           onPress={() => navigation.navigate('Invitation')}
         />
-      </YStack>
+      </XStack>
     </HeroScreen>
   );
 }
