@@ -1,9 +1,8 @@
 import { test as base, expect, type Page } from '@playwright/test';
 
 import { getApiUrl } from './environment';
-import { loadApp } from './fixtures';
 
-/** Reloads one page per worker with empty storage, which is much faster than opening a new one. */
+/** One page per worker, since a reload is much faster than a new page. Each load clears storage. */
 export const test = base.extend<{ reusedPage: Page }, { workerPage: Page }>({
   workerPage: [
     async ({ browser }, use, { project }) => {
@@ -31,7 +30,6 @@ export const test = base.extend<{ reusedPage: Page }, { workerPage: Page }>({
   reusedPage: async ({ workerPage: page, viewport }, use) => {
     const uncaughtErrors: string[] = [];
     page.on('pageerror', (error) => uncaughtErrors.push(error.stack ?? error.message));
-    await loadApp(page);
 
     await use(page);
 

@@ -4,7 +4,7 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Page, Request, Route } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../scripts/lib/commands';
-import { expect, setOffline, signIn } from './fixtures';
+import { expect, loadApp, setOffline, signIn } from './fixtures';
 import { getButton } from './locators';
 import { test } from './reused-page';
 import type { DemoRole, TestUser } from './users';
@@ -70,6 +70,7 @@ async function openScreen(page: Page, screen: ScreenDefinition): Promise<void> {
 /** Captures every variant of a loaded screen from one page, which is much faster than reloading. */
 function defineLoadedTest(screen: ScreenDefinition, basePath: string): void {
   test(screen.name, async ({ reusedPage: page }) => {
+    await loadApp(page);
     const waitUntilIdle = trackRequests(page);
     await openScreen(page, screen);
     await waitUntilIdle();
@@ -119,6 +120,7 @@ function defineUnloadedTest(screen: ScreenDefinition, basePath: string, dataPath
       (url) => url.pathname.startsWith('/api/') && dataPath.test(url.pathname),
       (route) => (isFailing ? failRoute(route) : heldRoutes.push(route)),
     );
+    await loadApp(page);
     await openScreen(page, screen);
 
     await expect.poll(() => heldRoutes.length, `a call to ${dataPath}`).toBeGreaterThan(0);

@@ -7,6 +7,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { LocalizedTextField } from '@/components/form/LocalizedTextField';
 import { SwitchField } from '@/components/form/SwitchField';
 import type { ServiceClosure } from '@/hooks/tariffs/useServiceClosures';
+import { formatDateRange } from '@/utils/dates';
 
 import {
   getServiceClosureDefaults,
@@ -31,6 +32,7 @@ export function ServiceClosureForm({ closure, onSubmit }: ServiceClosureFormProp
     <FormScreen
       form={form}
       title={t(closure ? 'closures.edit' : 'closures.new')}
+      subtitle={closure && formatDateRange(closure.startAt, closure.endAt)}
       submitLabel={t('common:actions.save')}
       onSubmit={onSubmit}
     >
