@@ -12,7 +12,7 @@ import type { DemoRole, TestUser } from './users';
 const ALL_VARIANTS = ['light', 'dark', 'narrow', 'offline', 'loading', 'error'];
 const VARIANTS = process.env.VARIANTS?.split(',') ?? ALL_VARIANTS;
 const NARROW_VIEWPORT = { width: 360, height: 740 };
-const RENDER_DELAY_MS = 300;
+const RENDER_DELAY_MS = 500;
 const PROGRESS_DELAY_MS = 1200;
 const RETRY_TIMEOUT_MS = 30_000;
 // A phone has no tab order, and allows the selected state on a button.

@@ -51,7 +51,7 @@ export const size = {
 export const iconSize = { xs: 14, sm: 16, md: 18, lg: 20, xl: 22, xxl: 28, star: 44 } as const;
 export const discSize = { xs: 28, sm: 32, md: 36, lg: 40, xl: 44, xxl: 56 } as const;
 export const thumbnailSize = { xs: 40, sm: 44, md: 64, lg: 84, xl: 112 } as const;
-export const heroHeight = { home: 256, detail: 300, joinStay: 404 } as const;
+export const heroHeight = { home: 256, detail: 300, signIn: 372, joinStay: 404 } as const;
 export const borderWidth = { thin: 1, strong: 1.5, thick: 2, ring: 4 } as const;
 export const opacity = { disabled: 0.45, dimmed: 0.4, pressed: 0.85 } as const;
 

@@ -33,7 +33,7 @@ export function PlaceMapCard({ place, home }: { place: Place; home: HomeOrigin }
           }}
         />
       </YStack>
-      <YStack position="absolute" left="$lg" bottom="$sm">
+      <YStack position="absolute" left="$lg" top="$sm">
         <MapCredit />
       </YStack>
     </YStack>

@@ -54,6 +54,8 @@ interface QueryStateProps<Data> {
   skeleton?: ReactNode;
   /** Set it inside a sheet or a scrolling body, which already has a gutter. */
   isInline?: boolean;
+  /** Shows an error as a banner, where the full state would push Retry out of view. */
+  isCompact?: boolean;
   children: (data: Data) => ReactNode;
 }
 
@@ -62,6 +64,7 @@ export function QueryState<Data>({
   query,
   skeleton = <ListSkeleton />,
   isInline = false,
+  isCompact,
   children,
 }: QueryStateProps<Data>) {
   const { t } = useTranslation('ui');
@@ -84,6 +87,7 @@ export function QueryState<Data>({
           error={query.error}
           onRetry={() => void query.refetch()}
           isRetrying={query.fetchStatus === 'fetching'}
+          isCompact={isCompact}
         />
       );
     }

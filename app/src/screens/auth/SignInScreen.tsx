@@ -34,6 +34,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   return (
     <HeroScreen
       artwork="scene-split-gate"
+      height="signIn"
       variant="sheet"
       leading={<LanguageSwitch />}
       trailing={<EmergencyButton />}

@@ -77,7 +77,7 @@ export function ExploreScreen({ navigation }: TabScreenProps<'Explore'>) {
         }
       >
         <YStack flex={1} marginBottom={isExpanded || query.data ? 0 : collapsedOffset}>
-          <QueryState query={query}>
+          <QueryState query={query} isCompact>
             {(allPlaces) => (
               <PlaceList
                 places={places}
