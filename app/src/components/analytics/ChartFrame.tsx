@@ -18,7 +18,7 @@ export function ChartFrame({ description, children }: ChartFrameProps) {
   return (
     <YStack accessible role="img" aria-label={description}>
       {/* The charts draw touch areas beyond their bounds, which would take taps and scrolls. */}
-      <YStack aria-hidden pointerEvents="none" overflow="hidden" gap="$xs">
+      <YStack aria-hidden pointerEvents="none" overflow="hidden" paddingTop="$xs" gap="$xs">
         {children(width)}
       </YStack>
     </YStack>

@@ -92,7 +92,7 @@ export const propertyStays = defineNamespace({
     search: 'Cari kamar, tamu, atau kode',
     filters: { active: 'Menginap', pending: 'Mendatang', ended: 'Selesai' },
     empty: {
-      active: 'Belum ada tamu menginap',
+      active: 'Belum ada tamu',
       pending: 'Belum ada kedatangan',
       ended: 'Belum ada riwayat',
       manager:

@@ -116,7 +116,7 @@ export const requests = defineNamespace({
     categories: {
       room_service: 'Layanan Kamar',
       food: 'Makanan & Minuman',
-      amenity: 'Perlengkapan',
+      amenity: 'Amenitas',
       cleaning: 'Kebersihan',
       maintenance: 'Perbaikan',
     },

@@ -23,7 +23,7 @@ class ServiceCategory(StrEnum):
 CATEGORY_NAMES = {
     ServiceCategory.ROOM_SERVICE: LocalizedText(en="Room Service", id="Layanan Kamar"),
     ServiceCategory.FOOD: LocalizedText(en="Food & Drink", id="Makanan & Minuman"),
-    ServiceCategory.AMENITY: LocalizedText(en="Amenities", id="Perlengkapan"),
+    ServiceCategory.AMENITY: LocalizedText(en="Amenities", id="Amenitas"),
     ServiceCategory.CLEANING: LocalizedText(en="Cleaning", id="Kebersihan"),
     ServiceCategory.MAINTENANCE: LocalizedText(en="Maintenance", id="Perbaikan"),
 }
