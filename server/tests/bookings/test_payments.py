@@ -20,7 +20,8 @@ def list_invoice_statuses(booking):
 async def test_starting_payment_twice_gives_the_same_link(factory, guest, booking):
     responses = [await post_booking_action(guest, booking, "payment") for _ in range(2)]
 
-    urls = {f"http://localhost{response.json()['path']}" for response in responses}
+    origin = factory.runtime.settings.public_url
+    urls = {origin + response.json()["path"] for response in responses}
     assert urls == {build_page_url(factory, booking)}
 
 
