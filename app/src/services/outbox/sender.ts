@@ -46,6 +46,10 @@ function recordFailure(entry: OutboxEntry, error: unknown): void {
     status: 'refused',
     refusal: { code, message: getErrorMessage(error) },
   });
+  // The server deletes an upload that stays unused, so a retry must upload the photo again.
+  if (error instanceof ApiError && 'photoId' in error.fieldErrors) {
+    updateEntry(entry.clientId, { photoId: null });
+  }
 }
 
 function startAttempt(command: OutboxCommand, entry: OutboxEntry): void {

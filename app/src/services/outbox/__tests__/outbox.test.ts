@@ -158,6 +158,21 @@ it('uploads a photo once, however often its entry is retried', async () => {
   expect(server.getRequests('post', '/api/v1/photos')).toHaveLength(1);
 });
 
+it('uploads a photo again when the server no longer has it', async () => {
+  const { server } = await startApp();
+  const fields = [{ field: 'photoId', message: 'Gone.' }];
+  send.mockRejectedValueOnce(
+    new ApiError(422, { code: 'invalid_fields', message: 'Gone.', fields, current: null }),
+  );
+  const clientId = await enqueueCommand(command, 'Leak', { photoUri: 'file:///cache/leak.jpg' });
+  await advanceTime();
+
+  retryEntry(clientId);
+  await advanceTime();
+
+  expect(server.getRequests('post', '/api/v1/photos')).toHaveLength(2);
+});
+
 it('keeps an entry pending behind a Wi-Fi login page', async () => {
   const { server } = await startApp();
   await server.setNetwork('loginPage');
