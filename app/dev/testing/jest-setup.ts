@@ -5,6 +5,9 @@ import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
 
+// Every file starts at the same instant, so that no test depends on the day or hour of its run.
+jest.setSystemTime(new Date('2027-01-10T22:20+08:00'));
+
 jest.mock('react-native-nitro-modules', () => ({ NitroModules: {} }));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),

@@ -1,3 +1,4 @@
+import { pickInstant } from '@dev/testing/date-time-picker';
 import { FAKE_PHOTO } from '@dev/testing/fake-device';
 import { renderComponent } from '@dev/testing/render-component';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -132,8 +133,7 @@ it('submits the picked photo', async () => {
 it('shows a picked instant in WITA', () => {
   renderForm();
   pressButton('Start: Choose');
-  fireEvent(screen.getByTestId('date-time-picker'), 'change', new Date('2027-02-11T23:00Z'));
-  if (screen.queryByRole('button', { name: 'Done' })) pressButton('Done');
+  pickInstant(new Date('2027-02-11T23:00Z'));
   expect(screen.getByText('Fri 12 Feb, 07:00 WITA')).toBeOnTheScreen();
 });
 

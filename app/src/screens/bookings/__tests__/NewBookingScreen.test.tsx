@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { pickInstant } from '@dev/testing/date-time-picker';
 import { createFakeServer } from '@dev/testing/fake-server';
 import { AIRPORT_ESTIMATE, buildBooking } from '@dev/testing/fixtures/bookings';
 import { buildPlace } from '@dev/testing/fixtures/explore';
@@ -19,9 +20,7 @@ async function renderForm(preset: BookingPreset, server = createFakeServer()) {
 
   async function pickTime(time: string) {
     await pressButton(/^Pickup time/);
-    const instant = toInstant(toPlainDate(Date.now()), time);
-    fireEvent(screen.getByTestId('date-time-picker'), 'change', instant);
-    await pressButton('Done');
+    pickInstant(toInstant(toPlainDate(Date.now()), time));
   }
   const getSentBodies = () =>
     server.getRequests('post', '/api/v1/bookings').map(({ body }) => body);

@@ -1,9 +1,10 @@
 import { findButton } from '@dev/testing/buttons';
+import { pickInstant } from '@dev/testing/date-time-picker';
 import { createFakeServer } from '@dev/testing/fake-server';
 import { buildEvent } from '@dev/testing/fixtures/explore';
 import { buildPage } from '@dev/testing/fixtures/pages';
 import { renderTab, type RenderedApp } from '@dev/testing/render-app';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 async function openEditor(buttonName: string | RegExp = /Galungan/, event = buildEvent()) {
   const server = createFakeServer();
@@ -50,10 +51,7 @@ it.each([
 it('refuses an end before the start at its field', async () => {
   const { user } = await openEditor('New event');
   await user.press(await findButton(/^End date/));
-  fireEvent(screen.getByTestId('date-time-picker'), 'change', new Date('2027-01-05T04:00:00Z'));
-  const doneButton = screen.queryByRole('button', { name: 'Done' });
-  // Android's dialog has no Done button of ours.
-  if (doneButton) await user.press(doneButton);
+  pickInstant(new Date('2027-01-05T04:00:00Z'));
 
   await user.press(await findButton('Save'));
 
