@@ -1,5 +1,7 @@
 """The production entry point: it builds the real adapters."""
 
+import gc
+
 from starlette.types import ASGIApp
 
 from tamiu.adapters.email import SmtpEmailSender
@@ -12,6 +14,10 @@ from tamiu.app import create_app
 from tamiu.context import Adapters, Runtime
 from tamiu.core.logs import configure_logging
 from tamiu.core.settings import Settings
+
+# A full collection visits every open socket's objects and stalls the process meanwhile, so
+# these thresholds make it rare while the young generations stay small.
+GC_THRESHOLDS = (2_000, 5, 200)
 
 
 def build_adapters(settings: Settings) -> Adapters:
@@ -32,5 +38,6 @@ def build_adapters(settings: Settings) -> Adapters:
 
 def create_production_app() -> ASGIApp:
     configure_logging()
+    gc.set_threshold(*GC_THRESHOLDS)
     settings = Settings()
     return create_app(Runtime(settings, build_adapters(settings)))

@@ -18,10 +18,14 @@ class GatewaySmsSender:
     def __init__(self, url: str, token: SecretStr | None) -> None:
         self._url = url
         self._headers = {"Authorization": f"Bearer {token.get_secret_value()}"} if token else {}
+        # Loading the certificates blocks the event loop for about 100 ms, so it is done once.
+        self._ssl_context = httpx.create_ssl_context()
 
     async def send(self, phone: str, text: str) -> None:
         try:
-            async with httpx.AsyncClient(timeout=GATEWAY_TIMEOUT_SECONDS) as client:
+            async with httpx.AsyncClient(
+                timeout=GATEWAY_TIMEOUT_SECONDS, verify=self._ssl_context
+            ) as client:
                 response = await client.post(
                     self._url, json={"to": phone, "text": text}, headers=self._headers
                 )

@@ -12,7 +12,7 @@ from tamiu.notifications.models import DeviceToken, MessageChannel, Notification
 logger = logging.getLogger(__name__)
 
 # Short, so that pushes and their acknowledgements do not arrive in bursts.
-PUSH_INTERVAL = timedelta(milliseconds=200)
+PUSH_INTERVAL = timedelta(milliseconds=100)
 PUSH_BATCH_SIZE = 100
 PUSH_RETRY_COUNT = 3
 PUSH_RETRY_DELAY = timedelta(seconds=20)
