@@ -3,6 +3,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid4
 
+from pydantic_core import from_json
 from sqlalchemy import DateTime, Dialect, Enum, MetaData, Text, TypeDecorator, make_url
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
@@ -65,6 +66,7 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
+        json_deserializer=from_json,
         # Bound values are personal data, and exceptions reach the log.
         hide_parameters=True,
     )
