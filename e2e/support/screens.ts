@@ -5,13 +5,15 @@ import type { Page, Request, Route } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../scripts/lib/commands';
 import { expect, loadApp, setOffline, signIn } from './fixtures';
+import { applyFontScale } from './font-scale';
 import { getButton } from './locators';
 import { test } from './reused-page';
 import type { DemoRole, TestUser } from './users';
 
-const ALL_VARIANTS = ['light', 'dark', 'narrow', 'offline', 'loading', 'error'];
+const ALL_VARIANTS = ['light', 'dark', 'narrow', 'large-text', 'offline', 'loading', 'error'];
 const VARIANTS = process.env.VARIANTS?.split(',') ?? ALL_VARIANTS;
 const NARROW_VIEWPORT = { width: 360, height: 740 };
+const LARGE_FONT_SCALE = 1.3;
 const RENDER_DELAY_MS = 500;
 const PROGRESS_DELAY_MS = 1200;
 const RETRY_TIMEOUT_MS = 30_000;
@@ -93,10 +95,13 @@ function defineLoadedTest(screen: ScreenDefinition, basePath: string): void {
       await captureVariant('offline');
       await setOffline(page, false);
     }
-    if (VARIANTS.includes('narrow')) {
-      await page.setViewportSize(NARROW_VIEWPORT);
-      await page.evaluate(() => window.previewControls?.changeLanguage('id'));
-      await captureVariant('narrow');
+    await page.setViewportSize(NARROW_VIEWPORT);
+    await page.evaluate(() => window.previewControls?.changeLanguage('id'));
+    if (VARIANTS.includes('narrow')) await captureVariant('narrow');
+    if (VARIANTS.includes('large-text')) {
+      await waitUntilIdle();
+      await applyFontScale(page, LARGE_FONT_SCALE);
+      await captureVariant('large-text');
     }
   });
 }
