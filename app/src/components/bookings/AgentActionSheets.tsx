@@ -45,8 +45,7 @@ function InvoiceActionSheet({ booking, action, onClose }: SheetsProps<InvoiceAct
       {...sheetProps}
       message={t(`prompts.${kind}`, values)}
       confirmLabel={t(`actions.${kind}`)}
-      isLoading={settlement.isPending}
-      error={settlement.error}
+      mutation={settlement}
       onConfirm={() =>
         settlement.mutate(kind === 'refund' ? 'refund' : 'receipt', { onSuccess: onClose })
       }
@@ -90,8 +89,7 @@ export function AgentActionSheets({ booking, action, onClose }: SheetsProps<Agen
         title={t('actions.complete')}
         message={t('prompts.complete')}
         confirmLabel={t('actions.complete')}
-        isLoading={completion.isPending}
-        error={completion.error}
+        mutation={completion}
         onConfirm={() => completion.mutate(undefined, closeOnSuccess)}
       />
       {action && 'invoice' in action && (

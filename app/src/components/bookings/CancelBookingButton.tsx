@@ -1,8 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { showErrorToast } from '@/components/ui/Toast';
 import { useCancelBooking } from '@/hooks/bookings/useBookingMutations';
 import { hasErrorCode } from '@/services/api/errors';
@@ -10,7 +8,6 @@ import { hasErrorCode } from '@/services/api/errors';
 export function CancelBookingButton({ bookingId }: { bookingId: string }) {
   const { t } = useTranslation('bookings');
   const cancellation = useCancelBooking(bookingId);
-  const [isConfirming, setIsConfirming] = useState(false);
 
   function cancelBooking() {
     cancellation.mutateAsync('').catch((error: unknown) => {
@@ -20,24 +17,18 @@ export function CancelBookingButton({ bookingId }: { bookingId: string }) {
   }
 
   return (
-    <>
-      <Button
-        label={t('cancel.action')}
-        variant="dangerOutline"
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmSheet
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        title={t('cancel.title')}
-        message={t('cancel.message')}
-        confirmLabel={t('cancel.action')}
-        cancelLabel={t('cancel.keep')}
-        isDestructive
-        isLoading={cancellation.isPending}
-        error={cancellation.error}
-        onConfirm={cancelBooking}
-      />
-    </>
+    <ConfirmButton
+      label={t('cancel.action')}
+      variant="dangerOutline"
+      sheet={{
+        title: t('cancel.title'),
+        message: t('cancel.message'),
+        confirmLabel: t('cancel.action'),
+        cancelLabel: t('cancel.keep'),
+        isDestructive: true,
+      }}
+      mutation={cancellation}
+      onConfirm={cancelBooking}
+    />
   );
 }

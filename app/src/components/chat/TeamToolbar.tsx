@@ -6,11 +6,12 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconLabel } from '@/components/ui/IconLabel';
+import { showErrorToast } from '@/components/ui/Toast';
 import { useUserId } from '@/hooks/account/useProfile';
+import { useClaimThread, useResolveThread } from '@/hooks/chat/useThreadActions';
 import type { ChatThread } from '@/services/queries/chat-threads';
 import { formatDateRange } from '@/utils/dates';
 
-import { useClaimThread, useResolveThread } from './useThreadActions';
 import { WaitingBadge } from './WaitingBadge';
 
 function AssignmentButton({ thread }: { thread: ChatThread }) {
@@ -27,7 +28,7 @@ function AssignmentButton({ thread }: { thread: ChatThread }) {
         icon="check"
         label={t('inbox.close')}
         isLoading={resolveThread.isPending}
-        onPress={() => resolveThread.mutate(thread)}
+        onPress={() => void resolveThread.mutateAsync(thread).catch(showErrorToast)}
       />
     );
   }
@@ -38,7 +39,7 @@ function AssignmentButton({ thread }: { thread: ChatThread }) {
       variant={thread.assignee || thread.isClosed ? 'tonal' : 'primary'}
       label={thread.isClosed ? t('inbox.reopen') : claimLabel}
       isLoading={claimThread.isPending}
-      onPress={() => claimThread.mutate(thread)}
+      onPress={() => void claimThread.mutateAsync(thread).catch(showErrorToast)}
     />
   );
 }
@@ -101,7 +102,7 @@ export function TeamToolbar({ thread }: { thread: ChatThread }) {
         icon="check"
         label={t('noReplyNeeded')}
         isLoading={resolveThread.isPending}
-        onPress={() => resolveThread.mutate(thread)}
+        onPress={() => void resolveThread.mutateAsync(thread).catch(showErrorToast)}
       />
     </XStack>
   );

@@ -8,12 +8,13 @@ import { Card } from '@/components/ui/Card';
 import { IconLabel } from '@/components/ui/IconLabel';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
+import { showErrorToast } from '@/components/ui/Toast';
+import { useClaimThread } from '@/hooks/chat/useThreadActions';
 import { useWaitingTime } from '@/hooks/chat/useWaitingTime';
 import type { ChatThread } from '@/services/queries/chat-threads';
 import { formatMessagePreview, getThreadSubtitle, getThreadTitle } from '@/utils/chat-threads';
 
 import { ThreadAvatar } from './ThreadAvatar';
-import { useClaimThread } from './useThreadActions';
 
 export function UrgentThreadCard({ thread }: { thread: ChatThread }) {
   const { t } = useTranslation('chat');
@@ -22,7 +23,7 @@ export function UrgentThreadCard({ thread }: { thread: ChatThread }) {
   const { duration } = useWaitingTime(thread.waitingSince);
   const openThread = () => navigation.navigate('ChatThread', { threadId: thread.id });
   // The claim moves the card, which can unmount it before a callback of `mutate` would run.
-  const claimAndOpenThread = () => claimThread.mutateAsync(thread).then(openThread, () => null);
+  const claimAndOpenThread = () => claimThread.mutateAsync(thread).then(openThread, showErrorToast);
 
   return (
     <Card padding="$none" gap="$none" marginBottom="$md">

@@ -1,9 +1,8 @@
 import { XStack } from '@tamagui/stacks';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { showErrorToast } from '@/components/ui/Toast';
 import {
   useTransitionConsultation,
@@ -21,16 +20,23 @@ export function ConsultationActions({ consultation, isAgent }: ConsultationActio
   const navigation = useAppNavigation();
   const completion = useTransitionConsultation(consultation.id);
   const cancellation = useTransitionConsultation(consultation.id);
-  const [isConfirming, setIsConfirming] = useState(false);
   const isScheduled = consultation.status === 'scheduled';
 
   return (
     <XStack paddingTop="$xs" gap="$sm" flexWrap="wrap" justifyContent="flex-end">
-      <Button
+      <ConfirmButton
         label={t('common:actions.cancel')}
         variant="dangerOutline"
         size="small"
-        onPress={() => setIsConfirming(true)}
+        sheet={{
+          title: t('cancelTitle'),
+          message: t('cancelMessage'),
+          confirmLabel: t('cancelConfirm'),
+          cancelLabel: t('keep'),
+          isDestructive: true,
+        }}
+        mutation={cancellation}
+        onConfirm={() => cancellation.mutate({ status: 'cancelled' })}
       />
       {isAgent && (
         <Button
@@ -48,18 +54,6 @@ export function ConsultationActions({ consultation, isAgent }: ConsultationActio
           onPress={() => completion.mutate({ status: 'done' }, { onError: showErrorToast })}
         />
       )}
-      <ConfirmSheet
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        title={t('cancelTitle')}
-        message={t('cancelMessage')}
-        confirmLabel={t('cancelConfirm')}
-        cancelLabel={t('keep')}
-        isDestructive
-        isLoading={cancellation.isPending}
-        error={cancellation.error}
-        onConfirm={() => cancellation.mutate({ status: 'cancelled' })}
-      />
     </XStack>
   );
 }

@@ -1,14 +1,12 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { useSetPartnerActive, type Partner } from '@/hooks/partners/usePartners';
 
 export function PartnerActivation({ partner }: { partner: Partner }) {
   const { t } = useTranslation('partners');
-  const [isConfirming, setIsConfirming] = useState(false);
   const activation = useSetPartnerActive(partner.id);
 
   if (!partner.active) {
@@ -25,23 +23,17 @@ export function PartnerActivation({ partner }: { partner: Partner }) {
   }
 
   return (
-    <>
-      <Button
-        label={t('detail.deactivate')}
-        variant="dangerText"
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmSheet
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        title={t('detail.deactivateTitle', { name: partner.name })}
-        message={t('detail.deactivateMessage')}
-        confirmLabel={t('detail.deactivate')}
-        isDestructive
-        isLoading={activation.isPending}
-        error={activation.error}
-        onConfirm={() => activation.mutate(false, { onSuccess: () => setIsConfirming(false) })}
-      />
-    </>
+    <ConfirmButton
+      label={t('detail.deactivate')}
+      variant="dangerText"
+      sheet={{
+        title: t('detail.deactivateTitle', { name: partner.name }),
+        message: t('detail.deactivateMessage'),
+        confirmLabel: t('detail.deactivate'),
+        isDestructive: true,
+      }}
+      mutation={activation}
+      onConfirm={(closeSheet) => activation.mutate(false, { onSuccess: closeSheet })}
+    />
   );
 }

@@ -39,8 +39,7 @@ export function EndStaySheet({ stay, isOpen, onClose }: StaySheetProps) {
       message={t('end.message')}
       confirmLabel={t('end.title')}
       isDestructive
-      isLoading={ending.isPending}
-      error={ending.error}
+      mutation={ending}
       onConfirm={() => ending.mutate(undefined, { onSuccess: onClose })}
     >
       <OutstandingWork stayId={stay.id} />

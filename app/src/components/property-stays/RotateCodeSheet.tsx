@@ -19,8 +19,7 @@ export function RotateCodeSheet({ stay, isOpen, onClose, onRotated }: RotateCode
       title={t('rotate.title')}
       message={t('rotate.message', { code: stay.code })}
       confirmLabel={t('rotate.confirm')}
-      isLoading={rotation.isPending}
-      error={rotation.error}
+      mutation={rotation}
       onConfirm={() => rotation.mutate(undefined, { onSuccess: onRotated })}
     />
   );

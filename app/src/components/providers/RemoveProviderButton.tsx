@@ -1,36 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { useRemoveProvider, type Provider } from '@/hooks/providers/useProviders';
 
 export function RemoveProviderButton({ provider }: { provider: Provider }) {
   const { t } = useTranslation(['providers', 'common']);
   const navigation = useNavigation();
-  const removeProvider = useRemoveProvider(provider.id);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const removal = useRemoveProvider(provider.id);
 
-  function leaveScreen() {
-    setIsConfirming(false);
-    navigation.goBack();
+  function removeProvider(closeSheet: () => void) {
+    removal.mutate(undefined, {
+      onSuccess() {
+        closeSheet();
+        navigation.goBack();
+      },
+    });
   }
 
   return (
-    <>
-      <Button variant="dangerText" label={t('remove')} onPress={() => setIsConfirming(true)} />
-      <ConfirmSheet
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        title={t('removeTitle', { name: provider.name })}
-        message={t('removeMessage')}
-        confirmLabel={t('common:actions.remove')}
-        isDestructive
-        isLoading={removeProvider.isPending}
-        error={removeProvider.error}
-        onConfirm={() => removeProvider.mutate(undefined, { onSuccess: leaveScreen })}
-      />
-    </>
+    <ConfirmButton
+      variant="dangerText"
+      label={t('remove')}
+      sheet={{
+        title: t('removeTitle', { name: provider.name }),
+        message: t('removeMessage'),
+        confirmLabel: t('common:actions.remove'),
+        isDestructive: true,
+      }}
+      mutation={removal}
+      onConfirm={removeProvider}
+    />
   );
 }

@@ -14,11 +14,7 @@ export function VerificationCard({ provider }: { provider: Provider }) {
   const [pendingAction, setPendingAction] = useState<'verify' | 'revoke' | null>(null);
   const { name, phone, verifiedAt } = provider;
   const action = verifiedAt ? 'revoke' : 'verify';
-
-  function closeConfirmation() {
-    setPendingAction(null);
-    setVerification.reset();
-  }
+  const closeConfirmation = () => setPendingAction(null);
 
   return (
     <Card paddingTop="$xs" gap="$xs">
@@ -42,8 +38,7 @@ export function VerificationCard({ provider }: { provider: Provider }) {
           message={t(`${pendingAction}Message`, { name, phone })}
           confirmLabel={t('common:actions.confirm')}
           isDestructive={pendingAction === 'revoke'}
-          isLoading={setVerification.isPending}
-          error={setVerification.error}
+          mutation={setVerification}
           onConfirm={() =>
             setVerification.mutate(pendingAction === 'verify', { onSuccess: closeConfirmation })
           }

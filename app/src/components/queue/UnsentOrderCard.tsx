@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { XStack } from '@tamagui/stacks';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import type { ManualOrder } from '@/services/outbox/commands/create-manual-request';
 import { removeEntry } from '@/services/outbox/outbox';
 import type { OutboxEntry } from '@/services/outbox/types';
@@ -18,7 +17,6 @@ import { QueueCardSummary } from './QueueCardSummary';
 export function UnsentOrderCard({ entry }: { entry: OutboxEntry<ManualOrder> }) {
   const { t } = useTranslation(['requests', 'common']);
   const navigation = useNavigation();
-  const [isRemoving, setIsRemoving] = useState(false);
   const { clientId, payload, refusal } = entry;
   const isPending = entry.status === 'pending';
 
@@ -38,11 +36,17 @@ export function UnsentOrderCard({ entry }: { entry: OutboxEntry<ManualOrder> }) 
             <Badge tone="danger" icon="error" label={t('common:notSent')} />
           )}
         </XStack>
-        <Button
+        <ConfirmButton
           label={t('common:actions.remove')}
           variant="dangerText"
           size="small"
-          onPress={() => setIsRemoving(true)}
+          sheet={{
+            title: t('unsent.removeTitle'),
+            message: t('unsent.removeMessage'),
+            confirmLabel: t('unsent.remove'),
+            isDestructive: true,
+          }}
+          onConfirm={() => void removeEntry(clientId)}
         />
         {!isPending && (
           <Button
@@ -52,15 +56,6 @@ export function UnsentOrderCard({ entry }: { entry: OutboxEntry<ManualOrder> }) 
           />
         )}
       </XStack>
-      <ConfirmSheet
-        isOpen={isRemoving}
-        onClose={() => setIsRemoving(false)}
-        title={t('unsent.removeTitle')}
-        message={t('unsent.removeMessage')}
-        confirmLabel={t('unsent.remove')}
-        isDestructive
-        onConfirm={() => void removeEntry(clientId)}
-      />
     </Card>
   );
 }

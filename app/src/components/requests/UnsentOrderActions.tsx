@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { showErrorToast } from '@/components/ui/Toast';
 import { useWithdrawOrder, type UnsentOrder } from '@/hooks/requests/useUnsentOrders';
 import { useCurrentStay, useIsStayActive } from '@/hooks/stays/useGuestStays';
@@ -19,7 +18,6 @@ export function UnsentOrderActions({ order }: { order: UnsentOrder }) {
   const stay = useCurrentStay();
   const isEditable = useIsStayActive(stay) && stay?.id === stayId && status === 'refused';
   const withdrawal = useWithdrawOrder(stayId);
-  const [isConfirming, setIsConfirming] = useState(false);
 
   // The entry stays in the outbox until its replacement is sent, so leaving Review loses nothing.
   function editOrder() {
@@ -31,27 +29,24 @@ export function UnsentOrderActions({ order }: { order: UnsentOrder }) {
   const hasMainAction = isEditable || status === 'needsConfirmation';
   return (
     <ActionBar>
-      <Button
+      <ConfirmButton
         label={t(hasMainAction ? 'common:actions.remove' : 'unsent.remove')}
         variant="dangerOutline"
         flex={hasMainAction ? undefined : 1}
-        onPress={() => setIsConfirming(true)}
+        sheet={{
+          title: t('unsent.removeTitle'),
+          message: t('unsent.removeMessage'),
+          confirmLabel: t('unsent.confirmRemoval'),
+          cancelLabel: t('cancel.keep'),
+          isDestructive: true,
+        }}
+        mutation={withdrawal}
+        onConfirm={() => withdrawal.mutateAsync(clientId).catch(showErrorToast)}
       />
       {isEditable && <Button label={t('unsent.edit')} flex={1} onPress={editOrder} />}
       {status === 'needsConfirmation' && (
         <Button label={t('unsent.sendNow')} flex={1} onPress={() => retryEntry(clientId)} />
       )}
-      <ConfirmSheet
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        title={t('unsent.removeTitle')}
-        message={t('unsent.removeMessage')}
-        confirmLabel={t('unsent.confirmRemoval')}
-        cancelLabel={t('cancel.keep')}
-        isDestructive
-        isLoading={withdrawal.isPending}
-        onConfirm={() => withdrawal.mutateAsync(clientId).catch(showErrorToast)}
-      />
     </ActionBar>
   );
 }

@@ -47,8 +47,7 @@ export function StayMemberRow({ stayId, member, isRemovable }: StayMemberRowProp
         message={t('members.removeMessage')}
         confirmLabel={t('common:actions.remove')}
         isDestructive
-        isLoading={removal.isPending}
-        error={removal.error}
+        mutation={removal}
         onConfirm={() => removal.mutate(member.userId)}
       />
     </>

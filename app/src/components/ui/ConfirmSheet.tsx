@@ -1,3 +1,4 @@
+import type { UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from './Button';
@@ -5,15 +6,14 @@ import { ErrorBanner } from './ErrorBanner';
 import { Sheet, type SheetProps } from './Sheet';
 import { Text } from './Text';
 
-interface ConfirmSheetProps extends Omit<SheetProps, 'footer' | 'subtitle'> {
+export interface ConfirmSheetProps extends Omit<SheetProps, 'footer' | 'subtitle'> {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
   onConfirm: () => void;
   isDestructive?: boolean;
-  isLoading?: boolean;
-  /** The failure of the confirmed action, such as `mutation.error`. */
-  error?: unknown;
+  /** The mutation that `onConfirm` starts. The sheet shows its progress and its failure. */
+  mutation?: Pick<UseMutationResult, 'isPending' | 'error' | 'reset'>;
 }
 
 export function ConfirmSheet({
@@ -22,29 +22,32 @@ export function ConfirmSheet({
   cancelLabel,
   onConfirm,
   isDestructive = false,
-  isLoading,
-  error,
+  mutation,
+  onClose,
   children,
   ...sheetProps
 }: ConfirmSheetProps) {
   const { t } = useTranslation();
+
+  function closeSheet() {
+    if (mutation?.error) mutation.reset();
+    onClose();
+  }
+
   return (
     <Sheet
       {...sheetProps}
+      onClose={closeSheet}
       footer={
         <>
-          <ErrorBanner error={error} />
+          <ErrorBanner error={mutation?.error} />
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
-            isLoading={isLoading}
+            isLoading={mutation?.isPending}
             onPress={onConfirm}
           />
-          <Button
-            label={cancelLabel ?? t('actions.cancel')}
-            variant="tonal"
-            onPress={sheetProps.onClose}
-          />
+          <Button label={cancelLabel ?? t('actions.cancel')} variant="tonal" onPress={closeSheet} />
         </>
       }
     >

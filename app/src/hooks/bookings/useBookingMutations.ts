@@ -15,7 +15,7 @@ import {
 
 type BookingCall = Promise<{ data?: Booking }>;
 
-function refreshBooking(bookingId: string): void {
+function refetchBooking(bookingId: string): void {
   void queryClient.invalidateQueries(getBookingQuery(bookingId));
 }
 
@@ -34,7 +34,7 @@ function useBookingChange<Input = void>(bookingId: string, send: (input: Input) 
   return useMutation({
     mutationFn: (input: Input) => getData(send(input)),
     onSuccess: storeBooking,
-    onError: () => refreshBooking(bookingId),
+    onError: () => refetchBooking(bookingId),
   });
 }
 
@@ -100,6 +100,6 @@ export function useStartPayment(bookingId: string) {
   return useMutation({
     mutationFn: () => getData(api.POST('/api/v1/bookings/{bookingId}/payment', { params })),
     onSuccess: (link) => storeBooking(link.booking),
-    onError: () => refreshBooking(bookingId),
+    onError: () => refetchBooking(bookingId),
   });
 }

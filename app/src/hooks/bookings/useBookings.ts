@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { useProfile } from '@/hooks/account/useProfile';
-import { api, getData } from '@/services/api/client';
+import { api, getItems } from '@/services/api/client';
 import {
   bookingQueueCountsQuery,
   getBookingQuery,
@@ -34,6 +34,6 @@ export function usePendingBookingCount(): number {
 export function useProviderRatings() {
   return useQuery({
     queryKey: ['providerRatings'],
-    queryFn: async () => (await getData(api.GET('/api/v1/provider-ratings'))).items,
+    queryFn: () => getItems(api.GET('/api/v1/provider-ratings')),
   });
 }

@@ -11,7 +11,7 @@ interface ItemDraft extends Omit<Schema<'CatalogItemInput'>, 'photoId'> {
   photoUrl: string | null;
 }
 
-function refreshCatalog(): Promise<void> {
+function refetchCatalog(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: CATALOG_KEY });
 }
 
@@ -32,7 +32,7 @@ export function useSaveCatalogItem(propertyId: string, item: CatalogItem | undef
             }),
       );
     },
-    onSuccess: refreshCatalog,
+    onSuccess: refetchCatalog,
   });
 }
 
@@ -40,7 +40,7 @@ export function useDeleteCatalogItem(itemId: string) {
   return useMutation({
     mutationFn: () =>
       api.DELETE('/api/v1/catalog-items/{itemId}', { params: { path: { itemId } } }),
-    onSuccess: refreshCatalog,
+    onSuccess: refetchCatalog,
   });
 }
 
@@ -50,7 +50,7 @@ export function useAddStarterCatalog(propertyId: string) {
       api.POST('/api/v1/properties/{propertyId}/catalog/starter', {
         params: { path: { propertyId } },
       }),
-    onSuccess: refreshCatalog,
+    onSuccess: refetchCatalog,
   });
 }
 
@@ -61,7 +61,7 @@ export function useReorderCatalog(propertyId: string) {
         params: { path: { propertyId } },
         body: { itemIds },
       }),
-    onSuccess: refreshCatalog,
+    onSuccess: refetchCatalog,
   });
 }
 
@@ -72,6 +72,6 @@ export function useSaveServiceHours(propertyId: string, category: ServiceCategor
   return useMutation({
     mutationFn: (body: Schema<'ServiceHoursInput'> | null) =>
       body ? api.PUT(path, { params, body }) : api.DELETE(path, { params }),
-    onSuccess: refreshCatalog,
+    onSuccess: refetchCatalog,
   });
 }

@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 
-import { api, getData } from '@/services/api/client';
+import { api, getData, getItems } from '@/services/api/client';
 import { getPagedQueryOptions } from '@/services/api/pagination';
 import type { Schema } from '@/services/api/types';
 import { queryClient } from '@/services/cache/query-client';
@@ -18,7 +18,7 @@ function refetchCompliance(): Promise<void> {
 export function useCriteria() {
   return useQuery({
     queryKey: ['criteria'],
-    queryFn: async () => (await getData(api.GET('/api/v1/compliance-criteria'))).items,
+    queryFn: () => getItems(api.GET('/api/v1/compliance-criteria')),
   });
 }
 
@@ -33,7 +33,7 @@ export function useCompliance(propertyId: string) {
 export function useComplianceRanking() {
   return useQuery({
     queryKey: [...COMPLIANCE_KEY, 'ranking'],
-    queryFn: async () => (await getData(api.GET('/api/v1/compliance-summaries'))).items,
+    queryFn: () => getItems(api.GET('/api/v1/compliance-summaries')),
   });
 }
 

@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { api, getData } from '@/services/api/client';
+import { api, getData, getItems } from '@/services/api/client';
 import type { Schema } from '@/services/api/types';
 import { queryClient } from '@/services/cache/query-client';
 
@@ -16,7 +16,7 @@ function refetchProviders(): Promise<void> {
 export function useMedicalProviders() {
   return useQuery({
     queryKey: [...PROVIDERS_KEY, 'medical'],
-    queryFn: async () => (await getData(api.GET('/api/v1/medical-providers'))).items,
+    queryFn: () => getItems(api.GET('/api/v1/medical-providers')),
     meta: { isPublic: true },
   });
 }
@@ -24,7 +24,7 @@ export function useMedicalProviders() {
 export function useProviders() {
   return useQuery({
     queryKey: [...PROVIDERS_KEY, 'all'],
-    queryFn: async () => (await getData(api.GET('/api/v1/providers'))).items,
+    queryFn: () => getItems(api.GET('/api/v1/providers')),
   });
 }
 

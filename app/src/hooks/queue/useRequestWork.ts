@@ -1,16 +1,16 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { api, getData } from '@/services/api/client';
+import { api, getData, getItems } from '@/services/api/client';
 import { getRequestNotesQuery, storeRequestNote } from '@/services/queries/queue';
 import { storeRequest } from '@/services/queries/service-requests';
 
 export function useAssignees(propertyId: string) {
   return useQuery({
     queryKey: ['assignees', propertyId],
-    queryFn: async () => {
-      const params = { path: { propertyId } };
-      return (await getData(api.GET('/api/v1/properties/{propertyId}/staff', { params }))).items;
-    },
+    queryFn: () =>
+      getItems(
+        api.GET('/api/v1/properties/{propertyId}/staff', { params: { path: { propertyId } } }),
+      ),
   });
 }
 
@@ -47,6 +47,6 @@ export function useAddRequestNote(requestId: string) {
 export function useRejectReasons() {
   return useQuery({
     queryKey: ['rejectReasons'],
-    queryFn: async () => (await getData(api.GET('/api/v1/reject-reasons'))).items,
+    queryFn: () => getItems(api.GET('/api/v1/reject-reasons')),
   });
 }

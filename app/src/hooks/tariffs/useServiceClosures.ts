@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { api, getData } from '@/services/api/client';
+import { api, getItems } from '@/services/api/client';
 import type { Schema } from '@/services/api/types';
 import { queryClient } from '@/services/cache/query-client';
 
@@ -11,7 +11,7 @@ const CLOSURES_KEY = ['serviceClosures'];
 export function useServiceClosures() {
   return useQuery({
     queryKey: CLOSURES_KEY,
-    queryFn: async () => (await getData(api.GET('/api/v1/service-closures'))).items,
+    queryFn: () => getItems(api.GET('/api/v1/service-closures')),
   });
 }
 

@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { api, getData } from '@/services/api/client';
+import { api, getItems } from '@/services/api/client';
 import type { Schema } from '@/services/api/types';
 import { queryClient } from '@/services/cache/query-client';
 
@@ -13,7 +13,7 @@ const ZONES_KEY = ['transferZones'];
 export function useTariffs() {
   return useQuery({
     queryKey: TARIFFS_KEY,
-    queryFn: async () => (await getData(api.GET('/api/v1/tariffs'))).items,
+    queryFn: () => getItems(api.GET('/api/v1/tariffs')),
   });
 }
 
@@ -31,7 +31,7 @@ export function useSaveTariff(tariffId?: string) {
 export function useTransferZones() {
   return useQuery({
     queryKey: ZONES_KEY,
-    queryFn: async () => (await getData(api.GET('/api/v1/transfer-zones'))).items,
+    queryFn: () => getItems(api.GET('/api/v1/transfer-zones')),
   });
 }
 

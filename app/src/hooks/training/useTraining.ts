@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { api, getData } from '@/services/api/client';
+import { api, getItems } from '@/services/api/client';
 import type { Schema } from '@/services/api/types';
 import { queryClient } from '@/services/cache/query-client';
 
@@ -16,7 +16,7 @@ function refetchTraining(): Promise<void> {
 export function useTrainingModules() {
   return useQuery({
     queryKey: [...TRAINING_KEY, 'modules'],
-    queryFn: async () => (await getData(api.GET('/api/v1/training-modules'))).items,
+    queryFn: () => getItems(api.GET('/api/v1/training-modules')),
   });
 }
 
@@ -31,9 +31,8 @@ export function useTeamProgress(propertyId: string) {
   const params = { path: { propertyId } };
   return useQuery({
     queryKey: [...TRAINING_KEY, 'team', propertyId],
-    queryFn: async () =>
-      (await getData(api.GET('/api/v1/properties/{propertyId}/training-progress', { params })))
-        .items,
+    queryFn: () =>
+      getItems(api.GET('/api/v1/properties/{propertyId}/training-progress', { params })),
   });
 }
 

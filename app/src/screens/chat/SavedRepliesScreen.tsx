@@ -25,11 +25,7 @@ export function SavedRepliesScreen({ route }: ScreenProps<'SavedReplies'>) {
   const deleteReply = useDeleteSavedReply();
   const [isAdding, setIsAdding] = useState(false);
   const [replyToDelete, setReplyToDelete] = useState<Schema<'SavedReplyReply'> | null>(null);
-
-  function closeConfirmation() {
-    setReplyToDelete(null);
-    deleteReply.reset();
-  }
+  const closeConfirmation = () => setReplyToDelete(null);
 
   return (
     <Screen
@@ -89,8 +85,7 @@ export function SavedRepliesScreen({ route }: ScreenProps<'SavedReplies'>) {
           title={t('savedReplies.deleteTitle')}
           message={localizeText(replyToDelete.text)}
           confirmLabel={t('common:actions.delete')}
-          isLoading={deleteReply.isPending}
-          error={deleteReply.error}
+          mutation={deleteReply}
           onConfirm={() => deleteReply.mutate(replyToDelete.id, { onSuccess: closeConfirmation })}
         />
       )}

@@ -16,3 +16,8 @@ export async function getData<Data>(call: Promise<{ data?: Data }>): Promise<Dat
   // `sendRequest` has thrown for every reply that has no data.
   return data as Data;
 }
+
+/** Returns the `items` of a list that has only one page. */
+export async function getItems<Item>(call: Promise<{ data?: { items: Item[] } }>): Promise<Item[]> {
+  return (await getData(call)).items;
+}

@@ -1,6 +1,6 @@
 import { queryOptions } from '@tanstack/react-query';
 
-import { api, getData } from '../api/client';
+import { api, getData, getItems } from '../api/client';
 import { getPagedQueryOptions, type PagedData } from '../api/pagination';
 import type { Schema } from '../api/types';
 import { queryClient } from '../cache/query-client';
@@ -13,7 +13,7 @@ const TEAM_THREADS_KEY = [...THREADS_KEY, 'team'];
 
 export const ownThreadsQuery = queryOptions({
   queryKey: [...THREADS_KEY, 'own'],
-  queryFn: async () => (await getData(api.GET('/api/v1/me/chat-threads'))).items,
+  queryFn: () => getItems(api.GET('/api/v1/me/chat-threads')),
 });
 
 export const inboxCountsQuery = queryOptions({

@@ -1,6 +1,6 @@
 import { queryOptions } from '@tanstack/react-query';
 
-import { api, getData } from '../api/client';
+import { api, getItems } from '../api/client';
 import { fetchTaggedList, type TaggedList } from '../api/tagged-list';
 import type { Schema } from '../api/types';
 
@@ -21,5 +21,5 @@ export const eventListQuery = queryOptions({
 /** Hidden events too, for agents. */
 export const allEventsQuery = queryOptions({
   queryKey: [...EVENTS_KEY, 'all'],
-  queryFn: async () => (await getData(api.GET('/api/v1/events/all'))).items,
+  queryFn: () => getItems(api.GET('/api/v1/events/all')),
 });

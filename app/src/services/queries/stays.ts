@@ -1,6 +1,6 @@
 import { queryOptions } from '@tanstack/react-query';
 
-import { api, getData } from '../api/client';
+import { api, getData, getItems } from '../api/client';
 import type { Schema } from '../api/types';
 
 export type GuestStay = Schema<'GuestStayReply'>;
@@ -11,7 +11,7 @@ export const STAYS_KEY = ['stays'];
 /** Active stays come first, then upcoming ones, then ended ones. */
 export const guestStaysQuery = queryOptions({
   queryKey: [...STAYS_KEY, 'own'],
-  queryFn: async () => (await getData(api.GET('/api/v1/me/stays'))).items,
+  queryFn: () => getItems(api.GET('/api/v1/me/stays')),
 });
 
 export function getStatementQuery(stayId: string) {

@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { showErrorToast } from '@/components/ui/Toast';
 import { api } from '@/services/api/client';
 import { refetchThreads, type ChatThread } from '@/services/queries/chat-threads';
 
@@ -12,7 +11,6 @@ export function useClaimThread() {
         params: { path: { threadId: id } },
         body: { expectedAssigneeId: assignee?.id },
       }),
-    onError: showErrorToast,
     onSettled: () => void refetchThreads(),
   });
 }
@@ -24,7 +22,6 @@ export function useResolveThread() {
         params: { path: { threadId: id } },
         body: { lastSequence: lastMessage?.sequence ?? 0 },
       }),
-    onError: showErrorToast,
     onSettled: () => void refetchThreads(),
   });
 }
