@@ -41,7 +41,7 @@ async function openInvitation(page: Page): Promise<void> {
 }
 
 const openManage = (page: Page) => navigateTo(page, 'Manage');
-const openAnalytics = (page: Page) => navigateTo(page, 'Analytics');
+const openAnalytics = (page: Page) => navigateTo(page, 'Manage', { screen: 'Analytics' });
 const openFollowUps = (page: Page) => navigateTo(page, 'FollowUps');
 const openStaffAdmin = (page: Page) => navigateTo(page, 'StaffAdmin');
 const openPartners = (page: Page) => navigateTo(page, 'Partners');
@@ -56,6 +56,12 @@ defineScreens('management', [
     interact: pressButtons(/Arriving today/),
   },
   { name: 'follow-ups', user: 'manager', open: openFollowUps, dataPath: /\/follow-ups$/ },
+  {
+    name: 'follow-up-close',
+    user: 'manager',
+    open: openFollowUps,
+    interact: pressButtons('Close follow-up'),
+  },
   { name: 'follow-ups-empty', user: createManager, open: openFollowUps },
   {
     name: 'settings',
@@ -107,11 +113,15 @@ defineScreens('management', [
     open: (page) => navigateTo(page, 'Invitation', { token: 'ABCD' }),
   },
   { name: 'partner-list', user: 'agent', open: openPartners, dataPath: /\/partners$/ },
+  { name: 'partner-list-empty', user: 'agent', open: openPartners, emptyListPath: /\/partners$/ },
   {
     name: 'partner-agents',
     user: 'agent',
-    open: openPartners,
-    interact: (page) => page.getByRole('tab', { name: 'Agents' }).click(),
+    async open(page) {
+      await openPartners(page);
+      await page.getByRole('tab', { name: 'Agents' }).click();
+    },
+    dataPath: /\/agents$/,
   },
   {
     name: 'partner-detail',

@@ -34,6 +34,8 @@ export interface ScreenDefinition {
   interact?: (page: Page) => Promise<unknown>;
   /** Matches the path of the screen's main API call. Adds the offline, loading and error variants. */
   dataPath?: RegExp;
+  /** Answers these list calls with no items, for a list that the demo data fills for every user. */
+  emptyListPath?: RegExp;
 }
 
 /** Returns a function that waits until no request is in flight and the screen has rendered. */
@@ -65,6 +67,13 @@ async function checkAccessibility(page: Page): Promise<void> {
 }
 
 async function openScreen(page: Page, screen: ScreenDefinition): Promise<void> {
+  const { emptyListPath } = screen;
+  if (emptyListPath) {
+    await page.route(
+      (url) => url.pathname.startsWith('/api/') && emptyListPath.test(url.pathname),
+      (route) => route.fulfill({ json: { items: [], nextCursor: null } }),
+    );
+  }
   await signIn(page, typeof screen.user === 'function' ? await screen.user() : screen.user);
   await screen.open?.(page);
 }

@@ -23,6 +23,13 @@ export type TabParamList = {
   [Name in TabName]: Name extends keyof TabParams ? TabParams[Name] : undefined;
 };
 
+/** An agent has no Manage tab, and opens `Compliance` on the root stack. */
+export type ManageStackParamList = {
+  ManageHome: undefined;
+  Analytics: undefined;
+  Compliance: RouteParams['Compliance'];
+};
+
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RootParamList, Name>;
 export type TabScreenProps<Name extends TabName> = CompositeScreenProps<
   BottomTabScreenProps<TabParamList, Name>,

@@ -1,14 +1,15 @@
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ServiceStandardLinks } from '@/components/compliance/ServiceStandardLinks';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { ManageStackParamList, RootParamList } from '@/navigation/types';
 
 export function ManageLinks() {
   const { t } = useTranslation(['manage', 'analytics', 'team', 'propertySettings']);
-  const { navigate } = useAppNavigation();
+  const { navigate } = useNavigation<NavigationProp<ManageStackParamList & RootParamList>>();
 
   return (
     <>

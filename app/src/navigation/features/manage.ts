@@ -1,22 +1,24 @@
-import { AnalyticsScreen } from '@/screens/analytics/AnalyticsScreen';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
 import { FollowUpsScreen } from '@/screens/manage/FollowUpsScreen';
-import { ManageScreen } from '@/screens/manage/ManageScreen';
 import { PropertySettingsScreen } from '@/screens/manage/PropertySettingsScreen';
 
-import type { FeatureRoutes } from '../types';
+import { ManageStack } from '../ManageStack';
+import type { FeatureRoutes, ManageStackParamList } from '../types';
 
 declare module '../types' {
   interface RouteParams {
-    Analytics: undefined;
     FollowUps: undefined;
     PropertySettings: undefined;
+  }
+  interface TabParams {
+    Manage: NavigatorScreenParams<ManageStackParamList> | undefined;
   }
 }
 
 export const manageRoutes: FeatureRoutes = {
-  tabs: { Manage: { component: ManageScreen } },
+  tabs: { Manage: { component: ManageStack } },
   screens: {
-    Analytics: AnalyticsScreen,
     FollowUps: FollowUpsScreen,
     PropertySettings: PropertySettingsScreen,
   },

@@ -4,16 +4,24 @@ import { createFakeServer } from '@dev/testing/fake-server';
 import { buildAnalytics, EMPTY_METRICS } from '@dev/testing/fixtures/analytics';
 import { NASI_GORENG } from '@dev/testing/fixtures/catalog';
 import { renderScreen } from '@dev/testing/render-app';
+import { advanceTime } from '@dev/testing/timers';
 
 import type { Analytics } from '@/hooks/analytics/useAnalytics';
 import { buildRequestLine } from '@/utils/catalog';
 
 const ANALYTICS_PATH = '/api/v1/properties/{propertyId}/analytics';
 
-function openAnalytics(overrides: Partial<Analytics> = {}) {
+async function openAnalytics(overrides: Partial<Analytics> = {}) {
   const server = createFakeServer();
   server.reply('get', ANALYTICS_PATH, buildAnalytics(overrides));
-  return renderScreen('Analytics', undefined, { role: 'manager', server });
+  const app = await renderScreen(
+    'Tabs',
+    { screen: 'Manage', params: { screen: 'Analytics' } },
+    { role: 'manager', server },
+  );
+  // LineChart sets state in its mount effects, so the reply has to arrive inside `act`.
+  await advanceTime();
+  return app;
 }
 
 it('compares the median response with the previous period', async () => {
