@@ -1,4 +1,4 @@
-import { XStack, YStack } from '@tamagui/stacks';
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 
 import { StatTile } from '@/components/ui/StatTile';
@@ -13,8 +13,6 @@ import {
 import { formatNumber } from '@/utils/money';
 
 import { ChangeLabel } from './ChangeLabel';
-
-const WIDE_TILE_FLEX = 1.2;
 
 export function MetricTiles({ current, previous }: Pick<Analytics, 'current' | 'previous'>) {
   const { t } = useTranslation('analytics');
@@ -32,44 +30,44 @@ export function MetricTiles({ current, previous }: Pick<Analytics, 'current' | '
   };
 
   return (
-    <YStack gap="$sm">
-      <XStack gap="$sm">
-        <StatTile
-          layout="metric"
-          label={t('metrics.requests')}
-          value={formatNumber(requestCount)}
-          footer={<ChangeLabel change={changes.requests} goodDirection="up" />}
-        />
-        <StatTile
-          layout="metric"
-          flex={WIDE_TILE_FLEX}
-          label={t('metrics.medianResponse')}
-          value={
-            medianResponseSeconds === null ? t('noData') : formatResponseTime(medianResponseSeconds)
-          }
-          footer={<ChangeLabel change={changes.response} goodDirection="down" />}
-        />
-        <StatTile
-          layout="metric"
-          label={t('metrics.overdue')}
-          value={formatNumber(overdueCount)}
-          footer={<ChangeLabel change={changes.overdue} goodDirection="down" />}
-        />
-      </XStack>
-      <XStack gap="$sm">
-        <StatTile
-          layout="metric"
-          label={t('metrics.onTime')}
-          value={onTimeRate === null ? t('noData') : `${Math.round(onTimeRate * 100)}%`}
-          footer={<ChangeLabel change={changes.onTime} goodDirection="up" />}
-        />
-        <StatTile
-          layout="metric"
-          label={t('metrics.neverAccepted')}
-          value={formatNumber(neverAcceptedCount)}
-          footer={<ChangeLabel change={changes.neverAccepted} goodDirection="down" />}
-        />
-      </XStack>
-    </YStack>
+    <XStack gap="$sm" flexWrap="wrap">
+      <StatTile
+        layout="metric"
+        fitsContent
+        label={t('metrics.requests')}
+        value={formatNumber(requestCount)}
+        footer={<ChangeLabel change={changes.requests} goodDirection="up" />}
+      />
+      <StatTile
+        layout="metric"
+        fitsContent
+        label={t('metrics.medianResponse')}
+        value={
+          medianResponseSeconds === null ? t('noData') : formatResponseTime(medianResponseSeconds)
+        }
+        footer={<ChangeLabel change={changes.response} goodDirection="down" />}
+      />
+      <StatTile
+        layout="metric"
+        fitsContent
+        label={t('metrics.overdue')}
+        value={formatNumber(overdueCount)}
+        footer={<ChangeLabel change={changes.overdue} goodDirection="down" />}
+      />
+      <StatTile
+        layout="metric"
+        fitsContent
+        label={t('metrics.onTime')}
+        value={onTimeRate === null ? t('noData') : `${Math.round(onTimeRate * 100)}%`}
+        footer={<ChangeLabel change={changes.onTime} goodDirection="up" />}
+      />
+      <StatTile
+        layout="metric"
+        fitsContent
+        label={t('metrics.neverAccepted')}
+        value={formatNumber(neverAcceptedCount)}
+        footer={<ChangeLabel change={changes.neverAccepted} goodDirection="down" />}
+      />
+    </XStack>
   );
 }

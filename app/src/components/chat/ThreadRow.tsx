@@ -65,8 +65,15 @@ export function ThreadRow({ thread }: { thread: ChatThread }) {
       <XStack paddingVertical="$md" gap="$md" alignItems="center">
         <ThreadAvatar thread={thread} />
         <YStack flex={1} gap="$xxs">
-          <XStack minHeight="$badge" gap="$sm" alignItems="center">
-            <Text variant="rowTitle" flex={1} numberOfLines={1}>
+          <XStack
+            minHeight="$badge"
+            columnGap="$sm"
+            rowGap="$xxs"
+            flexWrap="wrap"
+            alignItems="center"
+            justifyContent="space-between"
+          >
+            <Text variant="rowTitle" numberOfLines={1}>
               {getThreadTitle(thread)}
             </Text>
             <LastActivity thread={thread} />

@@ -22,10 +22,10 @@ export function ImprovementAreas({ areas }: { areas: Schema<'ImprovementArea'>[]
       {areas.map((area) => (
         <Card key={area.criterion} paddingTop="$sm" gap="$sm">
           <ScoreBar label={localizeText(area.name)} score={area.score} band={area.band} />
-          <XStack gap="$md" alignItems="center">
-            <Text variant="bodySmall" color="$textSecondary" flex={1}>
-              {localizeText(area.guidance)}
-            </Text>
+          <Text variant="bodySmall" color="$textSecondary">
+            {localizeText(area.guidance)}
+          </Text>
+          <XStack>
             <TrainingLink criterion={area.criterion} />
           </XStack>
         </Card>

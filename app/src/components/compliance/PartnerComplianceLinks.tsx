@@ -21,7 +21,7 @@ export function PartnerComplianceLinks(property: { propertyId: string; propertyN
         icon="verified"
         title={t('title')}
         subtitle={compliance && status}
-        trailing={audit && <ScoreLabel score={audit.overall} band={audit.band} />}
+        trailing={audit && <ScoreLabel score={audit.overall} band={audit.band} isStacked />}
         onPress={() => navigate('Compliance', property)}
       />
       <ListRow

@@ -46,7 +46,7 @@ function RankingCard({
         }
         title={propertyName}
         subtitle={auditDate ? t('auditedOn', { date: formatDate(auditDate) }) : t('notAudited')}
-        trailing={overall !== null && band && <ScoreLabel score={overall} band={band} />}
+        trailing={overall !== null && band && <ScoreLabel score={overall} band={band} isStacked />}
         onPress={() => navigation.navigate('Compliance', { propertyId, propertyName })}
       >
         {isAuditDue && (
@@ -60,23 +60,12 @@ function RankingCard({
 }
 
 export function PartnerRanking() {
-  const { t } = useTranslation(['compliance', 'consultations']);
-  const navigation = useAppNavigation();
+  const { t } = useTranslation('compliance');
   const rankingQuery = useComplianceRanking();
   const dueCount = rankingQuery.data?.filter((summary) => summary.isAuditDue).length;
 
   const header = (
-    <YStack gap="$md">
-      <ListGroup>
-        <ListRow
-          icon="forum"
-          title={t('consultations:title')}
-          subtitle={t('consultations:agentHint')}
-          onPress={() => navigation.navigate('Consultations', {})}
-        />
-      </ListGroup>
-      <SectionHeader title={t('ranking.byScore')} caption={t('ranking.dueCount', { dueCount })} />
-    </YStack>
+    <SectionHeader title={t('ranking.byScore')} caption={t('ranking.dueCount', { dueCount })} />
   );
 
   return (

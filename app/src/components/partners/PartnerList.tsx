@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListBody } from '@/components/ui/ListBody';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { usePartners } from '@/hooks/partners/usePartners';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -9,10 +11,20 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { PartnerCard } from './PartnerCard';
 
 export function PartnerList({ search }: { search: string }) {
-  const { t } = useTranslation('partners');
+  const { t } = useTranslation(['partners', 'consultations']);
   const navigation = useAppNavigation();
   const partnersQuery = usePartners(search);
 
+  const consultationsLink = (
+    <ListGroup>
+      <ListRow
+        icon="forum"
+        title={t('consultations:title')}
+        subtitle={t('consultations:agentHint')}
+        onPress={() => navigation.navigate('Consultations', {})}
+      />
+    </ListGroup>
+  );
   const emptyState = search ? (
     <EmptyState icon="search-off" title={t('noMatch.title')} message={t('noMatch.message')} />
   ) : (
@@ -37,6 +49,7 @@ export function PartnerList({ search }: { search: string }) {
               onPress={() => navigation.navigate('Partner', { propertyId: item.id })}
             />
           )}
+          ListHeaderComponent={search || partners.length === 0 ? null : consultationsLink}
           ListEmptyComponent={emptyState}
           onRefresh={partnersQuery.refetch}
           pagination={partnersQuery}

@@ -2,7 +2,7 @@ import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { showErrorToast } from '@/components/ui/Toast';
+import { showErrorToast, showToast } from '@/components/ui/Toast';
 import { useTransitionRequest } from '@/hooks/requests/useServiceRequest';
 import { useDevice } from '@/hooks/useDevice';
 import type { ServiceRequest } from '@/services/queries/service-requests';
@@ -15,11 +15,16 @@ export function AcceptButton({ request }: { request: ServiceRequest }) {
   const { haptics } = useDevice();
   const transition = useTransitionRequest(request.id);
 
+  function confirmAcceptance() {
+    haptics.triggerHaptic('success');
+    showToast({ message: t('acceptedRoom', { room: request.room }) });
+  }
+
   // A lost race unmounts this button, and `mutate` would then drop its callbacks.
   function acceptRequest() {
     transition
       .mutateAsync({ status: 'accepted', assigneeId: request.assignedTo })
-      .then(() => haptics.triggerHaptic('success'), showErrorToast);
+      .then(confirmAcceptance, showErrorToast);
   }
 
   return (

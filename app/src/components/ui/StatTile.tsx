@@ -15,7 +15,8 @@ interface StatTileProps {
   isSelected?: boolean;
   onPress?: () => void;
   footer?: ReactNode;
-  flex?: number;
+  /** Starts from the width of its text, so that a row can wrap. It takes no `onPress`. */
+  fitsContent?: boolean;
 }
 
 export function StatTile({
@@ -26,7 +27,7 @@ export function StatTile({
   isSelected = false,
   onPress,
   footer,
-  flex = 1,
+  fitsContent = false,
 }: StatTileProps) {
   const isCount = layout === 'count';
   const emphasisColor = isAlert ? '$danger' : isSelected ? '$accent' : undefined;
@@ -61,13 +62,14 @@ export function StatTile({
     </YStack>
   );
 
-  if (!onPress) return <YStack flex={flex}>{tile}</YStack>;
+  if (fitsContent) return tile;
+  if (!onPress) return <YStack flex={1}>{tile}</YStack>;
   return (
     <PressableScale
       aria-label={`${label}: ${value}`}
       aria-selected={isSelected}
       onPress={onPress}
-      flex={flex}
+      flex={1}
     >
       {tile}
     </PressableScale>

@@ -9,11 +9,12 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import type { Criterion } from '@/hooks/compliance/useCompliance';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { localizeText } from '@/i18n';
 
 import type { AuditOutput, AuditValues } from './audit.schema';
 
-const INPUT_WIDTH = 76;
+const INPUT_WIDTH = 88;
 
 type AuditControl = Control<AuditValues, unknown, AuditOutput>;
 
@@ -23,6 +24,7 @@ function ScoreField({ control, criterion }: { control: AuditControl; criterion: 
     fieldState,
   } = useController({ control, name: `scores.${criterion.key}` });
   const label = localizeText(criterion.name);
+  useAnnouncement(fieldState.error && `${label}: ${fieldState.error.message}`);
   return (
     <YStack paddingVertical="$md" gap="$sm">
       <XStack gap="$md" alignItems="center">

@@ -90,7 +90,7 @@ export const bookingQueue = defineNamespace({
     },
   },
   id: {
-    search: 'Nomor pemesanan atau tagihan',
+    search: 'No. pesanan atau tagihan',
     noMatch: {
       title: 'Nomor itu tidak ditemukan',
       message: 'Masukkan kedelapan karakternya, atau seluruh nomor tagihan.',

@@ -212,7 +212,7 @@ export const chat = defineNamespace({
     },
     details: { title: 'Detail tamu' },
     inbox: {
-      views: { open: 'Terbuka', mine: 'Saya', closed: 'Ditutup' },
+      views: { open: 'Aktif', mine: 'Saya', closed: 'Ditutup' },
       urgentWaiting: 'Darurat · menunggu {{duration}}',
       unclaimed: 'Belum diambil',
       yours: 'Anda tangani',

@@ -130,7 +130,7 @@ export const manage = defineNamespace({
         },
       },
       viewRequest: 'Lihat',
-      close: 'Tutup tindak lanjut',
+      close: 'Selesaikan',
       note: 'Apa yang sudah dilakukan?',
       noteHint: 'Hanya manajer yang melihat catatan ini.',
       closed: 'Ditutup {{day}}',

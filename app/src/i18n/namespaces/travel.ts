@@ -87,7 +87,7 @@ export const travel = defineNamespace({
     quote: {
       priced: 'Your quote, tax included',
       manualTitle: 'On request',
-      manual: 'We send you a price first',
+      manual: 'A quote comes first',
       noneTitle: 'No price yet',
       incomplete: 'Choose an option',
       loading: 'Getting your price…',
@@ -200,7 +200,7 @@ export const travel = defineNamespace({
     quote: {
       priced: 'Sudah termasuk pajak',
       manualTitle: 'Harga menyusul',
-      manual: 'Kami kirim harganya dulu',
+      manual: 'Menunggu penawaran',
       noneTitle: 'Belum ada harga',
       incomplete: 'Pilih salah satu',
       loading: 'Menghitung harga…',

@@ -26,7 +26,7 @@ export function ReportsScreen({ route, navigation }: ScreenProps<'Reports'>) {
           icon={isMonthly ? 'calendar-month' : 'fact-check'}
           title={getReportTitle(report)}
           subtitle={t(isMonthly ? 'reports.monthly' : 'reports.afterAudit')}
-          trailing={audit && <ScoreLabel score={audit.overall} band={audit.band} />}
+          trailing={audit && <ScoreLabel score={audit.overall} band={audit.band} isStacked />}
           onPress={() => navigation.navigate('Report', { reportId: report.id })}
         />
       </ListGroup>

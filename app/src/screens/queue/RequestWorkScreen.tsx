@@ -1,3 +1,4 @@
+import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 
 import { RequestStatusBadge } from '@/components/requests/RequestStatusBadge';
@@ -5,6 +6,7 @@ import { QueryFallbackScreen } from '@/components/ui/QueryFallbackScreen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { RequestWorkForm } from '@/forms/request-work/request-work.form';
 import { useServiceRequest } from '@/hooks/requests/useServiceRequest';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useNow } from '@/hooks/useNow';
 import type { ScreenProps } from '@/navigation/types';
 import { formatTimeAgo } from '@/utils/durations';
@@ -14,6 +16,7 @@ export function RequestWorkScreen({ route }: ScreenProps<'RequestWork'>) {
   const now = useNow();
   const requestQuery = useServiceRequest(route.params.requestId);
   const request = requestQuery.data;
+  useAnnouncement(request && t(`requests:statuses.${request.status}`));
 
   if (!request) {
     return (
@@ -34,7 +37,11 @@ export function RequestWorkScreen({ route }: ScreenProps<'RequestWork'>) {
         <StackHeader
           title={t(`requests:categories.${request.category}`)}
           subtitle={`${t(`origins.${request.channel}`)} · ${formatTimeAgo(request.createdAt, now)}`}
-          trailing={<RequestStatusBadge status={request.status} />}
+          trailing={
+            <YStack aria-live="polite">
+              <RequestStatusBadge status={request.status} />
+            </YStack>
+          }
         />
       }
     />

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { ModuleGroups } from '@/components/training/ModuleGroups';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -16,11 +16,10 @@ export function ManageTrainingScreen({ navigation }: ScreenProps<'ManageTraining
   const openEditor = (module?: TrainingModule) => navigation.navigate('EditModule', { module });
 
   const addButton = (
-    <Button
-      label={t('common:actions.add')}
+    <IconButton
       icon="add"
-      variant="surface"
-      size="compact"
+      variant="primary"
+      label={t('common:actions.add')}
       onPress={() => openEditor()}
     />
   );

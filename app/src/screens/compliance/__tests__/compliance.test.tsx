@@ -3,6 +3,7 @@ import { AUDIT, COMPLIANCE, PROPERTY_PARAMS } from '@dev/testing/fixtures/compli
 import { buildPage } from '@dev/testing/fixtures/pages';
 import { getCurrentRoute, renderScreen, renderTab, restartApp } from '@dev/testing/render-app';
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { navigationRef } from '@/navigation/navigation-ref';
 
@@ -12,7 +13,11 @@ const ACTION_PATH = '/api/v1/properties/{propertyId}/improvement-actions/{action
 
 describe('Compliance', () => {
   const renderCompliance = (server = createFakeServer()) =>
-    renderScreen('Compliance', PROPERTY_PARAMS, { role: 'manager', server });
+    renderScreen(
+      'Tabs',
+      { screen: 'Manage', params: { screen: 'Compliance', params: PROPERTY_PARAMS } },
+      { role: 'manager', server },
+    );
 
   it('shows the score with its band in words, and the trend', async () => {
     await renderCompliance();
@@ -107,6 +112,20 @@ describe('Audit form', () => {
     await submit();
 
     expect(await screen.findByText('Enter a whole number from 0 to 100')).toBeOnTheScreen();
+  });
+
+  it('tells VoiceOver which score is refused', async () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    const { enterScore, submit } = await renderAudit();
+
+    await enterScore('101');
+    await submit();
+
+    await screen.findByText('Enter a whole number from 0 to 100');
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+      'Safety: Enter a whole number from 0 to 100',
+      { queue: true },
+    );
   });
 
   it('refuses an empty audit', async () => {

@@ -5,7 +5,7 @@ import { createFakeServer } from '@dev/testing/fake-server';
 import { PROPERTY_ID } from '@dev/testing/fixtures/accounts';
 import { buildPartner, buildTeamMember, INVITATION_TOKEN } from '@dev/testing/fixtures/management';
 import { buildPage } from '@dev/testing/fixtures/pages';
-import { renderScreen, renderTab } from '@dev/testing/render-app';
+import { getCurrentRoute, renderScreen, renderTab } from '@dev/testing/render-app';
 
 import type { Partner } from '@/hooks/partners/usePartners';
 
@@ -24,6 +24,14 @@ function openPartner(overrides: Partial<Partner> = {}) {
 }
 
 describe('the list', () => {
+  it("leads to the partners' consultations", async () => {
+    const { user } = await openPartners([buildPartner()]);
+
+    await user.press(await findButton(/^Consultations/));
+
+    expect(getCurrentRoute()?.name).toBe('Consultations');
+  });
+
   it('marks a property that has no manager', async () => {
     await openPartners([buildPartner({ hasManager: false })]);
 

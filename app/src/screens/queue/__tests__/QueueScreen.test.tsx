@@ -11,6 +11,7 @@ import {
 import { renderApp } from '@dev/testing/render-app';
 import { advanceTime } from '@dev/testing/timers';
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { ALERT_INTERVAL_MS } from '@/hooks/queue/useQueueAlert';
 
@@ -165,6 +166,18 @@ describe('Accept', () => {
     await user.press(getButton('Accept, room 12'));
 
     expect(await screen.findByRole('button', { name: 'Accepted: 1' })).toBeOnTheScreen();
+  });
+
+  it('tells a screen reader which request was accepted', async () => {
+    const { user, server } = await renderQueue();
+    server.reply('post', TRANSITIONS_PATH, buildAcceptedRequest({ id: 'food' }));
+
+    await user.press(getButton('Accept, room 12'));
+    await advanceTime();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Request from room 12 accepted',
+    );
   });
 
   it('says that a connection is required when offline', async () => {

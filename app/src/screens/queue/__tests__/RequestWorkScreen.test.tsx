@@ -11,6 +11,7 @@ import {
 } from '@dev/testing/fixtures/service-requests';
 import { getCurrentRoute, renderApp, renderScreen } from '@dev/testing/render-app';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 const TRANSITIONS_PATH = '/api/v1/service-requests/{requestId}/transitions';
 const NOTE = {
@@ -162,5 +163,17 @@ it('opens from an overdue notification', async () => {
   expect(getCurrentRoute()).toMatchObject({
     name: 'RequestWork',
     params: { requestId: REQUEST_ID },
+  });
+});
+
+it("tells VoiceOver about a colleague's change of status", async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  const { server } = await renderRequestWork();
+
+  await server.emit('request:updated', buildAcceptedRequest());
+
+  await findButton('Start');
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith('Accepted', {
+    queue: true,
   });
 });
