@@ -93,6 +93,9 @@ defineScreens('bookings', [
   { name: 'payment-paid', ...transferForm, interact: submitFakePayment('Mark as paid') },
   { name: 'payment-failed', ...transferForm, interact: submitFakePayment('Mark as failed') },
   { name: 'queue', ...queue, dataPath: /\/booking-queue$/ },
+  { name: 'queue-empty', ...queue, emptyListPath: /\/booking-queue$/ },
+  { name: 'agent-quote', ...queue, interact: clickButtons(/Private ride/, 'Send quote') },
+  { name: 'agent-cancel', ...queue, interact: clickButtons(/Private ride/, 'Cancel booking') },
   { name: 'agent-detail', ...queue, interact: clickButtons(/^Payment:/, /Anika Shah/) },
   { name: 'agent-refund', ...queue, interact: clickButtons(/^Refund:/, /Kecak/) },
   {
@@ -111,8 +114,15 @@ defineScreens('bookings', [
     open: (page) => navigateTo(page, 'NewMedicalBooking', { threadId: '' }),
   },
   { name: 'tariffs', ...tariffs, dataPath: /\/transfer-zones$/ },
+  { name: 'tariffs-empty', ...tariffs, emptyListPath: /\/transfer-zones$/ },
   { name: 'zone-form', ...tariffs, interact: clickButtons(/^Canggu/) },
   { name: 'tariff-form', ...tariffs, interact: clickButtons('Vehicle', /^Scooter/) },
   { name: 'closures', user: 'agent', open: openClosures, dataPath: /\/service-closures$/ },
+  {
+    name: 'closures-empty',
+    user: 'agent',
+    open: openClosures,
+    emptyListPath: /\/service-closures$/,
+  },
   { name: 'closure-form', user: 'agent', open: openClosures, interact: clickButtons(/^Nyepi/) },
 ]);

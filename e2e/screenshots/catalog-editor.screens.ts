@@ -38,10 +38,12 @@ defineScreens('catalog-editor', [
     name: 'order',
     user: 'manager',
     open: (page) => navigateTo(page, 'CatalogOrder', { category: 'food' }),
+    dataPath: /\/catalog$/,
   },
   {
     name: 'hours',
     user: 'manager',
     open: (page) => navigateTo(page, 'ServiceHours', { category: 'room_service' }),
+    dataPath: /\/catalog$/,
   },
 ]);

@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { unwrapData } from '../support/api';
 import { attachPhoto, postMessage, sendFromComposer, WATERFALL_PHOTO_PATH } from '../support/chat';
 import { navigateTo, setOffline } from '../support/fixtures';
 import { createProperty, createStaffMember, getDemoProperty } from '../support/properties';
 import { defineScreens, pressButtons } from '../support/screens';
 import { createGuest } from '../support/stays';
+import { getDemoUser } from '../support/users';
 
 const createNewGuest = async () => createGuest(await createProperty());
 const openChatTab = (page: Page) => navigateTo(page, 'Chat');
@@ -73,6 +75,13 @@ defineScreens('chat', [
       navigateTo(page, 'SavedReplies', { propertyId: (await getDemoProperty()).id }),
     dataPath: /\/saved-replies$/,
   },
+  {
+    name: 'saved-replies-empty',
+    user: 'agent',
+    open: (page) => navigateTo(page, 'SavedReplies', {}),
+    emptyListPath: /\/saved-replies$/,
+  },
+  { name: 'inbox-empty', user: 'agent', emptyListPath: /\/support-threads$/ },
   { name: 'inbox', user: 'agent', dataPath: /\/support-threads$/ },
   { name: 'agent-thread', user: 'agent', interact: pressButtons(/Noah Fischer/) },
   { name: 'guest-details', user: 'agent', interact: pressButtons(/Noah Fischer/, 'Guest details') },
@@ -101,11 +110,15 @@ defineScreens('emergency', [
 
 defineScreens('providers', [
   { name: 'list', user: 'agent', open: openProviders, dataPath: /\/providers$/ },
+  { name: 'list-empty', user: 'agent', open: openProviders, emptyListPath: /\/providers$/ },
   {
     name: 'detail',
     user: 'agent',
-    open: openProviders,
-    interact: pressButtons(/BIMC Hospital Kuta/),
+    async open(page) {
+      const { items } = await unwrapData(getDemoUser('agent').api.GET('/api/v1/providers'));
+      await navigateTo(page, 'ProviderDetail', { providerId: items[0]?.id });
+    },
+    dataPath: /\/providers$/,
   },
   { name: 'form', user: 'agent', open: openProviders, interact: pressButtons('New provider') },
 ]);

@@ -55,6 +55,7 @@ defineScreens('explore', [
 defineScreens('content', [
   { name: 'tab', user: 'agent', open: (page) => navigateTo(page, 'Content') },
   { name: 'places', user: 'agent', open: openPlaceEditors, dataPath: /\/places\/all$/ },
+  { name: 'places-empty', user: 'agent', open: openPlaceEditors, emptyListPath: /\/places\/all$/ },
   {
     name: 'place-editor',
     user: 'agent',
@@ -68,5 +69,6 @@ defineScreens('content', [
     interact: pressButtons(/Balangan/, 'Pick on map'),
   },
   { name: 'events', user: 'agent', open: openEventEditors, dataPath: /\/events\/all$/ },
+  { name: 'events-empty', user: 'agent', open: openEventEditors, emptyListPath: /\/events\/all$/ },
   { name: 'event-editor', user: 'agent', open: openEventEditors, interact: pressButtons(/Kecak/) },
 ]);

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { unwrapData } from '../support/api';
 import { navigateTo } from '../support/fixtures';
 import { getButton } from '../support/locators';
-import { createProperty } from '../support/properties';
+import { createProperty, getDemoProperty } from '../support/properties';
 import { defineScreens, pressButtons } from '../support/screens';
 
 async function openNewRequest(page: Page): Promise<void> {
@@ -23,6 +24,16 @@ async function fillManualRequest(page: Page): Promise<void> {
   await getButton(page, 'Increase Nasi Goreng').click();
 }
 
+async function openCompletedRequest(page: Page): Promise<void> {
+  const { id: propertyId, manager } = await getDemoProperty();
+  const { items } = await unwrapData(
+    manager.api.GET('/api/v1/properties/{propertyId}/service-requests', {
+      params: { path: { propertyId }, query: { scope: 'finished', status: 'completed' } },
+    }),
+  );
+  await navigateTo(page, 'RequestWork', { requestId: items[0]?.id });
+}
+
 const openManualRequest = (page: Page) => navigateTo(page, 'ManualRequest');
 
 defineScreens('queue', [
@@ -38,6 +49,12 @@ defineScreens('queue', [
       await getButton(page, /^Accepted: /).click();
       await page.getByTestId('queue-card').getByText(/^by /).first().click();
     },
+  },
+  {
+    name: 'work-completed',
+    user: 'staff',
+    open: openCompletedRequest,
+    dataPath: /\/service-requests\/[\w-]+$/,
   },
   {
     name: 'reject',

@@ -1,12 +1,23 @@
 import type { Page } from '@playwright/test';
 
+import { unwrapData } from '../support/api';
 import { navigateTo } from '../support/fixtures';
 import { createProperty } from '../support/properties';
 import { defineScreens, pressButtons } from '../support/screens';
+import { getDemoUser } from '../support/users';
 
 const openStays = (page: Page) => navigateTo(page, 'Stays');
 
 const openStay = (page: Page, ...names: RegExp[]) => pressButtons(/Emma Larsen/, ...names)(page);
+
+function openForDemoStay(routeName: string) {
+  return async (page: Page) => {
+    const { items } = await unwrapData(getDemoUser('guest').api.GET('/api/v1/me/stays'));
+    await navigateTo(page, routeName, { stayId: items[0]?.id });
+  };
+}
+
+const STAY_PATH = /\/stays\/[\w-]+$/;
 
 defineScreens('stays', [
   { name: 'list', user: 'manager', open: openStays, dataPath: /\/stays$/ },
@@ -20,7 +31,14 @@ defineScreens('stays', [
       await page.getByRole('button', { name: /Olivia Bennett/ }).waitFor();
     },
   },
-  { name: 'detail', user: 'staff', open: openStays, interact: openStay },
+  { name: 'detail', user: 'staff', open: openForDemoStay('StayDetail'), dataPath: STAY_PATH },
+  { name: 'form', user: 'manager', open: openForDemoStay('StayForm'), dataPath: STAY_PATH },
+  {
+    name: 'statement',
+    user: 'manager',
+    open: openForDemoStay('StayStatement'),
+    dataPath: /\/statement$/,
+  },
   {
     name: 'detail-actions',
     user: 'manager',
@@ -31,7 +49,6 @@ defineScreens('stays', [
     },
   },
   ...Object.entries({
-    statement: /Statement/,
     'late-checkout': /Late checkout/,
     'room-move': /Move to another room/,
     end: /End stay/,

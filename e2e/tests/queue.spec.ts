@@ -102,6 +102,17 @@ test('acceptance 7: a request logged by phone shows the Phone channel in the que
   }
 });
 
+test('one tap in the queue accepts a request', async ({ openApp }) => {
+  const property = await createProperty();
+  await createRequest(await createGuest(property));
+  const page = await openApp(await createStaffMember(property, 'Ketut'));
+
+  await pressButton(page, 'Accept, room 21');
+
+  await expect(page.getByRole('button', { name: 'Accepted: 1' })).toBeVisible();
+  await expect(getQueueCards(page)).toContainText(/Room 21.*Ketutby /);
+});
+
 test('a request logged offline joins the queue after reconnecting', async ({ openApp }) => {
   const property = await createProperty();
   await createStay(property);
