@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
+import { i18n } from '@/i18n';
 import { loadStores } from '@/stores/persisted-store';
 import { applyLanguage } from '@/stores/preferences.store';
 import { getToken, useSessionStore } from '@/stores/session.store';
@@ -67,6 +68,14 @@ function watchForeground(): () => void {
   return () => subscription.remove();
 }
 
+/** The server writes an error in the language of the call, so each failed query is made again. */
+function watchLanguage(): () => void {
+  const refetchFailedQueries = () =>
+    void queryClient.invalidateQueries({ predicate: ({ state }) => state.status === 'error' });
+  i18n.on('languageChanged', refetchFailedQueries);
+  return () => i18n.off('languageChanged', refetchFailedQueries);
+}
+
 /** Loads what the phone has stored, without waiting for the network. Returns the stop function. */
 export async function startServices(runtime: Runtime): Promise<() => void> {
   const { device, config } = runtime;
@@ -86,6 +95,7 @@ export async function startServices(runtime: Runtime): Promise<() => void> {
     watchNetwork(config.apiUrl),
     watchSession(),
     watchForeground(),
+    watchLanguage(),
     onlineManager.subscribe((isOnline) => isOnline && resumeConnection()),
     disconnectSession,
     () => queryClient.clear(),

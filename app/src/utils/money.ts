@@ -12,10 +12,10 @@ export function formatNumber(value: number): string {
   return NUMBER_FORMATS[getLanguage()].format(value);
 }
 
-/** "90,000 IDR" in English, "Rp 90.000" in Indonesian. */
+/** "90,000 IDR" in English, "Rp 90.000" in Indonesian, with a no-break space. */
 export function formatRupiah(amountIdr: number): string {
   const amount = formatNumber(amountIdr);
-  return getLanguage() === 'id' ? `Rp ${amount}` : `${amount} IDR`;
+  return getLanguage() === 'id' ? `Rp\u00a0${amount}` : `${amount}\u00a0IDR`;
 }
 
 /** Like `formatRupiah`, with "Free" for 0. */

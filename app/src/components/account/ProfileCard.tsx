@@ -17,7 +17,7 @@ export function ProfileCard({ profile, onPress }: { profile: Profile; onPress: (
           <Text variant="section" numberOfLines={2}>
             {profile.name}
           </Text>
-          <Text variant="label" color="$textSecondary" numberOfLines={1}>
+          <Text variant="label" color="$textSecondary" numberOfLines={2}>
             {profile.email ?? profile.phone}
           </Text>
         </YStack>

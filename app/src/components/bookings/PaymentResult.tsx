@@ -32,6 +32,7 @@ export function PaymentResult({ booking, invoice }: { booking: Booking; invoice:
     <ScrollBody>
       <EmptyState
         {...APPEARANCES[result]}
+        isAnnounced
         title={t(`results.${result}`)}
         message={t(`resultMessages.${result}`)}
       >

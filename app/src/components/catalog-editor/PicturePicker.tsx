@@ -1,13 +1,45 @@
 import { YStack } from '@tamagui/stacks';
 import type { ComponentProps } from 'react';
 
-import { ChipRow } from '@/components/ui/ChipRow';
+import { ChipRow, useChipRowLayoutHandler } from '@/components/ui/ChipRow';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Thumbnail } from '@/components/ui/Thumbnail';
 import { borderWidth } from '@/theme';
 
+interface Picture {
+  label: string;
+  thumbnail: ComponentProps<typeof Thumbnail>;
+}
+
+interface PictureOptionProps extends Picture {
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function PictureOption({ label, thumbnail, isSelected, onPress }: PictureOptionProps) {
+  const handleLayout = useChipRowLayoutHandler(isSelected);
+  return (
+    <PressableScale
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      onLayout={handleLayout}
+    >
+      <YStack
+        padding="$xxs"
+        borderRadius={thumbnail.size === 'md' ? '$tile' : '$thumbnail'}
+        borderWidth={borderWidth.thick}
+        borderColor={isSelected ? '$accent' : '$transparent'}
+      >
+        <Thumbnail {...thumbnail} />
+      </YStack>
+    </PressableScale>
+  );
+}
+
 interface PicturePickerProps<Value> {
-  options: { value: Value; label: string; thumbnail: ComponentProps<typeof Thumbnail> }[];
+  options: (Picture & { value: Value })[];
   value: Value | null;
   onChange: (value: Value | null) => void;
 }
@@ -20,27 +52,15 @@ export function PicturePicker<Value extends string>({
 }: PicturePickerProps<Value>) {
   return (
     <ChipRow>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <PressableScale
-            key={option.value}
-            role="checkbox"
-            aria-label={option.label}
-            aria-checked={isSelected}
-            onPress={() => onChange(isSelected ? null : option.value)}
-          >
-            <YStack
-              padding="$xxs"
-              borderRadius={option.thumbnail.size === 'md' ? '$tile' : '$thumbnail'}
-              borderWidth={borderWidth.thick}
-              borderColor={isSelected ? '$accent' : '$transparent'}
-            >
-              <Thumbnail {...option.thumbnail} />
-            </YStack>
-          </PressableScale>
-        );
-      })}
+      {options.map((option) => (
+        <PictureOption
+          key={option.value}
+          label={option.label}
+          thumbnail={option.thumbnail}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value === value ? null : option.value)}
+        />
+      ))}
     </ChipRow>
   );
 }

@@ -7,7 +7,8 @@ import { Photo } from '@/components/ui/Photo';
 import { PhotoViewer } from '@/components/ui/PhotoViewer';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
-import { radius, type ColorToken } from '@/theme';
+import { UnavailablePhoto } from '@/components/ui/UnavailablePhoto';
+import type { ColorToken } from '@/theme';
 import type { Message } from '@/utils/chat-messages';
 
 import { SharedLocation } from './SharedLocation';
@@ -32,7 +33,14 @@ function BubblePhoto({ url }: { url: string }) {
         aria-label={t('photo.view')}
         onPress={() => setIsViewerOpen(true)}
       >
-        <Photo url={url} style={styles.photo} />
+        <YStack
+          height={PHOTO_HEIGHT}
+          borderRadius="$thumbnail"
+          overflow="hidden"
+          backgroundColor="$surfaceVariant"
+        >
+          <Photo url={url} style={StyleSheet.absoluteFill} fallback={<UnavailablePhoto />} />
+        </YStack>
       </PressableScale>
       <PhotoViewer url={isViewerOpen ? url : null} onClose={() => setIsViewerOpen(false)} />
     </YStack>
@@ -84,7 +92,4 @@ export function Bubble({ variant, text, photoUrl, location, senderName, time }: 
   );
 }
 
-const styles = StyleSheet.create({
-  photo: { height: PHOTO_HEIGHT, borderRadius: radius.thumbnail },
-  time: { marginLeft: 'auto' },
-});
+const styles = StyleSheet.create({ time: { marginLeft: 'auto' } });

@@ -42,7 +42,7 @@ export function MedicalProviders() {
           ) : null
         }
       />
-      <QueryState query={query} skeleton={<ListSkeleton rowCount={2} />} isInline>
+      <QueryState query={query} skeleton={<ListSkeleton rowCount={2} />} isInline isCompact>
         {(providers) =>
           providers.length === 0 ? (
             <Banner tone="surface" message={t('noProviders')} />

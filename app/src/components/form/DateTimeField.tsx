@@ -6,6 +6,7 @@ import { Keyboard, Platform } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
+import { useIsNarrowLayout } from '@/components/ui/useIsNarrowLayout';
 import { useDevice } from '@/hooks/useDevice';
 import { getLanguage } from '@/i18n';
 import { getServerTime } from '@/services/clock';
@@ -14,6 +15,7 @@ import { useActiveColorScheme, usePalette } from '@/theme';
 import {
   formatDate,
   formatDateTime,
+  formatDay,
   formatTime,
   TIME_ZONE_LABEL,
   toInstant,
@@ -33,12 +35,18 @@ interface ModeFormat {
   formatValue: (instant: Date) => string;
 }
 
+/** "Thu 14 Jan" in the current year, and "14 Jan 2028" in any other. */
+function formatPickedDate(instant: Date): string {
+  const isCurrentYear = formatDate(instant, 'yyyy') === formatDate(getServerTime(), 'yyyy');
+  return isCurrentYear ? formatDay(instant) : formatDate(instant);
+}
+
 const MODE_FORMATS: Record<Mode, ModeFormat> = {
   date: {
     icon: 'event',
     parseValue: (value) => toInstant(value, '12:00'),
     serializeValue: toPlainDate,
-    formatValue: (instant) => formatDate(instant),
+    formatValue: formatPickedDate,
   },
   time: {
     icon: 'schedule',
@@ -82,6 +90,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
   const palette = usePalette();
   const { field, fieldState } = useController({ control, name });
   const [draft, setDraft] = useState<Date | null>(null);
+  const isNarrow = useIsNarrowLayout();
   const format = MODE_FORMATS[mode];
   const instant = field.value ? format.parseValue(field.value) : undefined;
   // Android's picker is a dialog of its own; the inline one needs a sheet around it.
@@ -138,6 +147,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
       <PickerButton
         label={label}
         icon={format.icon}
+        isIconHidden={isNarrow && mode !== 'datetime'}
         valueText={instant && format.formatValue(instant)}
         placeholder={placeholder}
         hasError={fieldState.invalid}

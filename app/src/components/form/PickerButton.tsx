@@ -10,6 +10,8 @@ interface PickerButtonProps {
   valueText: string | undefined;
   placeholder?: string;
   icon?: IconName;
+  /** Leaves the icon's width to the value, for a button that shares its row. */
+  isIconHidden?: boolean;
   hasError?: boolean;
   onPress: () => void;
 }
@@ -20,6 +22,7 @@ export function PickerButton({
   valueText,
   placeholder,
   icon,
+  isIconHidden = false,
   hasError,
   onPress,
 }: PickerButtonProps) {
@@ -27,7 +30,7 @@ export function PickerButton({
   const shownText = valueText ?? placeholder ?? t('choose');
   return (
     <PressableScale scale="card" aria-label={`${label}: ${shownText}`} onPress={onPress}>
-      <InputFrame icon={icon} hasError={hasError}>
+      <InputFrame icon={isIconHidden ? undefined : icon} hasError={hasError}>
         <Text variant="value" color={valueText ? '$text' : '$textSecondary'} flex={1}>
           {shownText}
         </Text>

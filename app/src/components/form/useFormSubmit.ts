@@ -1,6 +1,8 @@
 import { useRef, type RefObject } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
+import { useLanguageChange } from '@/hooks/useLanguageChange';
+
 import { applyServerErrors } from './errors';
 
 export interface FormSubmitOptions<Values extends FieldValues, Output> {
@@ -20,8 +22,15 @@ export function useFormSubmit<Values extends FieldValues, Output>({
   form,
   onSubmit,
 }: FormSubmitOptions<Values, Output>): FormSubmit {
-  const { isSubmitting } = useFormState({ control: form.control });
+  const { isSubmitting, errors } = useFormState({ control: form.control });
   const isSubmittingRef = useRef(false);
+
+  // Validation writes its messages again. The server's cannot be translated, so they are cleared.
+  useLanguageChange(() => {
+    if (Object.keys(errors).length === 0) return;
+    form.clearErrors();
+    void form.trigger();
+  });
 
   async function submitValues(values: Output) {
     try {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +15,7 @@ import { ProgressSegments } from '@/components/ui/ProgressSegments';
 import { Text } from '@/components/ui/Text';
 import { useStayRequests } from '@/hooks/requests/useServiceRequest';
 import { useUnsentOrders } from '@/hooks/requests/useUnsentOrders';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useNow } from '@/hooks/useNow';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ServiceRequest } from '@/services/queries/service-requests';
@@ -53,6 +55,7 @@ function LiveRequestCard({
   onPress,
 }: LiveRequestCardProps) {
   const { t } = useTranslation('requests');
+  useAnnouncement(useIsFocused() ? progress.headline : null);
   return (
     <Entrance>
       <Card

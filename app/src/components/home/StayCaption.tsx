@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/Text';
 import type { GuestStay } from '@/services/queries/stays';
+import { formatArea } from '@/utils/areas';
 import { formatDateRange } from '@/utils/dates';
 
 export function StayCaption({ stay }: { stay: GuestStay }) {
   const { t } = useTranslation();
-  const details = [stay.property.area, formatDateRange(stay.checkIn, stay.checkOut)].filter(
-    Boolean,
-  );
+  const details = [
+    formatArea(stay.property.area),
+    formatDateRange(stay.checkIn, stay.checkOut),
+  ].filter(Boolean);
   return (
     <XStack gap="$md" alignItems="flex-end">
       <YStack flex={1} gap="$xxs">

@@ -7,6 +7,7 @@ import { Thumbnail } from '@/components/ui/Thumbnail';
 import { PLACE_CATEGORY_ICONS } from '@/constants/place-categories';
 import type { NearbyPlace } from '@/hooks/places/useNearbyPlaces';
 import { space } from '@/theme';
+import { formatArea } from '@/utils/areas';
 import { formatDistance } from '@/utils/geography';
 
 const THUMBNAIL_ASPECT_RATIO = 84 / 64;
@@ -19,7 +20,7 @@ interface PlaceRowProps {
 
 export function PlaceRow({ place, isSelected, onPress }: PlaceRowProps) {
   const { t } = useTranslation('explore');
-  const subtitle = `${t(`categories.${place.category}`)} · ${place.area}`;
+  const subtitle = `${t(`categories.${place.category}`)} · ${formatArea(place.area)}`;
   const distance = formatDistance(place.distanceKm);
   return (
     <PressableScale
@@ -48,7 +49,7 @@ export function PlaceRow({ place, isSelected, onPress }: PlaceRowProps) {
           <Text variant="rowTitle" numberOfLines={2}>
             {place.name}
           </Text>
-          <Text variant="label" color="$textSecondary" numberOfLines={1}>
+          <Text variant="label" color="$textSecondary" numberOfLines={2}>
             {subtitle}
           </Text>
         </YStack>

@@ -79,7 +79,7 @@ export function QuickRequests({ stay, heading }: QuickRequestsProps) {
   return (
     <YStack gap="$sm">
       {heading}
-      <ChipRow>
+      <ChipRow scrollsToSelection={false}>
         {quickItems.map((item) => {
           const openRequest = findOpenRequest(item.id);
           return (

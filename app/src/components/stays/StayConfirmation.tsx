@@ -10,6 +10,7 @@ import { showToast } from '@/components/ui/Toast';
 import type { JoinFlow } from '@/hooks/stays/useJoinFlow';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { Schema } from '@/services/api/types';
+import { formatArea } from '@/utils/areas';
 import { formatDateRange } from '@/utils/dates';
 
 interface StayConfirmationProps {
@@ -34,7 +35,11 @@ export function StayConfirmation({ preview, flow }: StayConfirmationProps) {
       </Text>
       <YStack flexGrow={1}>
         <ListGroup>
-          <ListRow icon="holiday-village" title={property.name} subtitle={property.area} />
+          <ListRow
+            icon="holiday-village"
+            title={property.name}
+            subtitle={formatArea(property.area)}
+          />
           <ListRow
             icon="king-bed"
             title={t('common:room', { room: preview.room })}

@@ -12,6 +12,7 @@ import { LOCATION_ICONS } from '@/constants/bookings';
 import { PLACE_CATEGORY_ICONS } from '@/constants/place-categories';
 import { usePlaces } from '@/hooks/places/usePlaces';
 import type { BookingLocation } from '@/services/queries/bookings';
+import { formatArea } from '@/utils/areas';
 import {
   buildAirportLocation,
   buildPinLocation,
@@ -99,7 +100,7 @@ export function LocationSheet({ title, value, property, onSelect, onClose }: Loc
               key={place.id}
               icon={PLACE_CATEGORY_ICONS[place.category]}
               title={place.name}
-              subtitle={place.area}
+              subtitle={formatArea(place.area)}
               onPress={() => selectLocation(buildPlaceLocation(place))}
             />
           ))}

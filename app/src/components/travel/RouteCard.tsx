@@ -33,7 +33,9 @@ export function RouteCard({
   const { t } = useTranslation('travel');
 
   function renderEnd(end: RouteEnd) {
-    const { kind, label } = locations[end];
+    const { kind } = locations[end];
+    // The stored label is in the language of whoever booked.
+    const label = kind === 'airport' ? t('locations.airport') : locations[end].label;
     const caption = t(`fields.${end}`);
     return (
       <PressableScale

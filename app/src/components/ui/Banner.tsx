@@ -18,7 +18,9 @@ interface BannerProps {
 export function Banner({ message, title, tone = 'warning', icon, action }: BannerProps) {
   const { fill, foreground } = tones[tone];
   const isError = tone === 'danger';
-  useAnnouncement(isError ? message : null);
+  useAnnouncement(
+    isError || tone === 'success' ? [title, message].filter(Boolean).join('. ') : null,
+  );
   return (
     <XStack
       role={isError ? 'alert' : 'status'}

@@ -2,6 +2,7 @@ import { XStack } from '@tamagui/stacks';
 
 import { getHitSlop, opacity, size } from '@/theme';
 
+import { useChipRowLayoutHandler } from './ChipRow';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
@@ -30,12 +31,14 @@ export function Chip({
 }: ChipProps) {
   const height = chipSize === 'small' ? size.controlSmall : size.controlMedium;
   const foreground = isSelected ? '$onPrimary' : '$text';
+  const handleLayout = useChipRowLayoutHandler(isSelected);
   return (
     <PressableScale
       aria-label={label}
       aria-selected={isSelected}
       disabled={disabled}
       onPress={onPress}
+      onLayout={handleLayout}
       hitSlop={getHitSlop(height)}
     >
       <XStack

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { ArtworkName } from '@/constants/artwork';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { discSize, radius, size, space, type Tone } from '@/theme';
 
 import { Button } from './Button';
@@ -22,6 +23,8 @@ export interface EmptyStateProps {
   /** The arched picture. Leave it out where the state fills only part of a screen. */
   artwork?: ArtworkName;
   tone?: Tone;
+  /** Has screen readers read the state when it appears, for an error or a result. */
+  isAnnounced?: boolean;
   action?: { label: string; onPress: () => void; isLoading?: boolean };
   children?: ReactNode;
 }
@@ -32,14 +35,21 @@ export function EmptyState({
   icon,
   artwork,
   tone,
+  isAnnounced = false,
   action,
   children,
 }: EmptyStateProps) {
   const isWindowTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
   const height = isWindowTall ? size.emptyImageHeight : SHORT_ARTWORK_HEIGHT;
+  useAnnouncement(isAnnounced ? `${title}. ${message}` : null);
   return (
     <YStack flexGrow={1} paddingVertical="$xxl" gap="$xl" justifyContent="center">
-      <YStack paddingHorizontal="$xxl" gap="$sm" alignItems="center">
+      <YStack
+        aria-live={isAnnounced ? 'polite' : undefined}
+        paddingHorizontal="$xxl"
+        gap="$sm"
+        alignItems="center"
+      >
         {artwork && <Photo artwork={artwork} style={[styles.artwork, { height }]} />}
         <YStack
           marginTop={artwork ? -(discSize.xxl / 2 + space.lg) : 0}

@@ -21,5 +21,5 @@ export function ErrorState({ error, onRetry, isRetrying, isCompact }: ErrorState
   if (isCompact) {
     return <Banner {...text} tone="danger" action={<Button {...action} size="small" />} />;
   }
-  return <EmptyState {...text} icon="error-outline" tone="danger" action={action} />;
+  return <EmptyState {...text} icon="error-outline" tone="danger" isAnnounced action={action} />;
 }

@@ -1,6 +1,8 @@
 import { Image, type ImageProps } from 'expo-image';
+import { useState, type ReactNode } from 'react';
 
 import { ARTWORK, isArtworkName } from '@/constants/artwork';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { getImageSource } from '@/services/api/media';
 import { duration } from '@/theme';
 
@@ -15,18 +17,44 @@ export function hasPhoto({ url, artwork }: PhotoSource): boolean {
   return Boolean(url) || isArtworkName(artwork);
 }
 
-type PhotoProps = PhotoSource &
-  Pick<ImageProps, 'style' | 'contentFit' | 'contentPosition' | 'alt'>;
+type ImageStyleProps = Pick<
+  ImageProps,
+  'style' | 'contentFit' | 'contentPosition' | 'accessibilityLabel'
+>;
 
-export function Photo({ url, artwork, alt = '', ...imageProps }: PhotoProps) {
-  const bundledSource = isArtworkName(artwork) ? ARTWORK[artwork] : undefined;
+interface UrlPhotoProps extends ImageStyleProps {
+  url: string;
+  fallback: ReactNode;
+}
+
+/** A photo that has failed to load is requested again when the connection changes. */
+function UrlPhoto({ url, fallback, ...imageProps }: UrlPhotoProps) {
+  const attemptKey = `${url} ${useIsOnline()}`;
+  const [failedAttemptKey, setFailedAttemptKey] = useState<string | null>(null);
+  if (attemptKey === failedAttemptKey) return fallback;
   return (
     <Image
       {...imageProps}
-      accessibilityLabel={alt}
-      source={url ? getImageSource(url) : bundledSource}
-      recyclingKey={url ?? artwork}
-      transition={url ? duration.fast : 0}
+      source={getImageSource(url)}
+      recyclingKey={url}
+      transition={duration.fast}
+      onLoad={() => setFailedAttemptKey(null)}
+      onError={() => setFailedAttemptKey(attemptKey)}
     />
   );
+}
+
+interface PhotoProps extends PhotoSource, Omit<ImageStyleProps, 'accessibilityLabel'> {
+  alt?: string;
+  /** Shown when `url` fails to load and there is no `artwork`. */
+  fallback?: ReactNode;
+}
+
+export function Photo({ url, artwork, alt = '', fallback, ...styleProps }: PhotoProps) {
+  const imageProps = { ...styleProps, accessibilityLabel: alt };
+  const illustration = isArtworkName(artwork) ? (
+    <Image {...imageProps} source={ARTWORK[artwork]} recyclingKey={artwork} />
+  ) : null;
+  if (!url) return illustration;
+  return <UrlPhoto {...imageProps} url={url} fallback={illustration ?? fallback} />;
 }

@@ -10,6 +10,7 @@ import { space } from '@/theme';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Photo } from './Photo';
+import { UnavailablePhoto } from './UnavailablePhoto';
 
 const MAX_ZOOM = 4;
 
@@ -32,7 +33,13 @@ function ZoomablePhoto({ url, label }: { url: string; label: string }) {
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan)}>
       <Animated.View style={[StyleSheet.absoluteFill, animatedStyle]}>
-        <Photo url={url} alt={label} contentFit="contain" style={StyleSheet.absoluteFill} />
+        <Photo
+          url={url}
+          alt={label}
+          contentFit="contain"
+          style={StyleSheet.absoluteFill}
+          fallback={<UnavailablePhoto color="$onArtwork" />}
+        />
       </Animated.View>
     </GestureDetector>
   );

@@ -21,7 +21,7 @@ export function ProductChoice({ form, values: { type } }: BookingFieldGroupProps
 
   return (
     <Field label={t(`products.${type}`)} errorMessage={fieldState.error?.message}>
-      <QueryState query={query} skeleton={<ListSkeleton rowCount={2} />} isInline>
+      <QueryState query={query} skeleton={<ListSkeleton rowCount={2} />} isInline isCompact>
         {(tariffs) => (
           <ListGroup>
             {tariffs

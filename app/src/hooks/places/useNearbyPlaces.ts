@@ -3,6 +3,7 @@ import { useDeferredValue, useMemo } from 'react';
 import type { PlaceCategory } from '@/constants/place-categories';
 import type { Coordinates } from '@/services/device/types';
 import type { Place } from '@/services/queries/places';
+import { formatArea } from '@/utils/areas';
 import { computeDistanceKm } from '@/utils/geography';
 import { filterBySearch } from '@/utils/search';
 
@@ -36,7 +37,7 @@ export function useNearbyPlaces(origin: Coordinates, filter: PlaceFilter) {
       filterBySearch(
         sortedPlaces.filter((place) => category === null || place.category === category),
         searchText ?? '',
-        (place) => `${place.name} ${place.area}`,
+        (place) => `${place.name} ${formatArea(place.area)}`,
       ),
     [sortedPlaces, category, searchText],
   );

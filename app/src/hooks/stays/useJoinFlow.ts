@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '@/hooks/useDevice';
+import { useLanguageChange } from '@/hooks/useLanguageChange';
 import { getErrorMessage, hasErrorCode } from '@/services/api/errors';
 
 import { useJoinStay, useLookUpStay } from './useGuestStays';
@@ -28,6 +29,11 @@ export function useJoinFlow(linkedCode: string | undefined) {
     lookUp.reset();
     join.reset();
   }
+
+  // The server's refusal is in the previous language.
+  useLanguageChange(() => {
+    if (lookUp.isError || join.isError) changeCode(code);
+  });
 
   function submitCode(submittedCode = code) {
     changeCode(submittedCode);

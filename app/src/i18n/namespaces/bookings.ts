@@ -150,7 +150,7 @@ export const bookings = defineNamespace({
       invoice: 'Tagihan',
       notQuoted: 'Belum ada harga',
       refundDue: 'Kami akan mengembalikan {{amount}}. Kirim data rekening di chat dukungan.',
-      payNow: 'Bayar sekarang',
+      payNow: 'Bayar',
       payAgain: 'Bayar dengan tagihan baru',
       viewBooking: 'Lihat pemesanan',
       page: 'Halaman pembayaran',

@@ -51,8 +51,8 @@ export const emergency = defineNamespace({
       hint: 'Koordinat membantu petugas menemukan Anda.',
       property: '{{coordinates}} · lokasi properti',
       phone: '{{coordinates}} · lokasi ponsel',
-      share: 'Bagikan lokasi ke dukungan',
-      show: 'Tampilkan koordinat saya',
+      share: 'Kirim lokasi ke Tamiu',
+      show: 'Lihat koordinat saya',
       failures: {
         denied:
           'Tamiu tidak diizinkan memakai lokasi ponsel. Anda bisa mengizinkannya di Pengaturan.',

@@ -24,6 +24,13 @@ export const explore = defineNamespace({
       unavailable: 'Your location was not found, so places are sorted from {{name}}.',
       outsideBali: 'You are not on Bali, so places are sorted from {{name}}.',
     },
+    regions: {
+      north: 'North Bali',
+      east: 'East Bali',
+      south: 'South Bali',
+      west: 'West Bali',
+      central: 'Central Bali',
+    },
     filters: {
       attraction: 'Attractions',
       beach: 'Beaches',
@@ -71,6 +78,13 @@ export const explore = defineNamespace({
       blocked: 'Akses lokasi nonaktif, jadi tempat diurutkan dari {{name}}.',
       unavailable: 'Lokasi Anda tidak ditemukan, jadi tempat diurutkan dari {{name}}.',
       outsideBali: 'Anda tidak berada di Bali, jadi tempat diurutkan dari {{name}}.',
+    },
+    regions: {
+      north: 'Bali Utara',
+      east: 'Bali Timur',
+      south: 'Bali Selatan',
+      west: 'Bali Barat',
+      central: 'Bali Tengah',
     },
     filters: {
       attraction: 'Wisata',

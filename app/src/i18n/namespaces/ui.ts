@@ -30,6 +30,8 @@ export const ui = defineNamespace({
       denied: 'Allow access to the camera and photos in Settings.',
       openSettings: 'Settings',
       failed: 'That photo could not be opened. Try another one.',
+      offline: 'This photo loads when you reconnect.',
+      unavailable: 'This photo could not be loaded.',
     },
     scanner: {
       title: 'Scan QR code',
@@ -68,6 +70,8 @@ export const ui = defineNamespace({
       denied: 'Izinkan akses kamera dan foto di Pengaturan.',
       openSettings: 'Pengaturan',
       failed: 'Foto itu tidak dapat dibuka. Coba foto lain.',
+      offline: 'Foto ini dimuat setelah tersambung.',
+      unavailable: 'Foto ini tidak dapat dimuat.',
     },
     scanner: {
       title: 'Pindai kode QR',

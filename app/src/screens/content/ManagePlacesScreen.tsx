@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ContentList } from '@/components/content/ContentList';
 import { useAllPlaces } from '@/hooks/places/usePlaces';
 import type { ScreenProps } from '@/navigation/types';
+import { formatArea } from '@/utils/areas';
 
 export function ManagePlacesScreen({ navigation }: ScreenProps<'ManagePlaces'>) {
   const { t } = useTranslation(['content', 'explore']);
@@ -15,7 +16,9 @@ export function ManagePlacesScreen({ navigation }: ScreenProps<'ManagePlaces'>) 
       emptyTitle={t('noPlaces')}
       query={query}
       getTitle={(place) => place.name}
-      getSubtitle={(place) => `${t(`explore:categories.${place.category}`)} · ${place.area}`}
+      getSubtitle={(place) =>
+        `${t(`explore:categories.${place.category}`)} · ${formatArea(place.area)}`
+      }
       onEdit={(place) => navigation.navigate('EditPlace', { place })}
     />
   );

@@ -18,6 +18,7 @@ import { useHomeOrigin } from '@/hooks/places/useExploreOrigin';
 import { usePlaces } from '@/hooks/places/usePlaces';
 import { localizeText } from '@/i18n';
 import type { ScreenProps } from '@/navigation/types';
+import { formatArea } from '@/utils/areas';
 import { computeDistanceKm, formatCoordinates, formatDistance } from '@/utils/geography';
 
 export function PlaceDetailScreen({ route }: ScreenProps<'PlaceDetail'>) {
@@ -44,7 +45,7 @@ export function PlaceDetailScreen({ route }: ScreenProps<'PlaceDetail'>) {
           </Text>
           <IconLabel
             icon={PLACE_CATEGORY_ICONS[place.category]}
-            label={`${t(`categories.${place.category}`)} · ${place.area}`}
+            label={`${t(`categories.${place.category}`)} · ${formatArea(place.area)}`}
             variant="label"
             color="$onArtwork"
           />

@@ -7,8 +7,8 @@ import { formatPrice, formatRupiah, parseRupiah, rupiahSchema } from '../money';
 afterEach(() => i18n.changeLanguage('en'));
 
 it.each([
-  ['en', '90,000 IDR'],
-  ['id', 'Rp 90.000'],
+  ['en', '90,000\u00a0IDR'],
+  ['id', 'Rp\u00a090.000'],
 ])('formats rupiah in %s', async (language, expected) => {
   await i18n.changeLanguage(language);
   expect(formatRupiah(90_000)).toBe(expected);
