@@ -19,7 +19,10 @@ jest.mock(
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => {
+  const { getRandomValues, randomUUID } = require('node:crypto');
+  return { getRandomValues, randomUUID };
+});
 
 // FlashList's own jestSetup replaces the list with an export that version 2.0.2 lacks.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

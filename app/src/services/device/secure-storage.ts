@@ -2,11 +2,13 @@ import * as SecureStore from 'expo-secure-store';
 
 import type { SecureStorage } from './types';
 
-// A session belongs to one phone, so it must not travel to another in a backup.
-const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+// A secret belongs to one phone, so it must not travel to another in a backup.
+export const KEYCHAIN_OPTIONS = {
+  keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+};
 
 export const secureStorage: SecureStorage = {
-  getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),
-  setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
-  removeItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+  getItem: (key) => SecureStore.getItemAsync(key, KEYCHAIN_OPTIONS),
+  setItem: (key, value) => SecureStore.setItemAsync(key, value, KEYCHAIN_OPTIONS),
+  removeItem: (key) => SecureStore.deleteItemAsync(key, KEYCHAIN_OPTIONS),
 };
