@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { useIntentStore } from '@/stores/intent.store';
 
 import { ModalToastHost } from './Toast';
 
@@ -13,6 +15,11 @@ interface OverlayProps {
 
 /** A native modal is a window of its own, so it needs its own gesture root and toast host. */
 export function Overlay({ isOpen, onClose, label, children }: OverlayProps) {
+  // A link or a notification opens its screen in the window beneath the modal.
+  useEffect(() => {
+    if (isOpen) return useIntentStore.subscribe(({ intent }) => intent && onClose());
+  }, [isOpen, onClose]);
+
   return (
     <Modal
       visible={isOpen}

@@ -1,6 +1,7 @@
 import { XStack, YStack } from '@tamagui/stacks';
 import { useEffect, useRef } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastShowParams } from 'react-native-toast-message';
 
@@ -96,7 +97,19 @@ const toastConfig: ToastConfig = {
 /** Mount it last in the app's root. A toast shows within reach of the thumb, above the tab bar. */
 export function ToastHost() {
   const bottomOffset = useTabBarOffset() + size.tabBar + space.md;
-  return <Toast config={toastConfig} type="notice" position="bottom" bottomOffset={bottomOffset} />;
+  // The library's `avoidKeyboard` works only on iOS, and an edge-to-edge window does not resize.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  return (
+    <View testID="toast-area" style={[styles.area, { bottom: keyboardHeight }]}>
+      <Toast
+        config={toastConfig}
+        type="notice"
+        position="bottom"
+        bottomOffset={bottomOffset}
+        avoidKeyboard={false}
+      />
+    </View>
+  );
 }
 
 /** Shows toasts over a modal, clear of its buttons. A toast that outlasts it moves to the next host. */
@@ -121,3 +134,7 @@ export function ModalToastHost() {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  area: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+});

@@ -1,6 +1,7 @@
 import { createFakeDevice } from '@dev/testing/fake-device';
 import { SESSION_TOKEN } from '@dev/testing/fixtures/accounts';
-import { getCurrentRoute, renderApp } from '@dev/testing/render-app';
+import { STAY_ID } from '@dev/testing/fixtures/stays';
+import { getCurrentRoute, renderApp, renderScreen } from '@dev/testing/render-app';
 import { advanceTime } from '@dev/testing/timers';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
@@ -26,6 +27,36 @@ function openUrl(url: string) {
 function waitForRoute(name: string) {
   return waitFor(() => expect(getCurrentRoute()?.name).toBe(name));
 }
+
+describe('an open sheet', () => {
+  async function openPhotoSheet() {
+    const app = await renderScreen('ChatThread', { threadId: STAY_ID });
+    await app.user.press(await screen.findByRole('button', { name: 'Add a photo' }));
+    await screen.findByText('Take a photo');
+    return app;
+  }
+
+  // The screen beneath the new one is hidden from queries, although its modal would still show.
+  const querySheet = () => screen.queryByText('Take a photo', { includeHiddenElements: true });
+
+  it('closes for a link', async () => {
+    await openPhotoSheet();
+
+    openUrl('tamiu://profile/1');
+
+    await waitForRoute('EditProfile');
+    expect(querySheet()).toBeNull();
+  });
+
+  it('closes for a notification', async () => {
+    const { device } = await openPhotoSheet();
+
+    act(() => device.tapNotification({ kind: 'profile_changed' }));
+
+    await waitForRoute('EditProfile');
+    expect(querySheet()).toBeNull();
+  });
+});
 
 describe('links', () => {
   it.each(['tamiu://profile/K7-m_4', 'https://example.com/profile/K7-m_4/?from=qr'])(
