@@ -21,7 +21,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: 'id.tamiu.app',
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: { CFBundleAllowMixedLocalizations: true, LSApplicationQueriesSchemes: ['tel'] },
   },
   android: {
     package: 'id.tamiu.app',
@@ -32,8 +32,11 @@ const config: ExpoConfig = {
       monochromeImage: './assets/icons/adaptive-icon.png',
       backgroundColor: BRAND_COLOR,
     },
+    // WRITE_EXTERNAL_STORAGE stays: before Android 10, expo-image-picker's camera requires it.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },

@@ -12,6 +12,13 @@ function openUrl(url: string): Promise<boolean> {
   );
 }
 
+async function callPhoneNumber(phoneNumber: string): Promise<boolean> {
+  const url = `tel:${phoneNumber.replace(/[^\d+]/g, '')}`;
+  if (await openUrl(url)) return true;
+  // iOS also reports a failure when the user cancels its call prompt.
+  return Platform.OS === 'ios' && Linking.canOpenURL(url).catch(() => false);
+}
+
 export function encodeDestination(destination: Coordinates | string): string {
   if (typeof destination === 'string') return encodeURIComponent(destination);
   return `${destination.lat},${destination.lng}`;
@@ -19,7 +26,7 @@ export function encodeDestination(destination: Coordinates | string): string {
 
 export const links: LinksAdapter = {
   openUrl,
-  callPhoneNumber: (phoneNumber) => openUrl(`tel:${phoneNumber.replace(/[^\d+]/g, '')}`),
+  callPhoneNumber,
   openDirections(destination) {
     const prefix = Platform.OS === 'ios' ? 'maps://?daddr=' : 'geo:0,0?q=';
     return openUrl(prefix + encodeDestination(destination));

@@ -1,9 +1,12 @@
-import { openURL } from 'expo-linking';
+import { canOpenURL, openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
 import { links } from '../links';
 
-jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
+jest.mock('expo-linking', () => ({
+  openURL: jest.fn(async () => true),
+  canOpenURL: jest.fn(async () => false),
+}));
 
 it('dials a number without its formatting', async () => {
   await links.callPhoneNumber('+62 (361) 555-0100');
@@ -29,4 +32,12 @@ it('returns false when no app handles the link', async () => {
   jest.mocked(openURL).mockRejectedValueOnce(new Error('No activity found'));
 
   expect(await links.callPhoneNumber('112')).toBe(false);
+});
+
+it('reports no failure when the user cancels the call prompt on iOS', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  jest.mocked(openURL).mockRejectedValueOnce(new Error('Unable to open URL: tel:112'));
+  jest.mocked(canOpenURL).mockResolvedValueOnce(true);
+
+  expect(await links.callPhoneNumber('112')).toBe(true);
 });
