@@ -6,11 +6,18 @@ import { TIME_ZONE } from '@/utils/dates';
 
 import type { DateTimePickerProps } from './types';
 
+/** The library throws when `minimumDate` is after `maximumDate`, as it is once a stay has ended. */
+function getRange({ minimumDate, maximumDate }: DateTimePickerProps) {
+  const isInverted = minimumDate && maximumDate && minimumDate > maximumDate;
+  return { minimumDate, maximumDate: isInverted ? minimumDate : maximumDate };
+}
+
 export function InlinePicker(props: DateTimePickerProps): ReactElement {
   const { colorScheme, onChange, onClose, ...pickerProps } = props;
   return (
     <NativePicker
       {...pickerProps}
+      {...getRange(props)}
       display={props.mode === 'date' ? 'inline' : 'spinner'}
       timeZoneName={TIME_ZONE}
       themeVariant={colorScheme}
@@ -23,14 +30,13 @@ export function InlinePicker(props: DateTimePickerProps): ReactElement {
 function showDialog(
   mode: 'date' | 'time',
   value: Date,
-  { minimumDate, maximumDate }: DateTimePickerProps,
+  props: DateTimePickerProps,
 ): Promise<Date | null> {
   return new Promise((resolve, reject) => {
     DateTimePickerAndroid.open({
       mode,
       value,
-      minimumDate,
-      maximumDate,
+      ...getRange(props),
       is24Hour: true,
       timeZoneName: TIME_ZONE,
       onValueChange: (_event, selectedValue) => resolve(selectedValue),

@@ -1,5 +1,12 @@
-import { Camera, Map, Marker, type CameraRef } from '@maplibre/maplibre-react-native';
+import {
+  Camera,
+  Map,
+  Marker,
+  type CameraRef,
+  type PressEvent,
+} from '@maplibre/maplibre-react-native';
 import { useEffect, useMemo, useRef, useState } from 'react';
+import type { NativeSyntheticEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { CAMERA_ANIMATION_MS, MAP_BOUNDS, MAX_ZOOM, MIN_ZOOM, toLngLat } from '../map/projection';
@@ -33,6 +40,11 @@ function FollowingCamera({ camera }: { camera: MapCamera }) {
 export function MapView({ mapStyle, camera, markers, onCameraChange, onPress }: MapViewProps) {
   // Given an object, the map would serialise the coastline on every render.
   const styleJson = useMemo(() => JSON.stringify(mapStyle), [mapStyle]);
+
+  function handlePress({ nativeEvent: { lngLat } }: NativeSyntheticEvent<PressEvent>): void {
+    onPress({ lat: lngLat[1], lng: lngLat[0] });
+  }
+
   return (
     <Map
       mapStyle={styleJson}
@@ -43,21 +55,24 @@ export function MapView({ mapStyle, camera, markers, onCameraChange, onPress }: 
       compass={false}
       touchRotate={false}
       touchPitch={false}
-      onPress={({ nativeEvent: { lngLat } }) => onPress({ lat: lngLat[1], lng: lngLat[0] })}
+      onPress={handlePress}
       onRegionDidChange={({ nativeEvent: { center, zoom } }) =>
         onCameraChange({ center: { lat: center[1], lng: center[0] }, zoom })
       }
     >
       <FollowingCamera camera={camera} />
-      {markers.map(({ id, location, offset, content, onPress: onMarkerPress }) => (
+      {markers.map(({ id, location, offset, content, onPress: onMarkerPress }, index) => (
         <Marker
           key={id}
           id={id}
           lngLat={toLngLat(location)}
           offset={offset && [offset.x, offset.y]}
+          // Without it, iOS stacks markers by latitude and Android by the time of mounting.
+          style={{ zIndex: index }}
           onPress={(event) => {
             event.stopPropagation();
-            onMarkerPress?.();
+            if (onMarkerPress) onMarkerPress();
+            else handlePress(event);
           }}
         >
           {content}

@@ -29,6 +29,7 @@ export interface MapViewProps {
   mapStyle: MapStyle;
   /** The map moves here whenever this object is replaced. Gestures move it freely in between. */
   camera: MapCamera;
+  /** A later marker is drawn above an earlier one. */
   markers: MapMarker[];
   /** Called when a gesture or an animation has ended. */
   onCameraChange: (camera: MapCamera) => void;

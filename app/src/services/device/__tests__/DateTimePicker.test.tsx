@@ -70,3 +70,19 @@ describe('DialogPicker', () => {
     expect(props.onClose).toHaveBeenCalled();
   });
 });
+
+describe('a minimumDate after the maximumDate', () => {
+  const range = { minimumDate: selectedValue, maximumDate: props.value };
+
+  it('becomes a valid range inline', () => {
+    render(<InlinePicker {...props} {...range} />);
+
+    expect(screen.root).toHaveProp('maximumDate', range.minimumDate);
+  });
+
+  it('becomes a valid range in a dialog', () => {
+    render(<DialogPicker {...props} {...range} />);
+
+    expect(getOpenDialog().maximumDate).toEqual(range.minimumDate);
+  });
+});

@@ -76,3 +76,25 @@ it("passes a tap on a marker to the marker's handler", () => {
 
   expect(onPress).toHaveBeenCalledTimes(1);
 });
+
+it('passes a tap on a label to the map', () => {
+  const { onPress } = renderMap({
+    markers: [{ id: 'label', location: UBUD, content: <Text>Ubud</Text> }],
+  });
+
+  fireEvent.press(screen.getByText('Ubud'), {
+    stopPropagation: jest.fn(),
+    nativeEvent: { lngLat: [115.2625, -8.5069] },
+  });
+
+  expect(onPress).toHaveBeenCalledWith(UBUD);
+});
+
+it('draws a later marker above an earlier one', () => {
+  renderMap({
+    markers: ['label', 'pin'].map((id) => ({ id, location: UBUD, content: <Text>{id}</Text> })),
+  });
+
+  expect(screen.root.findByProps({ id: 'label' })).toHaveStyle({ zIndex: 0 });
+  expect(screen.root.findByProps({ id: 'pin' })).toHaveStyle({ zIndex: 1 });
+});
