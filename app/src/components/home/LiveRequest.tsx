@@ -14,7 +14,7 @@ import { IconLabel } from '@/components/ui/IconLabel';
 import { ProgressSegments } from '@/components/ui/ProgressSegments';
 import { Text } from '@/components/ui/Text';
 import { useStayRequests } from '@/hooks/requests/useServiceRequest';
-import { useUnsentOrders } from '@/hooks/requests/useUnsentOrders';
+import { useOrphanedOrders, useUnsentOrders } from '@/hooks/requests/useUnsentOrders';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useNow } from '@/hooks/useNow';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -107,7 +107,7 @@ export function LiveRequest({ stayId }: { stayId: string }) {
   const navigation = useAppNavigation();
   const now = useNow();
   const { data: requests = [] } = useStayRequests(stayId);
-  const unsentOrders = useUnsentOrders(stayId, requests);
+  const unsentOrders = [...useOrphanedOrders(), ...useUnsentOrders(stayId, requests)];
   const openRequests = requests.filter(isOpenRequest);
   const otherCount = unsentOrders.length + openRequests.length - 1;
 

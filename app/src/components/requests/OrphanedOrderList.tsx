@@ -5,7 +5,7 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useOrphanedOrders } from '@/hooks/requests/useUnsentOrders';
 
-import { UnsentOrderListCard } from './RequestListCard';
+import { OrphanedOrderCards } from './OrphanedOrderCards';
 
 /** The request list of a guest who has no stay. */
 export function OrphanedOrderList() {
@@ -15,9 +15,7 @@ export function OrphanedOrderList() {
   return (
     <ScrollBody>
       <SectionHeader title={t('unsent.section')} />
-      {orders.map((order) => (
-        <UnsentOrderListCard key={order.clientId} order={order} />
-      ))}
+      <OrphanedOrderCards />
     </ScrollBody>
   );
 }

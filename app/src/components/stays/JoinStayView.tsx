@@ -1,4 +1,5 @@
 import { EmergencyButton } from '@/components/emergency/EmergencyButton';
+import { OrphanedOrderCards } from '@/components/requests/OrphanedOrderCards';
 import { BackButton } from '@/components/ui/BackButton';
 import { HeroScreen } from '@/components/ui/HeroScreen';
 import { useJoinFlow } from '@/hooks/stays/useJoinFlow';
@@ -26,6 +27,7 @@ export function JoinStayView({ linkedCode, isHomeTab = false }: JoinStayViewProp
       leading={!isHomeTab && <BackButton />}
       trailing={<EmergencyButton />}
     >
+      {isHomeTab && <OrphanedOrderCards />}
       {preview ? <StayConfirmation preview={preview} flow={flow} /> : <StayCodeEntry flow={flow} />}
     </HeroScreen>
   );

@@ -32,6 +32,15 @@ describe('an unsent order of a stay that the guest was removed from', () => {
     expect(await findButton(/1 × Fresh towels/)).toBeOnTheScreen();
   });
 
+  it.each([
+    ['with another stay', [buildGuestStay({ id: 'stay-2' })]],
+    ['without a stay', []],
+  ])('is shown on Home %s', async (_description, remainingStays) => {
+    const user = await orderAndLoseStay(remainingStays);
+    await user.press(screen.getByRole('tab', { name: 'Home' }));
+    expect(await findButton(/1 × Fresh towels/)).toHaveTextContent(/Not sent/);
+  });
+
   it('opens with its reason when no stay is left', async () => {
     const user = await orderAndLoseStay([]);
     await user.press(await findButton(/1 × Fresh towels/));
