@@ -26,6 +26,7 @@ export const fakePhotos: PhotosAdapter = {
     dataUrls.setItem(fileName, await readDataUrl(await fetchBlob(uri)));
     return fileName;
   },
+  listPersistedPhotos: dataUrls.getAllKeys,
   getPersistedPhotoUri: (fileName) => dataUrls.getItem(fileName) ?? 'data:,',
   deletePersistedPhoto: dataUrls.removeItem,
   createUploadPart: async (uri) =>

@@ -5,6 +5,7 @@ import type {
   KeyValueStorage,
   NotificationData,
   PermissionAdapter,
+  PhotosAdapter,
   SecureStorage,
 } from '@/services/device/types';
 
@@ -29,6 +30,23 @@ function createFakeSecureStorage(): SecureStorage {
     getItem: async (key) => storage.getItem(key),
     setItem: async (key, value) => storage.setItem(key, value),
     removeItem: async (key) => storage.removeItem(key),
+  };
+}
+
+function createFakePhotos(): PhotosAdapter {
+  const fileNames = new Set<string>();
+  let persistedCount = 0;
+  return {
+    pickPhoto: jest.fn(async () => ({ status: 'picked' as const, photo: FAKE_PHOTO })),
+    persistPhoto: jest.fn(async () => {
+      const fileName = `photo-${++persistedCount}.jpg`;
+      fileNames.add(fileName);
+      return fileName;
+    }),
+    listPersistedPhotos: () => [...fileNames],
+    getPersistedPhotoUri: (fileName) => `file:///documents/${fileName}`,
+    deletePersistedPhoto: jest.fn((fileName) => void fileNames.delete(fileName)),
+    createUploadPart: jest.fn(async () => new Blob(['jpeg'], { type: 'image/jpeg' })),
   };
 }
 
@@ -64,13 +82,7 @@ export function createFakeDevice(overrides: Partial<DeviceAdapters> = {}): FakeD
       consumeColdStartTap: jest.fn(() => null),
       clearNotifications: jest.fn(async () => {}),
     },
-    photos: {
-      pickPhoto: jest.fn(async () => ({ status: 'picked' as const, photo: FAKE_PHOTO })),
-      persistPhoto: jest.fn(async () => 'photo.jpg'),
-      getPersistedPhotoUri: (fileName) => `file:///documents/${fileName}`,
-      deletePersistedPhoto: jest.fn(),
-      createUploadPart: jest.fn(async () => new Blob(['jpeg'], { type: 'image/jpeg' })),
-    },
+    photos: createFakePhotos(),
     videos: {
       pickVideo: jest.fn(async () => ({ uri: 'file:///cache/video.mp4', sizeBytes: 1024 })),
       uploadVideo: jest.fn(async () => ({ status: 201, body: '{"id":"video-1"}' })),

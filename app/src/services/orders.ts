@@ -7,8 +7,8 @@ import { transitionRequest } from './queries/service-requests';
 import { getRuntime } from './runtime';
 
 /** Puts the order in the outbox and returns its client id. */
-export async function sendOrder(order: Order, photoUri?: string | null): Promise<string> {
-  const clientId = await enqueueCommand(createRequestCommand, order, { photoUri });
+export function sendOrder(order: Order, photoFileName?: string | null): string {
+  const clientId = enqueueCommand(createRequestCommand, order, { photoFileName });
   getRuntime().device.haptics.triggerHaptic('success');
   return clientId;
 }
@@ -19,5 +19,5 @@ export async function withdrawOrder(stayId: string, clientId: string): Promise<v
   const requestId = await removeEntry(clientId);
   if (requestId !== null) await transitionRequest(requestId, { status: 'cancelled' });
   else if (!wasRefused)
-    await enqueueCommand(withdrawRequestCommand, { stayId, requestClientId: clientId });
+    enqueueCommand(withdrawRequestCommand, { stayId, requestClientId: clientId });
 }

@@ -14,6 +14,7 @@ import { startCrashReports } from './crash-reports';
 import { recheckNetwork, watchNetwork } from './network';
 import * as outboxCommands from './outbox/commands';
 import { flushOutbox, startOutbox, stopOutbox } from './outbox/sender';
+import { startPhotoCleanup } from './photo-cleanup';
 import { setRuntime, type Runtime } from './runtime';
 import { eraseSessionData, restoreSession } from './session';
 import { addSocketHandlers, closeSocket, openSocket, reconnectSocket } from './socket/client';
@@ -91,6 +92,7 @@ export async function startServices(runtime: Runtime): Promise<() => void> {
 
   const stopFunctions = [
     stopCachePersistence,
+    startPhotoCleanup(),
     ...Object.values(socketHandlers).map(addSocketHandlers),
     watchNetwork(config.apiUrl),
     watchSession(),

@@ -1,6 +1,7 @@
 import type { ServiceCategory } from '@/services/queries/catalog';
 import type { RequestLine } from '@/services/queries/service-requests';
 
+import { useOutboxStore } from './outbox.store';
 import { createPersistedStore } from './persisted-store';
 
 export interface CartId {
@@ -13,17 +14,40 @@ export interface Cart {
   quantities: Record<string, number>;
   note: string;
   preferredAt: string | null;
+  photoFileName: string | null;
   /** The unsent outbox entry that this cart replaces when it is sent. */
   replacedClientId: string | null;
 }
 
-const EMPTY_CART: Cart = { quantities: {}, note: '', preferredAt: null, replacedClientId: null };
+interface CartState {
+  carts: Record<string, Cart>;
+}
 
-const useCartStore = createPersistedStore<{ carts: Record<string, Cart> }>({
+const EMPTY_CART: Cart = {
+  quantities: {},
+  note: '',
+  preferredAt: null,
+  photoFileName: null,
+  replacedClientId: null,
+};
+
+/** A cart of version 1 has no `photoFileName`: its photo is that of the entry that it replaces. */
+function migrateCarts(storedState: unknown): CartState {
+  const { carts } = storedState as { carts: Record<string, Omit<Cart, 'photoFileName'>> };
+  const { entries } = useOutboxStore.getState();
+  const cartEntries = Object.entries(carts).map(([cartKey, cart]) => {
+    const replacedEntry = entries.find(({ clientId }) => clientId === cart.replacedClientId);
+    return [cartKey, { ...cart, photoFileName: replacedEntry?.photoFileName ?? null }];
+  });
+  return { carts: Object.fromEntries(cartEntries) };
+}
+
+export const useCartStore = createPersistedStore<CartState>({
   name: 'cart',
   scope: 'user',
-  version: 1,
+  version: 2,
   initialState: { carts: {} },
+  migrate: migrateCarts,
 });
 
 function getCartKey({ stayId, category }: CartId): string {

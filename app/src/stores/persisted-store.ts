@@ -44,6 +44,7 @@ export function createPersistedStore<State extends object>({
   return store;
 }
 
+/** Device stores load first, so that a user store's `migrate` can read them. */
 export function loadStores(): void {
   [...loaders.device, ...loaders.user].forEach((loadStore) => loadStore());
 }

@@ -52,7 +52,7 @@ export function Composer({ thread, isUrgent }: { thread: ChatThread; isUrgent: b
   const notice = (
     <>
       {composer.photoUri ? (
-        <AttachedPhoto uri={composer.photoUri} onRemove={() => composer.setPhotoUri(null)} />
+        <AttachedPhoto uri={composer.photoUri} onRemove={composer.removePhoto} />
       ) : null}
       {composer.excessCharacterCount > 0 && (
         <Banner
@@ -98,12 +98,12 @@ export function Composer({ thread, isUrgent }: { thread: ChatThread; isUrgent: b
         variant={composer.canSend ? 'primary' : 'tonal'}
         label={t('common:actions.send')}
         disabled={!composer.canSend}
-        onPress={() => void composer.sendDraft()}
+        onPress={composer.sendDraft}
       />
       <PhotoSourceSheet
         isOpen={isPickingPhoto}
         onClose={() => setIsPickingPhoto(false)}
-        onPick={({ uri }) => composer.setPhotoUri(uri)}
+        onPick={({ uri }) => composer.attachPhoto(uri)}
       />
     </ActionBar>
   );

@@ -20,7 +20,7 @@ import { WaitingBadge } from './WaitingBadge';
 function usePreview(thread: ChatThread): { text: string; color: ColorToken } {
   const { t } = useTranslation(['chat', 'common']);
   const userId = useUserId();
-  const draft = useChatDraftsStore(({ drafts }) => drafts[thread.id]?.body);
+  const draft = useChatDraftsStore(({ drafts }) => drafts[thread.id]);
   const unsentMessages = useUnsentMessages(thread.id);
   const { lastMessage, unreadCount } = thread;
 
@@ -28,7 +28,9 @@ function usePreview(thread: ChatThread): { text: string; color: ColorToken } {
     return { text: t('common:notSent'), color: '$danger' };
   }
   if (unsentMessages.length > 0) return { text: t('common:sending'), color: '$textSecondary' };
-  if (draft && unreadCount === 0) return { text: t('draft', { text: draft }), color: '$accent' };
+  if (draft && unreadCount === 0) {
+    return { text: t('draft', { text: draft.body || t('photo') }), color: '$accent' };
+  }
   if (!lastMessage) return { text: t(`invitations.${thread.kind}`), color: '$textSecondary' };
   const text = formatMessagePreview(lastMessage);
   return {

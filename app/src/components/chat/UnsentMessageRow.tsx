@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconLabel } from '@/components/ui/IconLabel';
+import { showToast } from '@/components/ui/Toast';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { UnsentMessage } from '@/services/outbox/commands/send-message';
 import { getEntryPhotoUri } from '@/services/outbox/entries';
 import { removeEntry, retryEntry } from '@/services/outbox/outbox';
-import { appendToDraft } from '@/stores/chat-drafts.store';
+import { appendToDraft, getDraft, updateDraft } from '@/stores/chat-drafts.store';
 import { getMessageText } from '@/utils/chat-messages';
 import { formatTime } from '@/utils/dates';
 
@@ -16,12 +17,18 @@ import { Bubble } from './Bubble';
 
 export function UnsentMessageRow({ entry }: { entry: UnsentMessage }) {
   const { t } = useTranslation(['chat', 'common']);
-  const { clientId, payload, refusal } = entry;
+  const { clientId, payload, photoFileName, refusal } = entry;
   const refusalText = refusal && `${t('common:notSent')}. ${refusal.message}`;
   useAnnouncement(refusalText);
 
   function moveToComposer() {
-    appendToDraft(payload.threadId, { body: payload.body, translations: payload.translations });
+    const { threadId, body, translations } = payload;
+    if (photoFileName && getDraft(threadId).photoFileName) {
+      showToast({ type: 'info', message: t('composer.onePhotoOnly') });
+      return;
+    }
+    if (photoFileName) updateDraft(threadId, { photoFileName });
+    appendToDraft(threadId, { body, translations });
     void removeEntry(clientId);
   }
 
@@ -52,7 +59,7 @@ export function UnsentMessageRow({ entry }: { entry: UnsentMessage }) {
       </XStack>
       {refusal && (
         <XStack paddingVertical="$xs" gap="$sm" justifyContent="flex-end">
-          {payload.body !== '' && (
+          {(payload.body !== '' || photoFileName !== null) && (
             <Button
               size="small"
               variant="surface"

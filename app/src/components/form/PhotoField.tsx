@@ -6,21 +6,35 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { PhotoPreview } from '@/components/ui/PhotoPreview';
 import { PhotoSourceSheet } from '@/components/ui/PhotoSourceSheet';
+import { useDevice } from '@/hooks/useDevice';
+import type { LocalPhoto } from '@/services/device/types';
 
 import { Field } from './Field';
 import type { FieldProps } from './types';
+
+interface PhotoFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
+  /** Makes the value the file name of a persisted photo, for a draft that survives a restart. */
+  isPersisted?: boolean;
+}
 
 /** The value is null, the local URI of a picked photo, or the API path of a stored one. */
 export function PhotoField<Values extends FieldValues, Output>({
   control,
   name,
+  isPersisted = false,
   ...layoutProps
-}: FieldProps<Values, Output>) {
+}: PhotoFieldProps<Values, Output>) {
   const { t } = useTranslation('ui');
+  const { photos } = useDevice();
   const { field, fieldState } = useController({ control, name });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const url: string | null = field.value;
+  const value: string | null = field.value;
+  const url = isPersisted && value ? photos.getPersistedPhotoUri(value) : value;
   const openSheet = () => setIsSheetOpen(true);
+
+  async function setPhoto({ uri }: LocalPhoto) {
+    field.onChange(isPersisted ? await photos.persistPhoto(uri) : uri);
+  }
 
   return (
     <Field {...layoutProps} errorMessage={fieldState.error?.message}>
@@ -43,7 +57,7 @@ export function PhotoField<Values extends FieldValues, Output>({
       <PhotoSourceSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
-        onPick={(photo) => field.onChange(photo.uri)}
+        onPick={setPhoto}
       />
     </Field>
   );

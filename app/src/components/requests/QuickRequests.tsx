@@ -46,7 +46,7 @@ export function QuickRequests({ stay, heading }: QuickRequestsProps) {
     return order ? { clientId: order.clientId } : request && { requestId: request.id };
   }
 
-  async function requestItem(item: CatalogItem) {
+  function requestItem(item: CatalogItem) {
     const { category } = item;
     // Outside the service hours the guest has to choose a time.
     if (!isWithinHours(findServiceHours(catalog, category), getServerTime())) {
@@ -56,7 +56,7 @@ export function QuickRequests({ stay, heading }: QuickRequestsProps) {
     }
 
     const items = [buildRequestLine(item, 1)];
-    const clientId = await sendOrder({
+    const clientId = sendOrder({
       stayId: stay.id,
       category,
       items,
@@ -90,9 +90,7 @@ export function QuickRequests({ stay, heading }: QuickRequestsProps) {
               icon={openRequest ? 'schedule' : (item.icon ?? CATEGORY_ICONS[item.category])}
               isSelected={openRequest !== undefined}
               onPress={() =>
-                openRequest
-                  ? navigation.navigate('RequestDetail', openRequest)
-                  : void requestItem(item)
+                openRequest ? navigation.navigate('RequestDetail', openRequest) : requestItem(item)
               }
             />
           );

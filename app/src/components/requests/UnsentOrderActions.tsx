@@ -13,7 +13,7 @@ import { copyOrderToCart, updateCart } from '@/stores/cart.store';
 export function UnsentOrderActions({ order }: { order: UnsentOrder }) {
   const { t } = useTranslation(['requests', 'common']);
   const navigation = useAppNavigation();
-  const { clientId, status, payload } = order;
+  const { clientId, status, payload, photoFileName } = order;
   const { stayId, category, preferredAt } = payload;
   const stay = useCurrentStay();
   const isEditable = useIsStayActive(stay) && stay?.id === stayId && status === 'refused';
@@ -23,6 +23,7 @@ export function UnsentOrderActions({ order }: { order: UnsentOrder }) {
   function editOrder() {
     copyOrderToCart({ stayId, category }, payload);
     updateCart({ stayId, category }, { preferredAt, replacedClientId: clientId });
+    if (photoFileName) updateCart({ stayId, category }, { photoFileName });
     navigation.replace('ReviewOrder', { category });
   }
 

@@ -11,7 +11,8 @@ import { showToast } from './Toast';
 interface PhotoSourceSheetProps {
   isOpen: boolean;
   onClose: () => void;
-  onPick: (photo: LocalPhoto) => void;
+  /** If it rejects, the sheet stays open and reports the failure. */
+  onPick: (photo: LocalPhoto) => void | Promise<void>;
 }
 
 export function PhotoSourceSheet({ isOpen, onClose, onPick }: PhotoSourceSheetProps) {
@@ -23,7 +24,7 @@ export function PhotoSourceSheet({ isOpen, onClose, onPick }: PhotoSourceSheetPr
     try {
       const result = await photos.pickPhoto(source);
       if (result.status === 'picked') {
-        onPick(result.photo);
+        await onPick(result.photo);
         onClose();
       } else if (result.status === 'denied') {
         const action = {

@@ -16,7 +16,6 @@ import { useUnsentOrder } from '@/hooks/requests/useUnsentOrders';
 import { useIsStayActive } from '@/hooks/stays/useGuestStays';
 import { useNow } from '@/hooks/useNow';
 import { sendOrder } from '@/services/orders';
-import { getEntryPhotoUri } from '@/services/outbox/entries';
 import { removeEntry } from '@/services/outbox/outbox';
 import type { Catalog, ServiceCategory } from '@/services/queries/catalog';
 import type { GuestStay } from '@/services/queries/stays';
@@ -54,11 +53,11 @@ export function OrderForm({ stay, catalog, category, onQueued }: OrderFormProps)
       timing: cart.preferredAt === null && isWithinHours(hours, now) ? 'now' : 'later',
       preferredAt: cart.preferredAt,
       note: cart.note,
-      photoUri: replacedOrder ? getEntryPhotoUri(replacedOrder) : null,
+      photoFileName: cart.photoFileName,
     },
   });
   const { control, subscribe } = form;
-  const [timing, photoUri] = useWatch({ control, name: ['timing', 'photoUri'] });
+  const timing = useWatch({ control, name: 'timing' });
 
   useEffect(
     () =>
@@ -66,11 +65,10 @@ export function OrderForm({ stay, catalog, category, onQueued }: OrderFormProps)
         formState: { values: true },
         callback({ name, values }) {
           // The reset that follows a submit has no field name, and must not refill the cart.
-          if (name)
-            updateCart(
-              { stayId, category },
-              { note: values.note, preferredAt: getPreferredAt(values) },
-            );
+          if (!name) return;
+          const { note, photoFileName } = values;
+          const preferredAt = getPreferredAt(values);
+          updateCart({ stayId, category }, { note, photoFileName, preferredAt });
         },
       }),
     [subscribe, stayId, category],
@@ -84,7 +82,7 @@ export function OrderForm({ stay, catalog, category, onQueued }: OrderFormProps)
       note: values.note,
       preferredAt: getPreferredAt(values),
     };
-    const clientId = await sendOrder(order, values.photoUri);
+    const clientId = sendOrder(order, values.photoFileName);
     if (replacedOrder) await removeEntry(replacedOrder.clientId);
     onQueued(clientId);
     clearCart({ stayId, category });
@@ -103,7 +101,7 @@ export function OrderForm({ stay, catalog, category, onQueued }: OrderFormProps)
       }
       submitLabel={t('review.submit')}
       isSubmitDisabled={!isStayActive || (!hasItems && !areItemsOptional)}
-      isDraftSaved={photoUri === null}
+      isDraftSaved
       offlineMessage={t('review.offline')}
     >
       <StayStatusNotice stay={stay} />
@@ -118,7 +116,13 @@ export function OrderForm({ stay, catalog, category, onQueued }: OrderFormProps)
         characterLimit={MAX_NOTE_LENGTH}
       />
       {areItemsOptional && (
-        <PhotoField control={control} name="photoUri" label={t('review.photo')} isOptional />
+        <PhotoField
+          control={control}
+          name="photoFileName"
+          isPersisted
+          label={t('review.photo')}
+          isOptional
+        />
       )}
       <ChoiceField
         control={control}

@@ -17,7 +17,7 @@ const orderFieldsSchema = z.object({
   timing: z.enum(['now', 'later']),
   preferredAt: z.string().nullable(),
   note: z.string().trim().max(MAX_NOTE_LENGTH),
-  photoUri: z.string().nullable(),
+  photoFileName: z.string().nullable(),
 });
 
 export type OrderValues = z.infer<typeof orderFieldsSchema>;
@@ -54,7 +54,7 @@ export function createOrderSchema(constraints: OrderConstraints) {
         message: timeError,
       });
     }
-    if (!constraints.hasItems && values.note === '' && values.photoUri === null) {
+    if (!constraints.hasItems && values.note === '' && values.photoFileName === null) {
       context.addIssue({
         code: 'custom',
         path: ['note'],

@@ -33,7 +33,7 @@ export function useLocationSharing(propertyPosition: Coordinates | undefined) {
     const source = position ? 'phone' : 'property';
     const location = { lat: coordinates.lat, lng: coordinates.lng, source } as const;
     const payload = { threadId, body: '', translations: null, location };
-    const clientId = await enqueueCommand(sendMessageCommand, payload, { isUrgent: true });
+    const clientId = enqueueCommand(sendMessageCommand, payload, { isUrgent: true });
     setSentLocation({ clientId, source });
   }
 

@@ -77,6 +77,7 @@ export const chat = defineNamespace({
       },
       photoAttached: 'Add a caption, or send the photo as it is.',
       removePhoto: 'Remove photo',
+      onePhotoOnly: 'Send or remove the attached photo first.',
       tooLong: 'A message can have {{limit}} characters. Shorten this one by {{excess}}.',
     },
     urgentNotice: {
@@ -202,6 +203,7 @@ export const chat = defineNamespace({
       },
       photoAttached: 'Tambahkan keterangan, atau langsung kirim fotonya.',
       removePhoto: 'Hapus foto',
+      onePhotoOnly: 'Kirim atau hapus dulu foto yang terlampir.',
       tooLong: 'Pesan maksimal {{limit}} karakter. Kurangi {{excess}} karakter.',
     },
     urgentNotice: {

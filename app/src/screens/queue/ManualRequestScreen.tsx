@@ -35,7 +35,7 @@ export function ManualRequestScreen({ navigation, route }: ScreenProps<'ManualRe
   async function submitOrder(values: ManualRequestOutput) {
     const order = { ...values, propertyId };
     if (unsentEntry) retryEntry(unsentEntry.clientId, order);
-    else await enqueueCommand(createManualRequestCommand, order);
+    else enqueueCommand(createManualRequestCommand, order);
     haptics.triggerHaptic('success');
     showToast({ message: t('logged', { room: order.recipient.room }) });
     // The queue shows the request, or the reason if the server refuses it.

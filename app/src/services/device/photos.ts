@@ -4,6 +4,8 @@ import { File, Paths } from 'expo-file-system';
 import { pickPhoto } from './photo-picker';
 import type { PhotosAdapter } from './types';
 
+const FILE_NAME_PREFIX = 'photo-';
+
 function getPersistedFile(fileName: string): File {
   return new File(Paths.document, fileName);
 }
@@ -11,10 +13,15 @@ function getPersistedFile(fileName: string): File {
 export const photos: PhotosAdapter = {
   pickPhoto,
   async persistPhoto(uri) {
-    const fileName = `photo-${randomUUID()}.jpg`;
+    const fileName = `${FILE_NAME_PREFIX}${randomUUID()}.jpg`;
     await new File(uri).copy(getPersistedFile(fileName));
     return fileName;
   },
+  listPersistedPhotos: () =>
+    Paths.document
+      .list()
+      .map(({ name }) => name)
+      .filter((name) => name.startsWith(FILE_NAME_PREFIX)),
   getPersistedPhotoUri: (fileName) => getPersistedFile(fileName).uri,
   deletePersistedPhoto(fileName) {
     const file = getPersistedFile(fileName);

@@ -65,6 +65,7 @@ export interface PhotosAdapter {
    * URI: iOS moves that directory when the app is updated.
    */
   persistPhoto(uri: string): Promise<string>;
+  listPersistedPhotos(): string[];
   getPersistedPhotoUri(fileName: string): string;
   deletePersistedPhoto(fileName: string): void;
   /** Returns the value for `formData.append('file', part)`. */

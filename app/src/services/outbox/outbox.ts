@@ -4,22 +4,22 @@ import { addEntry, findEntry, updateEntry } from '@/stores/outbox.store';
 import { getUserId } from '@/stores/session.store';
 
 import { getServerTime } from '../clock';
-import { getRuntime } from '../runtime';
 import { deleteEntries, getDeliveredId } from './entries';
 import { flushOutbox, sendPendingEntries, waitForAttempt } from './sender';
 import type { OutboxCommand } from './types';
 
 interface EnqueueOptions {
-  photoUri?: string | null;
+  /** A result of `photos.persistPhoto`. */
+  photoFileName?: string | null;
   isUrgent?: boolean;
 }
 
 /** Stores the command durably, starts sending it, and returns its client id. */
-export async function enqueueCommand<Payload>(
+export function enqueueCommand<Payload>(
   command: OutboxCommand<Payload>,
   payload: NoInfer<Payload>,
-  { photoUri, isUrgent = false }: EnqueueOptions = {},
-): Promise<string> {
+  { photoFileName = null, isUrgent = false }: EnqueueOptions = {},
+): string {
   const userId = getUserId();
   if (userId === null) throw new Error(`enqueueCommand(${command.kind}) needs a signed-in user.`);
 
@@ -32,7 +32,7 @@ export async function enqueueCommand<Payload>(
     createdAt: new Date(getServerTime()).toISOString(),
     queuedAtMs: Date.now(),
     isUrgent,
-    photoFileName: photoUri ? await getRuntime().device.photos.persistPhoto(photoUri) : null,
+    photoFileName,
     photoId: null,
     status: 'pending',
     failureCount: 0,

@@ -9,7 +9,7 @@ const schema = createOrderSchema({
 });
 
 function getErrorMessage(timing: string, preferredAt: string | null) {
-  return schema.safeParse({ timing, preferredAt, note: '', photoUri: null }).error?.issues[0]
+  return schema.safeParse({ timing, preferredAt, note: '', photoFileName: null }).error?.issues[0]
     ?.message;
 }
 

@@ -132,7 +132,7 @@ describe('leaving', () => {
   it('warns about an unsent entry before sign-out', async () => {
     const app = await renderTab('Account');
     await app.server.setNetwork('offline');
-    await act(() => enqueueCommand({ kind: 'note', send: jest.fn() }, 'Towels'));
+    await act(async () => enqueueCommand({ kind: 'note', send: jest.fn() }, 'Towels'));
 
     await pressButton(app, 'Sign out');
 

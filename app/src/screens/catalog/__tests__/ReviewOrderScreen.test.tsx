@@ -3,7 +3,7 @@ import { PROPERTY_ID } from '@dev/testing/fixtures/accounts';
 import { buildCatalogItem, seedCatalog } from '@dev/testing/fixtures/catalog';
 import { seedStayRequests } from '@dev/testing/fixtures/service-requests';
 import { renderScreen, type RenderedApp } from '@dev/testing/render-app';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 const CREATE_PATH = '/api/v1/service-requests';
 
@@ -85,6 +85,18 @@ describe('review', () => {
     await sendOrder(app);
     expect(getSentBodies(app)).toMatchObject([{ items: [], photoId: 'photo-1' }]);
   });
+
+  it('keeps the photo of a fault across a restart', async () => {
+    const firstRun = await renderScreen('ReviewOrder', { category: 'maintenance' });
+    await pressButton(firstRun, 'Add a photo');
+    await pressButton(firstRun, /Take a photo/);
+    await act(async () => screen.unmount());
+
+    const { server, device } = firstRun;
+    const app = await renderScreen('ReviewOrder', { category: 'maintenance' }, { server, device });
+    await sendOrder(app);
+    expect(getSentBodies(app)).toMatchObject([{ photoId: 'photo-1' }]);
+  });
 });
 
 describe('unsent order', () => {
@@ -122,6 +134,17 @@ describe('unsent order', () => {
     await screen.findByText('Request removed');
     await app.server.setNetwork('online');
     expect(getSentBodies(app)).toEqual([]);
+  });
+
+  it('keeps its photo when it is changed after a refusal', async () => {
+    const app = await renderScreen('ReviewOrder', { category: 'maintenance' });
+    app.server.refuse('post', CREATE_PATH, { status: 409, code: 'sold_out', message: 'Sold out.' });
+    await pressButton(app, 'Add a photo');
+    await pressButton(app, /Take a photo/);
+    await sendOrder(app, 'Not sent');
+
+    await pressButton(app, 'Change order');
+    expect(await screen.findByRole('button', { name: 'Remove photo' })).toBeOnTheScreen();
   });
 
   it('shows the reason for a refusal, and is replaced by the changed order', async () => {

@@ -28,6 +28,21 @@ async function sendText({ user }: RenderedApp, text: string) {
   await user.press(screen.getByRole('button', { name: 'Send' }));
 }
 
+async function attachPhoto({ user }: RenderedApp) {
+  await user.press(screen.getByRole('button', { name: /add.*photo/i }));
+  await user.press(screen.getByRole('button', { name: /library/i }));
+  await screen.findByRole('button', { name: 'Remove photo' });
+}
+
+async function sendRefusedPhoto(app: RenderedApp) {
+  app.server.acknowledge('message:send', () => {
+    throw new Refusal({ status: 422, message: 'Try again.' });
+  });
+  await attachPhoto(app);
+  await sendText(app, 'Is this far?');
+  await screen.findByText('Not sent. Try again.');
+}
+
 it('sends the trimmed text through the socket and empties the composer', async () => {
   const app = await openThread();
 
@@ -134,9 +149,7 @@ it('does not deliver an unsent message that the user removed', async () => {
 
 it('uploads an attached photo and sends its id with the caption', async () => {
   const app = await openThread();
-  await app.user.press(screen.getByRole('button', { name: /add.*photo/i }));
-  await app.user.press(screen.getByRole('button', { name: /library/i }));
-  await screen.findByRole('button', { name: 'Remove photo' });
+  await attachPhoto(app);
 
   await sendText(app, 'Is this far?');
 
@@ -156,6 +169,40 @@ it('keeps a draft across a restart', async () => {
   await user.press(await screen.findByText('Draft: Could we'));
 
   expect(await screen.findByLabelText('Message the villa')).toHaveDisplayValue('Could we');
+});
+
+it('keeps an attached photo across a restart', async () => {
+  const app = await openThread();
+  await attachPhoto(app);
+
+  const { user } = await restartApp(app);
+  await user.press(await screen.findByRole('tab', { name: 'Chat' }));
+  await user.press(await screen.findByText('Draft: Photo'));
+  await user.press(await screen.findByRole('button', { name: 'Send' }));
+
+  await screen.findByText('Sent');
+  expect(listSentMessages(app.server)).toMatchObject([{ photoId: 'photo-1' }]);
+});
+
+it('returns the photo of a refused message for editing', async () => {
+  const app = await openThread();
+  await sendRefusedPhoto(app);
+
+  await app.user.press(screen.getByRole('button', { name: 'Edit' }));
+
+  expect(screen.getByRole('button', { name: 'Remove photo' })).toBeOnTheScreen();
+  expect(app.device.photos.listPersistedPhotos()).toEqual(['photo-1.jpg']);
+});
+
+it('keeps both photos when Edit meets a composer that has one', async () => {
+  const app = await openThread();
+  await sendRefusedPhoto(app);
+  await attachPhoto(app);
+
+  await app.user.press(screen.getByRole('button', { name: 'Edit' }));
+
+  expect(screen.getByText('Send or remove the attached photo first.')).toBeOnTheScreen();
+  expect(app.device.photos.listPersistedPhotos()).toEqual(['photo-1.jpg', 'photo-2.jpg']);
 });
 
 it('sends one typing signal for a burst of keystrokes', async () => {

@@ -34,3 +34,13 @@ it('refuses to upload a deleted photo', async () => {
 it('ignores the deletion of a missing photo', () => {
   expect(() => photos.deletePersistedPhoto('missing.jpg')).not.toThrow();
 });
+
+it('lists the persisted photos and no other document', async () => {
+  new File(Paths.document, 'notes.txt').create();
+  const fileName = await photos.persistPhoto(createCachedPhoto().uri);
+
+  const fileNames = photos.listPersistedPhotos();
+
+  expect(fileNames).toContain(fileName);
+  expect(fileNames).not.toContain('notes.txt');
+});
