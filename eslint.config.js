@@ -12,6 +12,7 @@ const LAYERS = [
   ['stores', 'services'],
   ['utils', 'constants', 'theme', 'i18n'],
 ];
+const VIEW_DIRECTORIES = ['screens', 'components', 'forms'];
 
 const DEV_IMPORTS = {
   group: ['@dev/*', '**/dev/*'],
@@ -33,7 +34,18 @@ const INDEX_IMPORTS = [
   { name: 'tamagui', message: 'Import from @tamagui/stacks or @tamagui/core.' },
 ];
 
-function restrictImports(files, patterns) {
+const NETWORK_MESSAGE = 'Call the API through a hook in hooks/.';
+const NETWORK_IMPORTS = [
+  { name: '@/services/api/client', message: NETWORK_MESSAGE },
+  { name: '@/services/socket/client', message: NETWORK_MESSAGE },
+  {
+    name: '@tanstack/react-query',
+    importNames: ['useInfiniteQuery', 'useMutation', 'useQuery'],
+    message: NETWORK_MESSAGE,
+  },
+];
+
+function restrictImports(files, patterns = [], paths = []) {
   return {
     files,
     ignores: TEST_FILES,
@@ -41,7 +53,7 @@ function restrictImports(files, patterns) {
       'no-restricted-imports': [
         'error',
         {
-          paths: [ALERT_IMPORT, ...INDEX_IMPORTS],
+          paths: [ALERT_IMPORT, ...INDEX_IMPORTS, ...paths],
           patterns: [DEV_IMPORTS, PARENT_IMPORTS, ...patterns],
         },
       ],
@@ -49,17 +61,17 @@ function restrictImports(files, patterns) {
   };
 }
 
-const layerConfigs = LAYERS.slice(1).map((directories, index) => {
-  const higherDirectories = LAYERS.slice(0, index + 1).flat();
+const layerConfigs = LAYERS.map((directories, index) => {
+  const higherDirectories = LAYERS.slice(0, index).flat();
+  const upwardImports = higherDirectories.map((directory) => ({
+    group: [`@/${directory}/*`],
+    allowTypeImports: true,
+    message: `${directories.join(', ')} must not import ${directory}.`,
+  }));
   return restrictImports(
     directories.map((directory) => `app/src/${directory}/**`),
-    [
-      {
-        group: higherDirectories.map((directory) => `@/${directory}/*`),
-        allowTypeImports: true,
-        message: `${directories.join(', ')} must not import ${higherDirectories.join(', ')}.`,
-      },
-    ],
+    upwardImports,
+    directories.some((directory) => VIEW_DIRECTORIES.includes(directory)) ? NETWORK_IMPORTS : [],
   );
 });
 
@@ -102,13 +114,26 @@ module.exports = defineConfig([
     rules: { 'no-console': 'error', 'no-restricted-globals': ['error', '__DEV__'] },
   },
   {
+    files: ['app/**/*.{ts,tsx}'],
+    settings: { 'import/resolver': { typescript: { project: 'app/tsconfig.test.json' } } },
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+  },
+  {
     // tsc does not read the tests, so their imports are resolved here.
     files: TEST_FILES,
-    settings: { 'import/resolver': { typescript: { project: 'app/tsconfig.test.json' } } },
     rules: { 'import/no-unresolved': 'error' },
   },
-  restrictImports(['app/index.ts', 'app/src/**'], []),
+  restrictImports(['app/index.ts', 'app/src/**']),
   ...layerConfigs,
+  {
+    files: ['e2e/tests/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'waitForTimeout', message: 'Wait for a condition, not for a duration.' },
+      ],
+    },
+  },
   {
     // This code runs in Node, and Playwright's fixture callback `use` is not React's hook.
     files: ['e2e/**'],

@@ -13,3 +13,17 @@ export function getVisibleText(page: Page, text: string | RegExp): Locator {
 export function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).first().click();
 }
+
+/** Presses the last button whose whole name is `name`: that of a sheet, or of the screen on top. */
+export function pressLastButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+export function getHeading(page: Page, name: string): Locator {
+  return page.getByRole('heading', { name });
+}
+
+/** Fills the last visible field whose whole label is `label`. */
+export function fillField(page: Page, label: string, text: string): Promise<void> {
+  return page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text);
+}

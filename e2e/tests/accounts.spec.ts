@@ -4,18 +4,10 @@ import type { Page } from '@playwright/test';
 
 import { listSentMessages, unwrapData } from '../support/api';
 import { expect, navigateTo, setOffline, test } from '../support/fixtures';
+import { fillField, pressLastButton } from '../support/locators';
 import { createProperty } from '../support/properties';
 import { createGuest } from '../support/stays';
 import { createUser, TEST_PASSWORD } from '../support/users';
-
-function fillField(page: Page, label: string, text: string) {
-  return page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text);
-}
-
-/** A sheet, or the screen on top, comes last in the document. */
-function pressLastButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
 
 async function submitCredentials(page: Page, email: string, password = TEST_PASSWORD) {
   await fillField(page, 'E-mail', email);
@@ -99,7 +91,7 @@ test('the next user of a phone finds nothing of the previous one', async ({ open
   await navigateTo(page, 'Account');
 
   await pressLastButton(page, 'Sign out');
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await pressLastButton(page, 'Sign out');
   await submitCredentials(page, nextUser.email);
 
   await expectAccountOf(page, 'Noah Becker');

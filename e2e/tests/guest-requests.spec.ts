@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { unwrapData } from '../support/api';
 import { expect, navigateTo, setOffline, test } from '../support/fixtures';
-import { pressButton } from '../support/locators';
+import { getHeading, pressButton } from '../support/locators';
 import {
   createCompletedRequest,
   createGuestWithCatalog,
@@ -11,10 +11,6 @@ import {
 } from '../support/ordering';
 import { createProperty } from '../support/properties';
 import { createCatalogItem, createGuest, createRequest, transitionRequest } from '../support/stays';
-
-function getHeading(page: Page, name: string) {
-  return page.getByRole('heading', { name });
-}
 
 async function sendRating(page: Page, requestId: string, starsName: string) {
   await navigateTo(page, 'RateService', { requestId });
@@ -69,14 +65,18 @@ test('an order made offline is sent exactly once after reconnecting', async ({ o
 test('two taps on Send during a slow reply make one request', async ({ openApp }) => {
   const guest = await createGuestWithCatalog();
   const page = await openApp(guest);
+  let releaseRequests = () => {};
+  const release = new Promise<void>((resolve) => (releaseRequests = resolve));
   await page.route('**/api/v1/service-requests', async (route) => {
-    await page.waitForTimeout(3000);
+    await release;
     await route.continue();
   });
   await pressButton(page, 'Food & Drink');
   await reviewNasiGoreng(page);
 
   await page.getByRole('button', { name: 'Send request' }).dblclick();
+  await expect(getHeading(page, 'Sending…')).toBeVisible();
+  releaseRequests();
 
   await expect(getHeading(page, 'Sent to the team')).toBeVisible();
   expect(await listRequests(guest)).toMatchObject([{ status: 'new', totalIdr: 90_000 }]);

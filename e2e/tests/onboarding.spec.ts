@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { test } from '../support/empty-server';
 import { expect } from '../support/fixtures';
-import { pressButton } from '../support/locators';
+import { fillField, pressButton } from '../support/locators';
 import { submitStayCode } from '../support/ordering';
 import { TEST_PASSWORD } from '../support/users';
 
@@ -10,9 +10,7 @@ const AGENT_EMAIL = 'nyoman@example.com';
 const JOURNEY_TIMEOUT_MS = 300_000;
 
 async function fillFields(page: Page, values: Record<string, string>) {
-  for (const [name, value] of Object.entries(values)) {
-    await page.getByRole('textbox', { name, exact: true }).fill(value);
-  }
+  for (const [label, text] of Object.entries(values)) await fillField(page, label, text);
 }
 
 function openTab(page: Page, name: string) {
