@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { i18n } from '@/i18n';
-import { rupiahSchema } from '@/utils/money';
+import { formatNumber, rupiahSchema } from '@/utils/money';
 
 /** Typed text in, a whole number from 1 to `max` out. */
 export function createCountSchema(max: number) {
@@ -22,3 +22,8 @@ export function createOptionalSchema(schema: z.ZodType<number, string>) {
 }
 
 export const optionalRupiahSchema = createOptionalSchema(rupiahSchema);
+
+/** Returns the text that `optionalRupiahSchema` reads as `amountIdr`. */
+export function formatOptionalAmount(amountIdr: number | null = null): string {
+  return amountIdr === null ? '' : formatNumber(amountIdr);
+}

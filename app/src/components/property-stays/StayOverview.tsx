@@ -59,6 +59,13 @@ export function StayOverview({ stay }: { stay: Stay }) {
             onPress={() => navigation.navigate('ManualRequest', { stayId })}
           />
         )}
+        {status !== 'ended' && members.length > 0 && (
+          <ListRow
+            icon="chat-bubble"
+            title={t('detail.chat')}
+            onPress={() => navigation.navigate('ChatThread', { threadId: stayId })}
+          />
+        )}
       </ListGroup>
       {(members.length > 0 || status !== 'ended') && (
         <>

@@ -23,11 +23,11 @@ export function QueueCardSummary(props: QueueCardSummaryProps) {
       <IconDisc icon={CATEGORY_ICONS[content.category]} tone={isAlert ? 'danger' : undefined} />
       <YStack flex={1} gap="$xxs">
         <XStack gap="$sm" alignItems="center">
-          <XStack flex={1} gap="$sm" alignItems="baseline">
+          <XStack flex={1} columnGap="$sm" flexWrap="wrap" alignItems="baseline">
             <Text variant="heading" numberOfLines={1}>
               {t('room', { room })}
             </Text>
-            <Text variant="label" color="$textSecondary" flex={1} numberOfLines={1}>
+            <Text variant="label" color="$textSecondary" numberOfLines={1}>
               {guestName}
             </Text>
           </XStack>

@@ -29,7 +29,7 @@ export function QueueHeader() {
   const title = (
     <YStack minHeight="$touchTarget" justifyContent="center">
       <XStack gap="$xs" alignItems="center">
-        <Text role="heading" variant="title" numberOfLines={1}>
+        <Text role="heading" variant="title" numberOfLines={2}>
           {propertyName}
         </Text>
         {canSwitch && <IconDisc icon="expand-more" size="xs" />}

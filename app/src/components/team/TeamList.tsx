@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Text } from '@/components/ui/Text';
 import { useUserId } from '@/hooks/account/useProfile';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { Team, TeamMember, TeamScope } from '@/services/queries/teams';
@@ -33,7 +34,6 @@ export function TeamList({ team, scope }: { team: Team; scope: TeamScope }) {
             <ListRow
               key={member.userId}
               title={member.userId === userId ? t('you', { name: member.name }) : member.name}
-              subtitle={member.email}
               leading={<Avatar name={member.name} />}
               trailing={
                 scope.roles.length > 1 && (
@@ -44,7 +44,11 @@ export function TeamList({ team, scope }: { team: Team; scope: TeamScope }) {
                 )
               }
               onPress={() => setSelectedMember(member)}
-            />
+            >
+              <Text variant="label" color="$textSecondary" numberOfLines={1}>
+                {member.email}
+              </Text>
+            </ListRow>
           ))}
         </ListGroup>
       )}

@@ -7,6 +7,7 @@ import {
   getHitSlop,
   opacity,
   size as sizeTokens,
+  space,
   useColor,
   type ColorToken,
   type IconSize,
@@ -76,6 +77,8 @@ export function Button({
   const metrics = SIZES[size];
   const spinnerColor = useColor(foreground);
   const hasContainer = fill !== '$transparent' || border !== undefined;
+  // With `flex`, the row sets the width, and the full padding would only make the label wrap sooner.
+  const padding = flex ? space.md : metrics.padding;
   const isMainAction = variant === 'primary' && size === 'large';
 
   return (
@@ -90,7 +93,7 @@ export function Button({
       <XStack
         minHeight={metrics.height}
         minWidth={isMainAction ? MAIN_ACTION_MIN_WIDTH : undefined}
-        paddingHorizontal={hasContainer ? metrics.padding : 0}
+        paddingHorizontal={hasContainer ? padding : 0}
         paddingVertical="$xs"
         gap="$inline"
         alignItems="center"

@@ -36,6 +36,8 @@ export function StatTile({
       variant="caption"
       color={emphasisColor ?? '$textSecondary'}
       textAlign={isCount ? 'center' : 'left'}
+      numberOfLines={isCount ? 1 : undefined}
+      adjustsFontSizeToFit={isCount}
     >
       {label}
     </Text>

@@ -37,6 +37,7 @@ export function InternalNoteForm({ requestId, form }: InternalNoteFormProps) {
         name="internalNote"
         label={t('internalNote')}
         labelAccessory={<IconLabel icon="lock" label={t('staffOnly')} />}
+        placeholder={t('notePlaceholder')}
         multiline
       />
       <FormError control={form.control} />

@@ -9,6 +9,7 @@ import {
 import {
   createCountSchema,
   createOptionalSchema,
+  formatOptionalAmount,
   optionalRupiahSchema,
 } from '@/forms/number-fields.schema';
 import type { Tariff } from '@/hooks/tariffs/useTariffs';
@@ -27,7 +28,7 @@ export function getTariffDefaults(tariff?: Tariff): z.input<typeof tariffSchema>
   return {
     name: tariff?.name ?? EMPTY_LOCALIZED_TEXT,
     description: tariff?.description ?? EMPTY_LOCALIZED_TEXT,
-    priceIdr: String(tariff?.priceIdr ?? ''),
+    priceIdr: formatOptionalAmount(tariff?.priceIdr),
     capacity: String(tariff?.capacity ?? ''),
     active: tariff?.active ?? true,
   };

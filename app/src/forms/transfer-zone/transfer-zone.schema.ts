@@ -2,7 +2,11 @@ import { z } from 'zod';
 
 import { nameSchema } from '@/forms/account-fields.schema';
 import { coordinatesSchema } from '@/forms/coordinates.schema';
-import { createCountSchema, optionalRupiahSchema } from '@/forms/number-fields.schema';
+import {
+  createCountSchema,
+  formatOptionalAmount,
+  optionalRupiahSchema,
+} from '@/forms/number-fields.schema';
 import type { TransferZone } from '@/hooks/tariffs/useTariffs';
 import { formatCoordinates } from '@/utils/geography';
 
@@ -29,8 +33,8 @@ export function getTransferZoneDefaults(zone?: TransferZone): z.input<typeof tra
     roadKm: String(zone?.roadKm ?? ''),
     minDurationMinutes: String(zone?.minDurationMinutes ?? ''),
     maxDurationMinutes: String(zone?.maxDurationMinutes ?? ''),
-    carPriceIdr: String(zone?.carPriceIdr ?? ''),
-    vanPriceIdr: String(zone?.vanPriceIdr ?? ''),
+    carPriceIdr: formatOptionalAmount(zone?.carPriceIdr),
+    vanPriceIdr: formatOptionalAmount(zone?.vanPriceIdr),
     active: zone?.active ?? true,
   };
 }

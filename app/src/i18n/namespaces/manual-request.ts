@@ -24,7 +24,7 @@ export const manualRequest = defineNamespace({
   },
   id: {
     title: 'Catat permintaan',
-    submit: 'Kirim ke antrean',
+    submit: 'Kirim',
     logged: 'Permintaan kamar {{room}} dicatat',
     room: 'Kamar',
     roomPlaceholder: 'Pilih kamar atau tamu',

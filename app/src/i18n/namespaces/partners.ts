@@ -68,7 +68,7 @@ export const partners = defineNamespace({
       since: 'Mitra sejak',
       phone: 'Resepsionis',
       address: 'Alamat',
-      sla: 'Batas menerima permintaan',
+      sla: 'Batas respons',
       managers: 'Manajer',
       inviteManager: 'Undang manajer',
       firstManagerTitle: 'Undang manajer pertama',

@@ -35,6 +35,7 @@ export const propertyStays = defineNamespace({
       members: 'On the app',
       noMembers: 'Nobody has joined yet',
       noMembersHint: 'Show the code at check-in, or share it before arrival.',
+      chat: 'Chat with the guest',
       logRequest: 'Log a request',
       logRequestHint: 'Taken by phone or at the desk',
       openRequests_one: '{{count}} open request',
@@ -90,7 +91,7 @@ export const propertyStays = defineNamespace({
   id: {
     newStay: 'Tambah',
     search: 'Cari kamar, tamu, atau kode',
-    filters: { active: 'Menginap', pending: 'Mendatang', ended: 'Selesai' },
+    filters: { active: 'Menginap', pending: 'Akan tiba', ended: 'Selesai' },
     empty: {
       active: 'Belum ada tamu',
       pending: 'Belum ada kedatangan',
@@ -122,10 +123,11 @@ export const propertyStays = defineNamespace({
       members: 'Pengguna aplikasi',
       noMembers: 'Belum ada yang bergabung',
       noMembersHint: 'Tunjukkan kode saat check-in, atau bagikan sebelum tamu tiba.',
+      chat: 'Chat dengan tamu',
       logRequest: 'Catat permintaan',
       logRequestHint: 'Dari telepon atau resepsionis',
-      openRequests_one: '{{count}} permintaan berjalan',
-      openRequests_other: '{{count}} permintaan berjalan',
+      openRequests_one: '{{count}} berjalan',
+      openRequests_other: '{{count}} berjalan',
       manage: 'Kelola masa inap',
     },
     form: {

@@ -35,14 +35,17 @@ export const queue = defineNamespace({
       title: 'Sold out',
       subtitle: 'Mark what has run out',
       search: 'Search items',
-      emptyTitle: 'No items found',
-      emptyMessage: 'Try another word. A manager adds items in the catalogue.',
+      noMatch: { title: 'No items found', message: 'Try another word or category.' },
+      empty: {
+        title: 'The catalogue is empty',
+        message: 'Items appear here once a manager adds them.',
+      },
     },
   },
   id: {
     live: 'Terhubung',
     offline: 'Offline',
-    propertyPosition: '{{status}} · {{position}} dari {{total}} properti',
+    propertyPosition: '{{status}} · {{position}} dari {{total}}',
     switchProperty: 'Ganti properti',
     logRequest: 'Catat',
     sections: {
@@ -73,8 +76,11 @@ export const queue = defineNamespace({
       title: 'Stok habis',
       subtitle: 'Tandai item yang sedang habis',
       search: 'Cari item',
-      emptyTitle: 'Item tidak ditemukan',
-      emptyMessage: 'Coba kata lain. Manajer menambahkan item di katalog.',
+      noMatch: { title: 'Item tidak ditemukan', message: 'Coba kata atau kategori lain.' },
+      empty: {
+        title: 'Katalog masih kosong',
+        message: 'Item muncul di sini setelah manajer menambahkannya.',
+      },
     },
   },
 });

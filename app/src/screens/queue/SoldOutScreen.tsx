@@ -57,11 +57,20 @@ export function SoldOutScreen() {
             renderItem={({ item }) => <SoldOutRow key={item.id} item={item} />}
             onRefresh={catalogQuery.refetch}
             ListEmptyComponent={
-              <EmptyState
-                icon="search-off"
-                title={t('soldOut.emptyTitle')}
-                message={t('soldOut.emptyMessage')}
-              />
+              items.length === 0 ? (
+                <EmptyState
+                  icon="restaurant-menu"
+                  artwork="scene-warung"
+                  title={t('soldOut.empty.title')}
+                  message={t('soldOut.empty.message')}
+                />
+              ) : (
+                <EmptyState
+                  icon="search-off"
+                  title={t('soldOut.noMatch.title')}
+                  message={t('soldOut.noMatch.message')}
+                />
+              )
             }
           />
         )}

@@ -3,7 +3,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { createFakeServer } from '@dev/testing/fake-server';
 import { buildGuestStay, STAY_ID } from '@dev/testing/fixtures/stays';
-import { renderScreen } from '@dev/testing/render-app';
+import { getCurrentRoute, renderScreen } from '@dev/testing/render-app';
 
 const STAY_PATH = '/api/v1/stays/{stayId}';
 
@@ -49,6 +49,21 @@ it('opens the statement', async () => {
   await user.press(await findButton(/^Statement/));
 
   expect(await screen.findByText('Charged to the room')).toBeOnTheScreen();
+});
+
+it('opens the chat with a guest who has joined', async () => {
+  const { user } = await renderStay('staff');
+
+  await user.press(await findButton('Chat with the guest'));
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'ChatThread', params: { threadId: STAY_ID } });
+});
+
+it('offers no chat before a guest has joined', async () => {
+  await renderStay('staff', buildGuestStay({ members: [] }));
+
+  await screen.findByText('K7M4XQ');
+  expect(screen.queryByText('Chat with the guest')).toBeNull();
 });
 
 it('moves the guest and keeps the dates', async () => {

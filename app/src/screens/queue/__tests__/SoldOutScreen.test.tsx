@@ -1,4 +1,5 @@
-import { NASI_GORENG } from '@dev/testing/fixtures/catalog';
+import { createFakeServer } from '@dev/testing/fake-server';
+import { NASI_GORENG, seedCatalog } from '@dev/testing/fixtures/catalog';
 import { renderScreen } from '@dev/testing/render-app';
 import { screen } from '@testing-library/react-native';
 
@@ -37,4 +38,13 @@ it('finds an item by its name', async () => {
   await user.paste(screen.getByLabelText('Search items'), 'towel');
 
   expect(screen.getAllByRole('switch')).toEqual([screen.getByLabelText('Fresh towels')]);
+});
+
+it('says who fills an empty catalogue', async () => {
+  const server = createFakeServer();
+  seedCatalog(server, { items: [] });
+
+  await renderScreen('SoldOut', undefined, { role: 'staff', server });
+
+  expect(await screen.findByText('Items appear here once a manager adds them.')).toBeOnTheScreen();
 });

@@ -45,6 +45,14 @@ it('lists the new price after a tariff is saved', async () => {
   expect(await screen.findByText('85,000 IDR a day')).toBeOnTheScreen();
 });
 
+it("groups the digits of a zone's saved price", async () => {
+  const { pressButtons } = await renderContentTab();
+
+  await pressButtons(/^Tariffs/, /^Ubud/);
+
+  expect(screen.getByLabelText('Car price')).toHaveDisplayValue('400,000');
+});
+
 it('saves a blank price as a quote on request', async () => {
   const { user, server, pressButtons } = await renderContentTab();
   server.reply('post', '/api/v1/tariffs', buildTariff());
