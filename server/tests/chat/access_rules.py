@@ -33,6 +33,7 @@ async def build_saved_reply_call(world):
 
 RULES = {
     "listOwnThreads": AccessRule(SIGNED_IN),
+    "countChatErasures": AccessRule(SIGNED_IN),
     "listPropertyThreads": AccessRule(STAFF),
     "listSupportThreads": AccessRule(("agent",)),
     "countSupportThreads": AccessRule(("agent",)),

@@ -56,6 +56,35 @@ async def test_second_page_does_not_repeat_waiting_threads(factory, villa, staff
     assert await list_rooms(staff, villa, cursor=first_page.json()["nextCursor"]) == ["1"]
 
 
+async def list_guest_names_by_page(actor, path):
+    pages, params = [], {"limit": 1}
+    while True:
+        page = (await actor.client.get(path, params=params)).raise_for_status().json()
+        pages.append([thread["guestName"] for thread in page["items"]])
+        if page["nextCursor"] is None:
+            return pages
+        params["cursor"] = page["nextCursor"]
+
+
+async def test_pages_reach_every_urgent_waiting_and_answered_thread_once(factory, agent):
+    for name in ("U3", "U1", "U2", "W1", "W2", "A2", "A1"):
+        guest = await factory.create_user(name)
+        await send_message(guest, guest.id, urgent=name.startswith("U"))
+        if name in ("U3", "A2", "A1"):
+            await send_message(agent, guest.id)
+
+    pages = await list_guest_names_by_page(agent, "/support-threads")
+
+    assert pages == [["U1"], ["U2"], ["U3", "W1"], ["W2", "A1"], ["A2"]]
+
+
+@pytest.mark.parametrize("cursor", ["waiting_", "urgent_1", "closed_2027-01-01T00:00:00Z_1"])
+async def test_malformed_thread_cursor_gets_422(agent, cursor):
+    response = await agent.client.get("/support-threads", params={"cursor": cursor})
+
+    assert response.status_code == 422
+
+
 async def test_search_matches_name_or_room_as_plain_text(factory, villa, staff):
     await start_chat(factory, villa, "7", "Hiro Tanaka")
     await start_chat(factory, villa, "3", "Sofia Marin")

@@ -77,3 +77,44 @@ async def test_two_job_runners_notify_the_manager_once(villa, manager, run_job, 
     await asyncio.gather(*(run_job(create_due_monthly_reports) for _ in range(2)))
 
     assert len((await manager.client.get("/notifications")).json()["items"]) == 1
+
+
+async def set_partner_state(factory, villa, action):
+    agent = await factory.create_user(is_agent=True)
+    (await agent.client.post(f"/partners/{villa.id}/{action}")).raise_for_status()
+
+
+async def test_reactivation_skips_the_months_in_which_the_property_was_inactive(
+    factory, villa, manager, run_job, clock, sent_emails
+):
+    await set_partner_state(factory, villa, "deactivate")
+    clock.move_to(datetime(2027, 4, 5, tzinfo=UTC))
+
+    await set_partner_state(factory, villa, "reactivate")
+    await run_job(create_due_monthly_reports)
+    await run_job(send_due_emails)
+
+    assert [email.subject for email in sent_emails] == ["Villa Kemuning: report for January 2027"]
+
+
+async def test_second_reactivation_does_not_report_the_first_inactive_period(
+    factory, villa, run_job, clock
+):
+    for day in (5, 20):
+        await set_partner_state(factory, villa, "deactivate")
+        clock.move_to(datetime(2027, 4, day, tzinfo=UTC))
+        await set_partner_state(factory, villa, "reactivate")
+    clock.move_to(datetime(2027, 5, 1, tzinfo=UTC))
+
+    await run_job(create_due_monthly_reports)
+
+    assert await list_report_months(factory, villa) == ["2027-01-01", "2027-04-01"]
+
+
+async def test_reactivating_an_active_property_skips_no_month(factory, villa, run_job, clock):
+    clock.move_to(datetime(2027, 3, 5, tzinfo=UTC))
+
+    await set_partner_state(factory, villa, "reactivate")
+    await run_job(create_due_monthly_reports)
+
+    assert await list_report_months(factory, villa) == ["2027-01-01", "2027-02-01"]

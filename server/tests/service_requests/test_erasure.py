@@ -1,6 +1,8 @@
+from tests.chat.factories import add_family_member
 from tests.service_requests.factories import fetch_request, move_request, place_order
 from tests.stays.factories import join_stay
 from tests.support.factory import upload_photo
+from tests.support.lists import list_notification_kinds
 
 
 async def test_deletion_is_refused_during_a_stay_with_charges(order, guest):
@@ -53,3 +55,13 @@ async def test_deletion_erases_a_reject_reason_written_to_the_guest(order, guest
     await guest.client.delete("/me")
 
     assert (await fetch_request(staff, order))["rejectReason"] is None
+
+
+async def test_deletion_removes_a_relatives_copy_of_the_reject_reason(factory, guest, stay, staff):
+    relative = await add_family_member(factory, stay)
+    request = await place_order(guest, stay)
+    await move_request(staff, request, "rejected", rejectReason="Sorry, Emma")
+
+    await guest.client.delete("/me")
+
+    assert await list_notification_kinds(relative) == []

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SignOutButton } from '@/components/account/SignOutButton';
@@ -9,6 +10,7 @@ import { InvitationSignUpForm } from '@/forms/invitation/invitation-sign-up.form
 import { useOptionalProfile } from '@/hooks/account/useProfile';
 import { useAcceptInvitation, type InvitationPreview } from '@/hooks/team/useInvitation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { hasErrorCode } from '@/services/api/errors';
 import { setIntent } from '@/stores/intent.store';
 
 interface InvitationAcceptanceProps {
@@ -16,12 +18,14 @@ interface InvitationAcceptanceProps {
   invitation: InvitationPreview;
 }
 
-/** Offers the one way to accept that fits the session and the invited address. */
+/** Offers the way to accept that fits the session. */
 export function InvitationAcceptance({ token, invitation }: InvitationAcceptanceProps) {
   const { t } = useTranslation('invitation');
   const navigation = useAppNavigation();
   const profile = useOptionalProfile();
   const acceptance = useAcceptInvitation(token, invitation.propertyId);
+  const [signedOutMethod, setSignedOutMethod] = useState<'signUp' | 'signIn'>('signUp');
+  const returnUrl = `/invitation/${token}`;
 
   if (profile?.email === invitation.email) {
     return (
@@ -45,25 +49,43 @@ export function InvitationAcceptance({ token, invitation }: InvitationAcceptance
     return (
       <>
         <Banner message={t('otherAccount', { name: profile.name })} />
-        <SignOutButton
-          onSignedOut={() => setIntent({ type: 'link', url: `/invitation/${token}` })}
+        <SignOutButton onSignedOut={() => setIntent({ type: 'link', url: returnUrl })} />
+      </>
+    );
+  }
+
+  // The lookup does not say whether the address has an account, since the inviter could read it.
+  if (signedOutMethod === 'signIn') {
+    return (
+      <>
+        {hasErrorCode(acceptance.error, 'email_taken') && <Banner message={t('accountExists')} />}
+        <InvitationSignInForm
+          onSubmit={(values) => acceptance.mutateAsync({ method: 'signIn', ...values })}
+          onForgotPassword={() =>
+            navigation.navigate('ForgotPassword', { email: invitation.email, returnUrl })
+          }
+        />
+        <Button
+          label={t('noAccount')}
+          variant="text"
+          onPress={() => setSignedOutMethod('signUp')}
         />
       </>
     );
   }
 
-  if (invitation.hasAccount) {
-    return (
-      <InvitationSignInForm
-        onSubmit={(values) => acceptance.mutateAsync({ method: 'signIn', ...values })}
-        onForgotPassword={() => navigation.navigate('ForgotPassword', { email: invitation.email })}
-      />
-    );
+  function offerSignIn(error: unknown) {
+    if (hasErrorCode(error, 'email_taken')) setSignedOutMethod('signIn');
   }
 
   return (
-    <InvitationSignUpForm
-      onSubmit={(values) => acceptance.mutateAsync({ method: 'signUp', ...values })}
-    />
+    <>
+      <InvitationSignUpForm
+        onSubmit={(values) =>
+          acceptance.mutateAsync({ method: 'signUp', ...values }, { onError: offerSignIn })
+        }
+      />
+      <Button label={t('hasAccount')} variant="text" onPress={() => setSignedOutMethod('signIn')} />
+    </>
   );
 }

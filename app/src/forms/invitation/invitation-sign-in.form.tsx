@@ -28,7 +28,6 @@ export function InvitationSignInForm({ onSubmit, onForgotPassword }: InvitationS
         control={form.control}
         name="password"
         label={t('password')}
-        hint={t('passwordHint')}
         autoComplete="current-password"
         returnKeyType="go"
         onSubmitEditing={submitForm}

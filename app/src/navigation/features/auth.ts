@@ -11,8 +11,9 @@ declare module '../types' {
     SignIn: undefined;
     SignUp: undefined;
     PhoneCode: { phone: string };
-    ForgotPassword: { email: string };
-    ResetPassword: { email: string };
+    /** `returnUrl` is the link to open once the reset has signed the user in. */
+    ForgotPassword: { email: string; returnUrl?: string };
+    ResetPassword: { email: string; returnUrl?: string };
   }
 }
 

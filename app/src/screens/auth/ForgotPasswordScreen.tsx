@@ -8,7 +8,7 @@ export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotP
 
   async function requestCode(values: ForgotPasswordValues) {
     await sendCode.mutateAsync(values);
-    navigation.navigate('ResetPassword', values);
+    navigation.navigate('ResetPassword', { ...values, returnUrl: route.params.returnUrl });
   }
 
   return <ForgotPasswordForm email={route.params.email} onSubmit={requestCode} />;

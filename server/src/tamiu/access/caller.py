@@ -6,8 +6,9 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, func, select, update
 
+from tamiu.access.account_lock import add_account_lock, keep_account_locked
 from tamiu.access.tokens import TokenClaims
-from tamiu.accounts.models import AuthSession, User
+from tamiu.accounts.models import IS_NOT_DELETED, AuthSession, User
 from tamiu.context import Context
 from tamiu.core.clock import get_now
 from tamiu.core.errors import ForbiddenError, NotFoundError, UnauthorizedError
@@ -69,14 +70,20 @@ SELECT_CALLER = (
     .join_from(AuthSession, User)
     .where(AuthSession.id == bindparam("session_id"), AuthSession.expires_at > bindparam("now"))
 )
+SELECT_READING_CALLER = SELECT_CALLER.where(IS_NOT_DELETED)
+SELECT_WRITING_CALLER = add_account_lock(SELECT_CALLER)
 
 
-async def load_caller(context: Context, claims: TokenClaims) -> Caller:
+async def load_caller(context: Context, claims: TokenClaims, *, will_write: bool) -> Caller:
+    """`will_write` keeps the account from being deleted until the unit of work ends."""
     now = get_now()
-    result = await context.db.execute(SELECT_CALLER, {"session_id": claims.session_id, "now": now})
+    statement = SELECT_WRITING_CALLER if will_write else SELECT_READING_CALLER
+    result = await context.db.execute(statement, {"session_id": claims.session_id, "now": now})
     row = result.one_or_none()
     if row is None:
         raise UnauthorizedError
+    if will_write:
+        keep_account_locked(context, claims.user_id)
     if row.expires_at < now + SESSION_LIFETIME - SESSION_RENEWAL_INTERVAL:
         await context.db.execute(
             update(AuthSession)

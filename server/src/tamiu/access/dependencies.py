@@ -16,6 +16,7 @@ PropertyId = Annotated[UUID, Path(alias="propertyId")]
 
 
 async def authenticate_request(
+    request: Request,
     context: RequestContext,
     credentials: Annotated[
         HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
@@ -23,7 +24,8 @@ async def authenticate_request(
 ) -> Caller:
     if credentials is None:
         raise UnauthorizedError
-    return await load_caller(context, decode_token(context.settings, credentials.credentials))
+    claims = decode_token(context.settings, credentials.credentials)
+    return await load_caller(context, claims, will_write=request.method != "GET")
 
 
 SignedIn = Annotated[Caller, Depends(authenticate_request)]

@@ -73,7 +73,7 @@ class SocketGateway:
             )
             # Registered before access is read, so that a concurrent revocation finds the socket.
             await context.commit()
-            caller = await load_caller(context, claims)
+            caller = await load_caller(context, claims, will_write=False)
         await self._runtime.adapters.realtime.enter_rooms(socket_id, list_rooms(caller))
         self._claims_by_socket_id[socket_id] = claims
 
@@ -92,7 +92,8 @@ class SocketGateway:
             if socket_id not in self._claims_by_socket_id:
                 raise UnauthorizedError
             async with self._runtime.begin() as context:
-                caller = await load_caller(context, self._claims_by_socket_id[socket_id])
+                claims = self._claims_by_socket_id[socket_id]
+                caller = await load_caller(context, claims, will_write=True)
                 locale = caller.locale
                 reply = await event.handler(context, caller, event.parse_payload(payload))
         except Exception as exception:

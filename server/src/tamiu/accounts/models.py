@@ -26,6 +26,9 @@ class User(Entity):
     is_agent: Mapped[bool] = mapped_column(default=False)
 
 
+IS_NOT_DELETED = User.auth_id.is_not(None)
+
+
 class AuthSession(Entity):
     __tablename__ = "auth_sessions"
 

@@ -6,6 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tamiu.access.account_lock import add_account_lock
 from tamiu.accounts import codes
 from tamiu.accounts.errors import EmailTakenError, InvalidCredentialsError
 from tamiu.accounts.models import User
@@ -26,7 +27,7 @@ SIGN_IN_ADDRESS_LIMIT = RateLimit("sign_in_address", 100, timedelta(minutes=15))
 
 
 async def find_user(context: Context, auth_id: str) -> User | None:
-    return await context.db.scalar(select(User).where(User.auth_id == auth_id))
+    return await context.db.scalar(add_account_lock(select(User).where(User.auth_id == auth_id)))
 
 
 async def create_email_user(db: AsyncSession, account: SignUpInput, locale: Locale) -> User:
@@ -47,11 +48,15 @@ async def create_email_user(db: AsyncSession, account: SignUpInput, locale: Loca
     return user
 
 
+async def throttle_sign_up(context: Context, email: str, client_address: str) -> None:
+    await count_attempt(context, SIGN_UP_ADDRESS_LIMIT, client_address)
+    await count_attempt(context, SIGN_UP_ACCOUNT_LIMIT, email)
+
+
 async def sign_up(
     context: Context, account: SignUpInput, locale: Locale, client_address: str
 ) -> SessionReply:
-    await count_attempt(context, SIGN_UP_ADDRESS_LIMIT, client_address)
-    await count_attempt(context, SIGN_UP_ACCOUNT_LIMIT, account.email)
+    await throttle_sign_up(context, account.email, client_address)
     user = await create_email_user(context.db, account, locale)
     return create_session(context, user.id)
 

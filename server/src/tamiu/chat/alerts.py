@@ -84,13 +84,14 @@ async def send_due_chat_alerts(context: Context) -> None:
 
 async def alert_team(context: Context, thread: ChatThread) -> None:
     """Alerts also go by e-mail and SMS, so they never quote what the guest wrote."""
+    is_urgent = thread.is_unclaimed_emergency
     if thread.property_id is None:
-        await alert_users(context, select_agent_ids(), await build_support_alert(context, thread))
+        content = await build_support_alert(context, thread)
+        await alert_users(context, select_agent_ids(), content, is_urgent=is_urgent)
     else:
         content = await build_property_alert(context, thread, thread.property_id)
         await alert_users(context, select_manager_ids(thread.property_id), content)
-    repeats = thread.is_unclaimed_emergency
-    thread.alert_due_at = get_now() + URGENT_ALERT_INTERVAL if repeats else None
+    thread.alert_due_at = get_now() + URGENT_ALERT_INTERVAL if is_urgent else None
 
 
 async def build_support_alert(context: Context, thread: ChatThread) -> NotificationContent:

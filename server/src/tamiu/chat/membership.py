@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
+from tamiu.access.account_lock import add_account_lock
 from tamiu.access.caller import Caller
 from tamiu.accounts.models import User
 from tamiu.chat.errors import ThreadNotFoundError
@@ -48,8 +49,8 @@ async def create_missing_threads(context: Context, thread_ids: list[UUID]) -> No
     stays = select(Stay.id, select_kind(ThreadKind.PROPERTY), Stay.id, Stay.property_id).where(
         Stay.id.in_(thread_ids)
     )
-    users = select(User.id, select_kind(ThreadKind.SUPPORT), User.id).where(
-        User.id.in_(thread_ids), User.auth_id.is_not(None)
+    users = add_account_lock(
+        select(User.id, select_kind(ThreadKind.SUPPORT), User.id).where(User.id.in_(thread_ids))
     )
     for columns, rows in (
         (["id", "kind", "stay_id", "property_id"], stays),

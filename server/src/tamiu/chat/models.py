@@ -108,3 +108,12 @@ class SavedReply(Entity):
     # Null for the replies that the agents share.
     property_id: Mapped[UUID | None] = mapped_column(ForeignKey("properties.id"), index=True)
     text: Mapped[LocalizedText]
+
+
+class ErasureCounter(Base):
+    """Counts the account deletions that changed messages which a socket room could read."""
+
+    __tablename__ = "chat_erasure_counters"
+
+    room: Mapped[str] = mapped_column(primary_key=True)
+    erasure_count: Mapped[int]

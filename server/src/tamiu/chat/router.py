@@ -7,8 +7,10 @@ from pydantic import BaseModel
 
 from tamiu.access.dependencies import Agent, PropertyId, PropertyStaff, SignedIn
 from tamiu.access.sockets import SocketEvent
-from tamiu.chat import messages, saved_replies, sending, threads, workflow
+from tamiu.chat import erasure_counters, messages, saved_replies, sending, threads, workflow
 from tamiu.chat.schemas import (
+    ChatErasedEvent,
+    ChatErasuresReply,
     ChatThreadReply,
     ClaimThreadInput,
     InboxCountsReply,
@@ -37,7 +39,7 @@ socket_events: list[SocketEvent[Any]] = [
     SocketEvent("message:read", ReadMessagesInput, messages.mark_messages_read),
     SocketEvent("typing", ThreadReference, messages.announce_typing),
 ]
-socket_payloads: list[type[BaseModel]] = [MessagesReadEvent, TypingEvent]
+socket_payloads: list[type[BaseModel]] = [ChatErasedEvent, MessagesReadEvent, TypingEvent]
 
 ThreadId = Annotated[UUID, Path(alias="threadId")]
 
@@ -45,6 +47,11 @@ ThreadId = Annotated[UUID, Path(alias="threadId")]
 @router.get("/me/chat-threads")
 async def list_own_threads(context: RequestContext, caller: SignedIn) -> Page[ChatThreadReply]:
     return build_single_page(await threads.list_own_threads(context, caller))
+
+
+@router.get("/me/chat-erasures")
+async def count_chat_erasures(context: RequestContext, caller: SignedIn) -> ChatErasuresReply:
+    return await erasure_counters.count_erasures(context, caller)
 
 
 @router.get("/properties/{propertyId}/chat-threads")

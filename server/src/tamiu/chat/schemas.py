@@ -3,12 +3,12 @@ from enum import StrEnum
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import AfterValidator, Field, model_validator
 
 from tamiu.chat.models import ChatSide, LocationSource, ThreadKind
 from tamiu.core.geography import Coordinates
 from tamiu.core.i18n import Locale, LocalizedText
-from tamiu.core.pagination import PageQuery
+from tamiu.core.pagination import PageQuery, validate_cursor
 from tamiu.core.schemas import ApiModel, InvalidValueError, LocalizedDescriptionInput, TextLimits
 from tamiu.core.search import SearchText
 from tamiu.media.schemas import PhotoReply
@@ -96,6 +96,16 @@ class TypingEvent(ThreadReference):
     name: str
 
 
+class ChatErasuresReply(ApiModel):
+    """When `erasureCount` changes, a client must discard the messages that it has cached."""
+
+    erasure_count: int
+
+
+class ChatErasedEvent(ApiModel):
+    """The payload of `chat:erased`, which asks clients to fetch the erasure count again."""
+
+
 class ThreadStayReply(ApiModel):
     id: UUID
     room: str
@@ -134,7 +144,30 @@ class ChatThreadReply(ApiModel):
     unread_count: int
 
 
+class ThreadSection(StrEnum):
+    """The parts of a team's thread list, in order. The value is the prefix of their cursors."""
+
+    URGENT = "urgent_"
+    WAITING = "waiting_"
+    ANSWERED = ""
+
+
+def split_thread_cursor(cursor: str) -> tuple[ThreadSection, str]:
+    section = next(section for section in ThreadSection if cursor.startswith(section))
+    return section, cursor.removeprefix(section)
+
+
+def validate_thread_cursor(cursor: str) -> str:
+    validate_cursor(split_thread_cursor(cursor)[1])
+    return cursor
+
+
 class ThreadQuery(PageQuery):
+    """`limit` applies to each section, so a page can hold three times as many threads."""
+
+    cursor: Annotated[str, Field(max_length=80), AfterValidator(validate_thread_cursor)] | None = (
+        None
+    )
     search: SearchText = ""
 
 

@@ -19,13 +19,13 @@ from tamiu.core.idempotency import find_original_id, hash_body
 from tamiu.media.service import require_own_photo
 from tamiu.properties.models import Property
 from tamiu.stays.models import Stay
-from tamiu.throttling.service import RateLimit, count_attempt
+from tamiu.throttling.service import RateLimit, count_write
 
 MESSAGE_LIMIT = RateLimit("chat_message", max_attempts=60, window=timedelta(minutes=1))
 
 
 async def send_message(context: Context, caller: Caller, values: MessageInput) -> MessageReply:
-    await count_attempt(context, MESSAGE_LIMIT, caller.user_id)
+    await count_write(context, MESSAGE_LIMIT, caller.user_id)
     thread, side = await load_thread(context, caller, values.thread_id, lock=True)
     is_creator = Message.sender_id == caller.user_id
     if original_id := await find_original_id(

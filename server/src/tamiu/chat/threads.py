@@ -2,24 +2,19 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import func, select
 
 from tamiu.access.caller import Caller
 from tamiu.chat.membership import create_missing_threads, load_thread
 from tamiu.chat.models import ChatThread
 from tamiu.chat.schemas import ChatThreadReply, InboxCountsReply, InboxQuery, InboxView, ThreadQuery
-from tamiu.chat.summaries import GUEST_NAME, load_summaries, select_summaries
+from tamiu.chat.summaries import load_summaries, select_summaries
+from tamiu.chat.team_list import HAS_MESSAGES, list_team_threads
 from tamiu.context import Context
-from tamiu.core.pagination import Page, SortKey, build_page, paginate
-from tamiu.core.search import match_words
+from tamiu.core.pagination import Page
 from tamiu.stays.models import Stay
-from tamiu.stays.schemas import normalize_room
-
-MAX_PINNED_THREADS = 200
 
 IS_SUPPORT = ChatThread.property_id.is_(None)
-HAS_MESSAGES = ChatThread.last_message_at.is_not(None)
-IS_PINNED = ChatThread.urgent | ChatThread.waiting_since.is_not(None)
 
 
 async def get_thread(context: Context, caller: Caller, thread_id: UUID) -> ChatThreadReply:
@@ -59,37 +54,6 @@ async def list_support_threads(
         InboxView.CLOSED: ChatThread.is_closed.expression,
     }[query.view]
     return await list_team_threads(context, caller, query, IS_SUPPORT, view_condition)
-
-
-async def list_team_threads(
-    context: Context, caller: Caller, query: ThreadQuery, *conditions: ColumnElement[bool]
-) -> Page[ChatThreadReply]:
-    """The first page starts with the urgent and the waiting threads; the rest is newest first."""
-    statement = select_summaries(caller).where(HAS_MESSAGES, *conditions)
-    if query.search:
-        statement = statement.where(
-            match_words(normalize_room(query.search), GUEST_NAME, Stay.room)
-        )
-    answered = paginate(
-        statement.where(~IS_PINNED), query, ChatThread.last_message_at, ChatThread.id
-    )
-    page = build_page(await load_summaries(context, caller, answered), query, get_sort_key)
-    if query.cursor is None:
-        pinned = (
-            statement.where(IS_PINNED)
-            .order_by(ChatThread.urgent.desc(), ChatThread.waiting_since.asc().nulls_last())
-            .limit(MAX_PINNED_THREADS)
-        )
-        pinned_threads = await load_summaries(context, caller, pinned)
-        # A message that arrives between the two statements puts its thread in both results.
-        pinned_ids = {thread.id for thread in pinned_threads}
-        page.items = pinned_threads + [item for item in page.items if item.id not in pinned_ids]
-    return page
-
-
-def get_sort_key(thread: ChatThreadReply) -> SortKey:
-    assert thread.last_message is not None
-    return thread.last_message.sent_at, thread.id
 
 
 async def count_support_threads(context: Context, caller: Caller) -> InboxCountsReply:

@@ -37,7 +37,10 @@ class Settings(DatabaseSettings):
 
     sms_gateway_url: str | None = None
     sms_gateway_token: SecretStr | None = None
+    # Separate totals, so that no kind of SMS can use up another's. The first is for sign-in codes.
     sms_daily_limit: int = Field(default=500, ge=1)
+    sms_alert_daily_limit: int = Field(default=500, ge=0)
+    sms_urgent_alert_daily_limit: int = Field(default=500, ge=0)
 
     # Shown on the payment page. With neither an account nor QRIS, it refers guests to support.
     payment_bank_name: str | None = None

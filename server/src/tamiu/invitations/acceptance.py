@@ -54,7 +54,6 @@ async def preview_invitation(context: Context, token: str) -> InvitationPreviewR
         property_id=invitation.property_id,
         team_name=await get_team_name(context, invitation.property_id),
         inviter_name=inviter.name,
-        has_account=await accounts.find_user(context, invitation.email) is not None,
     )
 
 
@@ -64,8 +63,10 @@ async def accept_as_caller(context: Context, caller: Caller, token: str) -> None
 
 
 async def accept_with_sign_up(
-    context: Context, details: InvitationSignUpInput, locale: Locale
+    context: Context, details: InvitationSignUpInput, locale: Locale, client_address: str
 ) -> SessionReply:
+    email = (await get_valid_invitation(context, details.token)).email
+    await accounts.throttle_sign_up(context, email, client_address)
     invitation = await get_valid_invitation(context, details.token, lock=True)
     account = SignUpInput(name=details.name, email=invitation.email, password=details.password)
     user = await accounts.create_email_user(context.db, account, locale)

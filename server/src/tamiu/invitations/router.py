@@ -63,9 +63,12 @@ async def accept_invitation(
 
 @router.post("/sign-up", status_code=201)
 async def accept_invitation_with_sign_up(
-    context: RequestContext, body: InvitationSignUpInput, locale: RequestLocale
+    context: RequestContext,
+    body: InvitationSignUpInput,
+    locale: RequestLocale,
+    address: ClientAddress,
 ) -> SessionReply:
-    return await acceptance.accept_with_sign_up(context, body, locale)
+    return await acceptance.accept_with_sign_up(context, body, locale, address)
 
 
 @router.post("/sign-in")

@@ -32,10 +32,11 @@ async def store_photo(context: Context, uploader_id: UUID, source: IO[bytes]) ->
     loop = asyncio.get_running_loop()
     encoded = await loop.run_in_executor(image_executor, encode_photo_sizes, source)
     photo = Photo(id=uuid4(), uploader_id=uploader_id)
+    context.db.add(photo)
+    # The row comes first, so that a refused insert leaves no files.
+    await context.db.flush()
     for size, content in encoded.items():
         await context.adapters.media_storage.save(get_storage_key(photo.id, size), content)
-    context.db.add(photo)
-    await context.db.flush()
     return photo.id
 
 

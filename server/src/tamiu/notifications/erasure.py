@@ -1,3 +1,6 @@
+from collections.abc import Collection
+from uuid import UUID
+
 from sqlalchemy import delete
 
 from tamiu.accounts.models import User
@@ -17,3 +20,14 @@ async def erase_notifications(context: Context, user: User) -> None:
             | (OutgoingMessage.quoted_user_id == user.id)
         )
     )
+
+
+async def delete_notifications_about(
+    context: Context, kind: str, data_key: str, subject_ids: Collection[UUID]
+) -> None:
+    """Delete everyone's notifications of `kind` whose `data[data_key]` is in `subject_ids`."""
+    if subject_ids:
+        is_about_subject = Notification.data[data_key].astext.in_(map(str, subject_ids))
+        await context.db.execute(
+            delete(Notification).where(Notification.kind == kind, is_about_subject)
+        )

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import Insert, Select, bindparam, func, insert, select
 
+from tamiu.access.account_lock import add_account_lock
 from tamiu.accounts.models import User
 from tamiu.context import Context
 from tamiu.core.clock import get_now
@@ -13,6 +14,7 @@ from tamiu.core.database import Base
 from tamiu.core.i18n import LocalizedText
 from tamiu.notifications.mail import EmailContent, queue_email, queue_sms
 from tamiu.notifications.models import Notification
+from tamiu.notifications.sms_limits import reserve_alert_sms
 
 Recipients = Select[UUID] | Collection[UUID]
 
@@ -36,8 +38,8 @@ def build_notification_insert(recipients: Recipients) -> Insert:
         func.gen_random_uuid(),
         User.id,
         *(bindparam(f"notification_{name}", type_=table.columns[name].type) for name in names),
-    ).where(User.id.in_(recipients), User.auth_id.is_not(None))
-    return insert(table).from_select(["id", "user_id", *names], rows)
+    ).where(User.id.in_(recipients))
+    return insert(table).from_select(["id", "user_id", *names], add_account_lock(rows))
 
 
 def build_notification_parameters(content: NotificationContent) -> dict[str, object]:
@@ -63,7 +65,11 @@ async def notify_users(
 
 
 async def alert_users(
-    context: Context, recipients: Recipients, content: NotificationContent
+    context: Context,
+    recipients: Recipients,
+    content: NotificationContent,
+    *,
+    is_urgent: bool = False,
 ) -> None:
     """Notify, and also send e-mail and SMS, because a push reaches only a running app."""
     await notify_users(context, recipients, content)
@@ -73,4 +79,6 @@ async def alert_users(
             queue_email(context, user.email, user.locale, email)
         if user.phone and context.adapters.sms_sender:
             title, body = content.title.translate(user.locale), content.body.translate(user.locale)
-            queue_sms(context, user.phone, f"Tamiu: {title}. {body}", content.quoted_user_id)
+            text = f"Tamiu: {title}. {body}"
+            if await reserve_alert_sms(context, user.phone, text, is_urgent=is_urgent):
+                queue_sms(context, user.phone, text, content.quoted_user_id)

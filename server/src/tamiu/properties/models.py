@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -35,6 +36,9 @@ class Property(Entity):
     timezone: Mapped[str] = mapped_column(default=WITA.key)
     sla_minutes: Mapped[int] = mapped_column(default=DEFAULT_SLA_MINUTES)
     active: Mapped[bool] = mapped_column(default=True)
+    # The latest of each. Months that lie wholly between the two get no report.
+    deactivated_at: Mapped[datetime | None]
+    reactivated_at: Mapped[datetime | None]
     photo_id: Mapped[PhotoReference]
 
     phone: Mapped[str | None]

@@ -4,6 +4,7 @@ from sqlalchemy import delete, exists, select
 
 from tamiu.accounts.models import User
 from tamiu.context import Context
+from tamiu.notifications.erasure import delete_notifications_about
 from tamiu.service_requests.errors import StayHasChargesError
 from tamiu.service_requests.models import (
     IS_OPEN,
@@ -36,9 +37,12 @@ async def erase_service_requests(context: Context, user: User) -> None:
     # A manual request quotes the guest, not the staff member who logged it.
     quotes_user = ((ServiceRequest.created_by == user.id) & ~is_manual) | (names_user & is_manual)
     await update_requests(context, names_user, guest_name="")
-    await update_requests(
+    erased = await update_requests(
         context, quotes_user, note="", photo_id=None, reject_reason=None, body_hash=""
     )
+    # The notification of a rejection quotes its reason.
+    rejected_ids = [request.id for request in erased if request.status is RequestStatus.REJECTED]
+    await delete_notifications_about(context, "request_status_changed", "requestId", rejected_ids)
     await context.db.execute(
         delete(RequestNote).where(
             RequestNote.request_id.in_(select(ServiceRequest.id).where(names_user | quotes_user))

@@ -27,6 +27,22 @@ async def count_attempt(context: Context, limit: RateLimit, subject: object) -> 
 
     This commits, so that a refusal cannot roll the count back. Call it before any other write.
     """
+    wait_time = await increment_counter(context, limit, subject)
+    await context.commit()
+    if wait_time:
+        raise TooManyAttemptsError(describe_wait(wait_time))
+
+
+async def count_write(context: Context, limit: RateLimit, subject: object) -> None:
+    """Like `count_attempt`, but in the caller's transaction: a refused write does not count."""
+    if wait_time := await increment_counter(context, limit, subject):
+        raise TooManyAttemptsError(describe_wait(wait_time))
+
+
+async def increment_counter(
+    context: Context, limit: RateLimit, subject: object
+) -> timedelta | None:
+    """Return the time left in the window if the count is now past the limit."""
     now = get_now()
     is_expired = ThrottleCounter.expires_at <= now
     result = await context.db.execute(
@@ -48,9 +64,7 @@ async def count_attempt(context: Context, limit: RateLimit, subject: object) -> 
         .returning(ThrottleCounter.attempt_count, ThrottleCounter.expires_at)
     )
     attempt_count, expires_at = result.one()
-    await context.commit()
-    if attempt_count > limit.max_attempts:
-        raise TooManyAttemptsError(describe_wait(expires_at - now))
+    return expires_at - now if attempt_count > limit.max_attempts else None
 
 
 async def refund_attempt(context: Context, limit: RateLimit, subject: object) -> None:

@@ -25,11 +25,11 @@ async def deactivate_agent(context: RequestContext, _caller: Agent, user_id: Use
 async def deactivate_partner(
     context: RequestContext, _caller: Agent, property_id: PropertyId
 ) -> None:
-    await service.set_property_active(context, property_id, active=False)
+    await service.deactivate_property(context, property_id)
 
 
 @router.post("/partners/{propertyId}/reactivate", status_code=204)
 async def reactivate_partner(
     context: RequestContext, _caller: Agent, property_id: PropertyId
 ) -> None:
-    await service.set_property_active(context, property_id, active=True)
+    await service.reactivate_property(context, property_id)

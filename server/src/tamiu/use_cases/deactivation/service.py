@@ -9,8 +9,10 @@ from tamiu.access.revocation import disconnect_sockets
 from tamiu.accounts.models import User
 from tamiu.chat.alerts import delete_support_notifications
 from tamiu.chat.workflow import unassign_threads
+from tamiu.compliance.monthly_reports import create_reports_until_deactivation
 from tamiu.consultations.service import unassign_consultations
 from tamiu.context import Context
+from tamiu.core.clock import get_now
 from tamiu.core.errors import NotFoundError
 from tamiu.core.rows import get_row
 from tamiu.invitations import sending
@@ -55,14 +57,29 @@ async def deactivate_agent(context: Context, user_id: UUID) -> None:
     disconnect_sockets(context, user_id)
 
 
-async def set_property_active(context: Context, property_id: UUID, *, active: bool) -> None:
+async def deactivate_property(context: Context, property_id: UUID) -> None:
     """Memberships and stays are kept, so that reactivation restores them."""
-    partner = await get_row(context.db, Property, property_id)
-    partner.active = active
-    if not active:
-        await context.db.execute(
-            delete(Invitation).where(sending.IS_OPEN, Invitation.property_id == property_id)
-        )
+    partner = await get_row(context.db, Property, property_id, lock=True)
+    if not partner.active:
+        return
+    partner.active, partner.deactivated_at = False, get_now()
+    await context.db.execute(
+        delete(Invitation).where(sending.IS_OPEN, Invitation.property_id == property_id)
+    )
+    await disconnect_team(context, property_id)
+
+
+async def reactivate_property(context: Context, property_id: UUID) -> None:
+    partner = await get_row(context.db, Property, property_id, lock=True)
+    if partner.active:
+        return
+    partner.active = True
+    await create_reports_until_deactivation(context, partner)
+    partner.reactivated_at = get_now()
+    await disconnect_team(context, property_id)
+
+
+async def disconnect_team(context: Context, property_id: UUID) -> None:
     member_ids = await context.db.scalars(
         select(StaffMembership.user_id).filter_by(property_id=property_id, active=True)
     )

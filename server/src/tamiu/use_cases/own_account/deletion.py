@@ -2,6 +2,7 @@
 
 from collections.abc import Awaitable, Callable
 
+from tamiu.access.account_lock import lock_account_exclusively
 from tamiu.access.caller import Caller
 from tamiu.accounts.models import User
 from tamiu.accounts.sessions import revoke_all_sessions
@@ -27,8 +28,8 @@ DELETION_STEPS: list[DeletionStep] = [
     erase_invitations,
     erase_service_requests,
     erase_ratings,
-    erase_stay_memberships,
     erase_chat_data,
+    erase_stay_memberships,
     erase_bookings,
     erase_training_progress,
     erase_consultation_notes,
@@ -37,7 +38,7 @@ DELETION_STEPS: list[DeletionStep] = [
 
 
 async def delete_account(context: Context, caller: Caller) -> None:
-    user = await context.db.get_one(User, caller.user_id, with_for_update={"key_share": True})
+    user = await lock_account_exclusively(context, caller.user_id)
     for run_step in DELETION_STEPS:
         await run_step(context, user)
     await delete_unreferenced_photos(context, Photo.uploader_id == user.id)
