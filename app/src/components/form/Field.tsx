@@ -2,9 +2,9 @@ import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconLabel } from '@/components/ui/IconLabel';
 import { Text } from '@/components/ui/Text';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+import { FieldError } from './FieldError';
 
 interface FieldLayoutProps {
   label: string;
@@ -26,7 +26,6 @@ export function Field({
   children,
 }: FieldLayoutProps) {
   const { t } = useTranslation('ui');
-  useAnnouncement(errorMessage && `${label}: ${errorMessage}`);
   return (
     <YStack gap="$sm">
       <XStack gap="$md" alignItems="center" justifyContent="space-between">
@@ -35,9 +34,7 @@ export function Field({
       </XStack>
       {children}
       {errorMessage ? (
-        <YStack role="alert" aria-live="polite">
-          <IconLabel icon="error" variant="label" color="$danger" label={errorMessage} />
-        </YStack>
+        <FieldError label={label} message={errorMessage} />
       ) : hint ? (
         <Text variant="caption" color="$textSecondary">
           {hint}

@@ -2,8 +2,8 @@ import { XStack, YStack } from '@tamagui/stacks';
 import { get, useController, useFormState, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FieldError } from '@/components/form/FieldError';
 import { Banner } from '@/components/ui/Banner';
-import { IconLabel } from '@/components/ui/IconLabel';
 import { Input } from '@/components/ui/Input';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -47,16 +47,7 @@ function ScoreField({ control, criterion }: { control: AuditControl; criterion: 
           />
         </YStack>
       </XStack>
-      {fieldState.error?.message && (
-        <YStack role="alert" aria-live="polite">
-          <IconLabel
-            icon="error"
-            variant="label"
-            color="$danger"
-            label={fieldState.error.message}
-          />
-        </YStack>
-      )}
+      {fieldState.error?.message && <FieldError label={label} message={fieldState.error.message} />}
     </YStack>
   );
 }

@@ -4,6 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/form/ChoiceField';
+import { DescriptionField } from '@/components/form/DescriptionField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { LocalizedTextField } from '@/components/form/LocalizedTextField';
 import { RupiahField } from '@/components/form/RupiahField';
@@ -17,8 +18,8 @@ import { formatNumber } from '@/utils/money';
 import { EMPTY_LOCALIZED_TEXT } from '../localized-text.schema';
 import {
   catalogItemSchema,
-  type CatalogItemInput,
   type CatalogItemValues,
+  type CatalogItemOutput,
 } from './catalog-item.schema';
 import { ItemPictureFields } from './ItemPictureFields';
 import { ItemPreview } from './ItemPreview';
@@ -31,11 +32,11 @@ interface CatalogItemFormProps {
   catalogItems: CatalogItem[];
   /** Set it once the item is deleted, so that leaving does not ask about unsaved input. */
   isDeleted: boolean;
-  onSubmit: (values: CatalogItemValues) => Promise<unknown>;
+  onSubmit: (values: CatalogItemOutput) => Promise<unknown>;
   children?: ReactNode;
 }
 
-function getDefaultValues(category: ServiceCategory, item?: CatalogItem): CatalogItemInput {
+function getDefaultValues(category: ServiceCategory, item?: CatalogItem): CatalogItemValues {
   return {
     name: item?.name ?? EMPTY_LOCALIZED_TEXT,
     priceIdr: item ? formatNumber(item.priceIdr) : '',
@@ -101,13 +102,7 @@ export function CatalogItemForm({
           icon: CATEGORY_ICONS[value],
         }))}
       />
-      <LocalizedTextField
-        control={control}
-        name="description"
-        label={t('item.description')}
-        multiline
-        isOptional
-      />
+      <DescriptionField control={control} name="description" />
       <SectionField
         control={control}
         siblings={catalogItems.filter((sibling) => sibling.category === category)}

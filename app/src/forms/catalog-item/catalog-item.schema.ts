@@ -32,6 +32,6 @@ export const catalogItemSchema = z
     error: () => i18n.t('catalogEditor:item.quickRequestNeedsFree'),
   });
 
-export type CatalogItemInput = z.input<typeof catalogItemSchema>;
-export type CatalogItemValues = z.output<typeof catalogItemSchema>;
-export type CatalogItemControl = Control<CatalogItemInput, unknown, CatalogItemValues>;
+export type CatalogItemValues = z.input<typeof catalogItemSchema>;
+export type CatalogItemOutput = z.output<typeof catalogItemSchema>;
+export type CatalogItemControl = Control<CatalogItemValues, unknown, CatalogItemOutput>;

@@ -6,6 +6,7 @@ import { PublishingFields } from '@/components/content/PublishingFields';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { CoordinatesField } from '@/components/form/CoordinatesField';
 import { DateTimeField } from '@/components/form/DateTimeField';
+import { DescriptionField } from '@/components/form/DescriptionField';
 import { FieldRow } from '@/components/form/FieldRow';
 import { FormScreen } from '@/components/form/FormScreen';
 import { LocalizedTextField } from '@/components/form/LocalizedTextField';
@@ -79,13 +80,7 @@ export function EventForm({ event, onSubmit }: EventFormProps) {
           hint={t('fields.eventLocationHint')}
           isOptional
         />
-        <LocalizedTextField
-          control={control}
-          name="description"
-          label={t('fields.description')}
-          multiline
-          isOptional
-        />
+        <DescriptionField control={control} name="description" />
         <SectionHeader title={t('events:howToVisit')} />
         {(['dress', 'behaviour', 'photography'] as const).map((name) => (
           <LocalizedTextField

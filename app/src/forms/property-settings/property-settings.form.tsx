@@ -7,11 +7,10 @@ import { LocalizedTextField } from '@/components/form/LocalizedTextField';
 import { PhotoField } from '@/components/form/PhotoField';
 import { StepperField } from '@/components/form/StepperField';
 import { TextField } from '@/components/form/TextField';
+import { useReturnAfterSave } from '@/components/form/useReturnAfterSave';
 import { ServiceHoursLinks } from '@/components/manage/ServiceHoursLinks';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { showToast } from '@/components/ui/Toast';
 import { useSavePropertySettings, type PropertySettings } from '@/hooks/manage/usePropertySettings';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { MAX_SLA_MINUTES, propertySettingsSchema } from './property-settings.schema';
 
@@ -24,8 +23,8 @@ interface PropertySettingsFormProps {
 
 export function PropertySettingsForm({ propertyId, settings }: PropertySettingsFormProps) {
   const { t } = useTranslation(['propertySettings', 'common']);
-  const navigation = useAppNavigation();
   const saving = useSavePropertySettings(propertyId, settings);
+  const returnAfterSave = useReturnAfterSave();
   const form = useForm({
     resolver: zodResolver(propertySettingsSchema),
     // Cached settings can be older than a colleague's edit, so untouched fields follow the refetch.
@@ -42,8 +41,7 @@ export function PropertySettingsForm({ propertyId, settings }: PropertySettingsF
       submitLabel={t('common:actions.save')}
       onSubmit={async (values) => {
         await saving.mutateAsync(values);
-        showToast({ message: t('common:saved') });
-        navigation.goBack();
+        returnAfterSave();
       }}
     >
       <TextField control={control} name="name" label={t('name')} autoCapitalize="words" />

@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DateTimeField } from '@/components/form/DateTimeField';
+import { DescriptionField } from '@/components/form/DescriptionField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { LocalizedTextField } from '@/components/form/LocalizedTextField';
 import { SwitchField } from '@/components/form/SwitchField';
@@ -44,13 +45,7 @@ export function ServiceClosureForm({ closure, onSubmit }: ServiceClosureFormProp
         label={t('closures.startAt')}
       />
       <DateTimeField control={control} name="endAt" mode="datetime" label={t('closures.endAt')} />
-      <LocalizedTextField
-        control={control}
-        name="description"
-        label={t('fields.description')}
-        multiline
-        isOptional
-      />
+      <DescriptionField control={control} name="description" />
       <SwitchField
         control={control}
         name="active"

@@ -2,11 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { DescriptionField } from '@/components/form/DescriptionField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { LocalizedTextField } from '@/components/form/LocalizedTextField';
 import { RupiahField } from '@/components/form/RupiahField';
-import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
+import { OfferedField } from '@/components/tariffs/OfferedField';
 import type { Tariff } from '@/hooks/tariffs/useTariffs';
 import { isPricedPerDay } from '@/utils/bookings';
 
@@ -48,20 +49,8 @@ export function TariffForm({ type, tariff, onSubmit }: TariffFormProps) {
         inputMode="numeric"
         isOptional
       />
-      <LocalizedTextField
-        control={control}
-        name="description"
-        label={t('fields.description')}
-        multiline
-        isOptional
-      />
-      <SwitchField
-        control={control}
-        name="active"
-        icon="visibility"
-        label={t('fields.active')}
-        hint={t('fields.activeHint')}
-      />
+      <DescriptionField control={control} name="description" />
+      <OfferedField control={control} name="active" />
     </FormScreen>
   );
 }

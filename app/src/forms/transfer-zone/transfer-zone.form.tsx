@@ -6,8 +6,8 @@ import { CoordinatesField } from '@/components/form/CoordinatesField';
 import { FieldRow } from '@/components/form/FieldRow';
 import { FormScreen } from '@/components/form/FormScreen';
 import { RupiahField } from '@/components/form/RupiahField';
-import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
+import { OfferedField } from '@/components/tariffs/OfferedField';
 import type { TransferZone } from '@/hooks/tariffs/useTariffs';
 import type { Schema } from '@/services/api/types';
 
@@ -62,13 +62,7 @@ export function TransferZoneForm({ zone, onSubmit }: TransferZoneFormProps) {
           inputMode="numeric"
         />
       </FieldRow>
-      <SwitchField
-        control={control}
-        name="active"
-        icon="visibility"
-        label={t('fields.active')}
-        hint={t('fields.activeHint')}
-      />
+      <OfferedField control={control} name="active" />
     </FormScreen>
   );
 }

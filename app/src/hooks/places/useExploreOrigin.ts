@@ -56,25 +56,26 @@ export function useExploreOrigin() {
     networkMode: 'always',
     meta: { isMemoryOnly: true },
   });
-  const fix = useMutation({
+  const positioning = useMutation({
     mutationFn: () => locatePhone(adapter),
     onSettled: () => permission.refetch(),
   });
 
   function getFailure(): LocationFailure | undefined {
-    if (fix.isPending || fix.data?.origin) return undefined;
+    if (positioning.isPending || positioning.data?.origin) return undefined;
     if (permission.data === 'denied' || permission.data === 'blocked') return permission.data;
     // A dismissed prompt leaves the permission undetermined.
-    if (fix.data && permission.data === 'undetermined') return fix.data.failure ?? 'denied';
-    return fix.isError ? 'unavailable' : fix.data?.failure;
+    if (positioning.data && permission.data === 'undetermined')
+      return positioning.data.failure ?? 'denied';
+    return positioning.isError ? 'unavailable' : positioning.data?.failure;
   }
 
   return {
     home,
-    origin: fix.data?.origin ?? home,
+    origin: positioning.data?.origin ?? home,
     failure: getFailure(),
-    isLocating: fix.isPending,
-    locateMe: () => fix.mutate(),
-    returnHome: fix.reset,
+    isLocating: positioning.isPending,
+    locateMe: () => positioning.mutate(),
+    returnHome: positioning.reset,
   };
 }

@@ -15,7 +15,6 @@ export const tariffs = defineNamespace({
     onRequest: 'on request',
     fields: {
       name: 'Name',
-      description: 'Description',
       dailyPrice: 'Price a day',
       personPrice: 'Price a person',
       priceHint: 'Leave it empty to quote each booking yourself.',
@@ -57,7 +56,6 @@ export const tariffs = defineNamespace({
     onRequest: 'sesuai permintaan',
     fields: {
       name: 'Nama',
-      description: 'Deskripsi',
       dailyPrice: 'Harga per hari',
       personPrice: 'Harga per orang',
       priceHint: 'Kosongkan untuk memberi harga sendiri pada tiap pemesanan.',

@@ -5,7 +5,7 @@ import { DeleteItemButton } from '@/components/catalog-editor/DeleteItemButton';
 import { EditableCatalogGate } from '@/components/catalog-editor/EditableCatalogGate';
 import { showToast } from '@/components/ui/Toast';
 import { CatalogItemForm } from '@/forms/catalog-item/catalog-item.form';
-import type { CatalogItemValues } from '@/forms/catalog-item/catalog-item.schema';
+import type { CatalogItemOutput } from '@/forms/catalog-item/catalog-item.schema';
 import { useMembership } from '@/hooks/account/useWorkspace';
 import { useSaveCatalogItem } from '@/hooks/catalog/useCatalogEditor';
 import { useSetItemAvailability } from '@/hooks/catalog/useItemAvailability';
@@ -27,10 +27,10 @@ function ItemEditor({ route, navigation, catalog }: Props & { catalog: Catalog }
     if (isDeleted) navigation.goBack();
   }, [isDeleted, navigation]);
 
-  async function saveItem({ isSoldOut, ...draft }: CatalogItemValues) {
+  async function saveItem({ isSoldOut, ...draft }: CatalogItemOutput) {
+    await saving.mutateAsync(draft);
     const available = !isSoldOut;
     if (item && available !== item.available) await availabilityChange.mutateAsync(available);
-    await saving.mutateAsync(draft);
     showToast({ message: t('saved') });
     navigation.popTo('CatalogEditor', { category: draft.category });
   }

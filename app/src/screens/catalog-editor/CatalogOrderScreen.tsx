@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { EditableCatalogGate } from '@/components/catalog-editor/EditableCatalogGate';
+import { useReturnAfterSave } from '@/components/form/useReturnAfterSave';
 import { CatalogOrderForm } from '@/forms/catalog-order/catalog-order.form';
 import { useMembership } from '@/hooks/account/useWorkspace';
 import { useReorderCatalog } from '@/hooks/catalog/useCatalogEditor';
 import type { ScreenProps } from '@/navigation/types';
 
-export function CatalogOrderScreen({ route, navigation }: ScreenProps<'CatalogOrder'>) {
+export function CatalogOrderScreen({ route }: ScreenProps<'CatalogOrder'>) {
   const { t } = useTranslation('catalogEditor');
   const reordering = useReorderCatalog(useMembership().propertyId);
+  const returnAfterSave = useReturnAfterSave();
   return (
     <EditableCatalogGate title={t('order.title')}>
       {({ items }) => (
@@ -16,7 +18,7 @@ export function CatalogOrderScreen({ route, navigation }: ScreenProps<'CatalogOr
           items={items.filter(({ category }) => category === route.params.category)}
           onSubmit={async ({ itemIds }) => {
             await reordering.mutateAsync(itemIds);
-            navigation.goBack();
+            returnAfterSave();
           }}
         />
       )}

@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
 import { EditableCatalogGate } from '@/components/catalog-editor/EditableCatalogGate';
+import { useReturnAfterSave } from '@/components/form/useReturnAfterSave';
 import { ServiceHoursForm } from '@/forms/service-hours/service-hours.form';
 import { useMembership } from '@/hooks/account/useWorkspace';
 import { useSaveServiceHours } from '@/hooks/catalog/useCatalogEditor';
 import type { ScreenProps } from '@/navigation/types';
 
-export function ServiceHoursScreen({ route, navigation }: ScreenProps<'ServiceHours'>) {
+export function ServiceHoursScreen({ route }: ScreenProps<'ServiceHours'>) {
   const { t } = useTranslation('catalogEditor');
   const { category } = route.params;
   const saving = useSaveServiceHours(useMembership().propertyId, category);
+  const returnAfterSave = useReturnAfterSave();
   return (
     <EditableCatalogGate title={t('hours.title')}>
       {({ serviceHours }) => (
@@ -18,7 +20,7 @@ export function ServiceHoursScreen({ route, navigation }: ScreenProps<'ServiceHo
           hours={serviceHours.find((hours) => hours.category === category)}
           onSubmit={async (hours) => {
             await saving.mutateAsync(hours);
-            navigation.goBack();
+            returnAfterSave();
           }}
         />
       )}

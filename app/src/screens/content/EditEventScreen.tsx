@@ -1,19 +1,16 @@
-import { useTranslation } from 'react-i18next';
-
-import { showToast } from '@/components/ui/Toast';
+import { useReturnAfterSave } from '@/components/form/useReturnAfterSave';
 import { EventForm } from '@/forms/event/event.form';
 import { useSaveEvent, type EventDraft } from '@/hooks/events/useEvents';
 import type { ScreenProps } from '@/navigation/types';
 
-export function EditEventScreen({ navigation, route }: ScreenProps<'EditEvent'>) {
-  const { t } = useTranslation();
+export function EditEventScreen({ route }: ScreenProps<'EditEvent'>) {
   const { event } = route.params;
   const saveEvent = useSaveEvent(event);
+  const returnAfterSave = useReturnAfterSave();
 
   async function submitDraft(draft: EventDraft) {
     await saveEvent.mutateAsync(draft);
-    showToast({ message: t('saved') });
-    navigation.goBack();
+    returnAfterSave();
   }
 
   return <EventForm event={event} onSubmit={submitDraft} />;

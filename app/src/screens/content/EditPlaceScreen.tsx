@@ -1,19 +1,16 @@
-import { useTranslation } from 'react-i18next';
-
-import { showToast } from '@/components/ui/Toast';
+import { useReturnAfterSave } from '@/components/form/useReturnAfterSave';
 import { PlaceForm } from '@/forms/place/place.form';
 import { useSavePlace, type PlaceDraft } from '@/hooks/places/usePlaces';
 import type { ScreenProps } from '@/navigation/types';
 
-export function EditPlaceScreen({ navigation, route }: ScreenProps<'EditPlace'>) {
-  const { t } = useTranslation();
+export function EditPlaceScreen({ route }: ScreenProps<'EditPlace'>) {
   const { place } = route.params;
   const savePlace = useSavePlace(place);
+  const returnAfterSave = useReturnAfterSave();
 
   async function submitDraft(draft: PlaceDraft) {
     await savePlace.mutateAsync(draft);
-    showToast({ message: t('saved') });
-    navigation.goBack();
+    returnAfterSave();
   }
 
   return <PlaceForm place={place} onSubmit={submitDraft} />;

@@ -1,3 +1,4 @@
+import { useReturnAfterSave } from '@/components/form/useReturnAfterSave';
 import { PartnerForm } from '@/forms/partner/partner.form';
 import type { PartnerValues } from '@/forms/partner/partner.schema';
 import { useSavePartner } from '@/hooks/partners/usePartners';
@@ -6,10 +7,11 @@ import type { ScreenProps } from '@/navigation/types';
 export function PartnerEditorScreen({ route, navigation }: ScreenProps<'PartnerEditor'>) {
   const { partner } = route.params;
   const saving = useSavePartner(partner?.id);
+  const returnAfterSave = useReturnAfterSave();
 
   async function savePartner(values: PartnerValues) {
     const saved = await saving.mutateAsync(values);
-    if (partner) navigation.goBack();
+    if (partner) returnAfterSave();
     else navigation.replace('Partner', { propertyId: saved.id });
   }
 

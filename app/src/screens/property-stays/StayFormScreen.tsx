@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useReturnAfterSave } from '@/components/form/useReturnAfterSave';
 import { QueryFallbackScreen } from '@/components/ui/QueryFallbackScreen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { StayForm } from '@/forms/stay/stay.form';
@@ -25,10 +26,10 @@ function NewStay() {
 
 function ExistingStay({ stayId }: { stayId: string }) {
   const { t } = useTranslation('propertyStays');
-  const navigation = useAppNavigation();
   const { propertyName } = useMembership();
   const query = useStay(stayId);
   const update = useUpdateStay(stayId);
+  const returnAfterSave = useReturnAfterSave();
 
   if (!query.data) {
     return <QueryFallbackScreen header={<StackHeader title={t('detail.edit')} />} query={query} />;
@@ -39,7 +40,7 @@ function ExistingStay({ stayId }: { stayId: string }) {
       propertyName={propertyName}
       onSubmit={async (values) => {
         await update.mutateAsync(values);
-        navigation.goBack();
+        returnAfterSave();
       }}
     />
   );

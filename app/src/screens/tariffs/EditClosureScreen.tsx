@@ -1,21 +1,18 @@
-import { useTranslation } from 'react-i18next';
-
-import { showToast } from '@/components/ui/Toast';
+import { useReturnAfterSave } from '@/components/form/useReturnAfterSave';
 import { ServiceClosureForm } from '@/forms/service-closure/service-closure.form';
 import { useSaveServiceClosure } from '@/hooks/tariffs/useServiceClosures';
 import type { ScreenProps } from '@/navigation/types';
 
-export function EditClosureScreen({ navigation, route }: ScreenProps<'EditClosure'>) {
-  const { t } = useTranslation();
+export function EditClosureScreen({ route }: ScreenProps<'EditClosure'>) {
   const { closure } = route.params;
-  const mutation = useSaveServiceClosure(closure?.id);
+  const saving = useSaveServiceClosure(closure?.id);
+  const returnAfterSave = useReturnAfterSave();
   return (
     <ServiceClosureForm
       closure={closure}
       onSubmit={async (values) => {
-        await mutation.mutateAsync(values);
-        showToast({ message: t('saved') });
-        navigation.goBack();
+        await saving.mutateAsync(values);
+        returnAfterSave();
       }}
     />
   );

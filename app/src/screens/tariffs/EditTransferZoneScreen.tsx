@@ -1,21 +1,18 @@
-import { useTranslation } from 'react-i18next';
-
-import { showToast } from '@/components/ui/Toast';
+import { useReturnAfterSave } from '@/components/form/useReturnAfterSave';
 import { TransferZoneForm } from '@/forms/transfer-zone/transfer-zone.form';
 import { useSaveTransferZone } from '@/hooks/tariffs/useTariffs';
 import type { ScreenProps } from '@/navigation/types';
 
-export function EditTransferZoneScreen({ navigation, route }: ScreenProps<'EditTransferZone'>) {
-  const { t } = useTranslation();
+export function EditTransferZoneScreen({ route }: ScreenProps<'EditTransferZone'>) {
   const { zone } = route.params;
-  const mutation = useSaveTransferZone(zone?.id);
+  const saving = useSaveTransferZone(zone?.id);
+  const returnAfterSave = useReturnAfterSave();
   return (
     <TransferZoneForm
       zone={zone}
       onSubmit={async (values) => {
-        await mutation.mutateAsync(values);
-        showToast({ message: t('saved') });
-        navigation.goBack();
+        await saving.mutateAsync(values);
+        returnAfterSave();
       }}
     />
   );

@@ -1,0 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/ui/Toast';
+
+/** Returns the function that ends an editor: it shows "Saved" and goes to the previous screen. */
+export function useReturnAfterSave(): () => void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return () => {
+    showToast({ message: t('saved') });
+    navigation.goBack();
+  };
+}
