@@ -15,6 +15,7 @@ import { recheckNetwork, watchNetwork } from './network';
 import * as outboxCommands from './outbox/commands';
 import { flushOutbox, startOutbox, stopOutbox } from './outbox/sender';
 import { startPhotoCleanup } from './photo-cleanup';
+import { syncChatErasures } from './queries/chat-erasures';
 import { setRuntime, type Runtime } from './runtime';
 import { eraseSessionData, restoreSession } from './session';
 import { addSocketHandlers, closeSocket, openSocket, reconnectSocket } from './socket/client';
@@ -26,7 +27,7 @@ function handleSocketConnect(): void {
   flushOutbox();
   void queryClient.invalidateQueries();
   // A call that fails here is made again at the next connect.
-  void Promise.allSettled([syncProfile(), registerDevice()]);
+  void Promise.allSettled([syncProfile(), registerDevice(), syncChatErasures()]);
 }
 
 function connectSession(token: string): void {
@@ -55,7 +56,7 @@ function resumeConnection(): void {
   reconnectSocket();
   flushOutbox();
   // A socket can outlive a short outage, and then no connect event follows.
-  syncProfile().catch(() => undefined);
+  void Promise.allSettled([syncProfile(), syncChatErasures()]);
 }
 
 function watchForeground(): () => void {

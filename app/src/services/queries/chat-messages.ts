@@ -1,4 +1,5 @@
 import { queryOptions } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 
 import {
   applyReceipt,
@@ -12,12 +13,14 @@ import { api, getData } from '../api/client';
 import type { Schema } from '../api/types';
 import { updateQueries } from '../cache/entities';
 import { queryClient } from '../cache/query-client';
+import { reportError } from '../crash-reports';
 import { markDelivered } from '../outbox/entries';
 
+const MESSAGES_KEY = ['chatMessages'];
 const RETAINED_MESSAGE_COUNT = 50;
 
 function getMessagesKey(threadId: string): string[] {
-  return ['chatMessages', threadId];
+  return [...MESSAGES_KEY, threadId];
 }
 
 function getCachedMessages(threadId: string): Message[] {
@@ -58,6 +61,15 @@ export function dropOlderMessages(threadId: string): void {
   updateQueries<Message[]>(getMessagesKey(threadId), (messages) =>
     messages.slice(-RETAINED_MESSAGE_COUNT),
   );
+}
+
+/** Empties every thread's cache, photos included. A thread on screen is fetched again. */
+export function discardMessages(): void {
+  const hasPhoto = queryClient
+    .getQueriesData<Message[]>({ queryKey: MESSAGES_KEY })
+    .some(([, messages]) => messages?.some(({ photo }) => photo !== null));
+  if (hasPhoto) Image.clearDiskCache().catch(reportError);
+  void queryClient.resetQueries({ queryKey: MESSAGES_KEY });
 }
 
 export function storeMessage(message: Message): void {

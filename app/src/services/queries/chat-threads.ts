@@ -8,7 +8,7 @@ import { queryClient } from '../cache/query-client';
 export type ChatThread = Schema<'ChatThreadReply'>;
 export type InboxView = Schema<'InboxView'>;
 
-const THREADS_KEY = ['chatThreads'];
+export const THREADS_KEY = ['chatThreads'];
 const TEAM_THREADS_KEY = [...THREADS_KEY, 'team'];
 
 export const ownThreadsQuery = queryOptions({

@@ -1,5 +1,6 @@
 import type { Schema } from '@/services/api/types';
 import { queryClient } from '@/services/cache/query-client';
+import { syncChatErasures } from '@/services/queries/chat-erasures';
 import { storeMessage, storeReceipt } from '@/services/queries/chat-messages';
 import { refetchThreads } from '@/services/queries/chat-threads';
 import { NOTIFICATIONS_KEY } from '@/services/queries/notifications';
@@ -9,6 +10,7 @@ import type { SocketHandlers } from '../events';
 
 declare module '../events' {
   interface ServerEvents {
+    'chat:erased': Schema<'ChatErasedEvent'>;
     'message:new': Schema<'MessageReply'>;
     'message:read': Schema<'MessagesReadEvent'>;
     'thread:updated': Schema<'ThreadReference'>;
@@ -22,6 +24,8 @@ declare module '../events' {
 }
 
 export const chatHandlers: SocketHandlers = {
+  // A call that fails here is made again at the next connect.
+  'chat:erased': () => void syncChatErasures().catch(() => undefined),
   'message:new'(message) {
     storeMessage(message);
     void refetchThreads();
