@@ -9,6 +9,7 @@ import { IconLabel } from '@/components/ui/IconLabel';
 import { showErrorToast } from '@/components/ui/Toast';
 import { useUserId } from '@/hooks/account/useProfile';
 import { useClaimThread, useResolveThread } from '@/hooks/chat/useThreadActions';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ChatThread } from '@/services/queries/chat-threads';
 import { formatDateRange } from '@/utils/dates';
 
@@ -55,16 +56,14 @@ function SupportToolbar({ thread }: { thread: ChatThread }) {
     return assignee.id === userId ? t('inbox.yours') : t('inbox.claimedBy', assignee);
   }
 
+  const assignmentText = describeAssignment();
+  useAnnouncement(assignmentText);
+
   return (
     <Card paddingVertical="$md" gap="$sm">
       <XStack gap="$md" alignItems="center">
-        <YStack flex={1} gap="$xs">
-          <IconLabel
-            icon="support-agent"
-            variant="label"
-            color="$text"
-            label={describeAssignment()}
-          />
+        <YStack aria-live="polite" flex={1} gap="$xs">
+          <IconLabel icon="support-agent" variant="label" color="$text" label={assignmentText} />
           {stay && (
             <IconLabel
               icon="king-bed"

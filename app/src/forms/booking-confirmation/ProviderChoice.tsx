@@ -18,8 +18,13 @@ interface ProviderChoiceProps {
   kind: Provider['kind'];
 }
 
+/** Sorts verified providers first. */
+function compareVerification(first: Provider, second: Provider): number {
+  return Number(first.verifiedAt === null) - Number(second.verifiedAt === null);
+}
+
 export function ProviderChoice({ form, kind }: ProviderChoiceProps) {
-  const { t } = useTranslation(['bookingQueue', 'bookings']);
+  const { t } = useTranslation(['bookingQueue', 'providers']);
   const query = useProviders();
   const ratings = useProviderRatings().data;
   const { field, fieldState } = useController({ control: form.control, name: 'providerId' });
@@ -33,7 +38,9 @@ export function ProviderChoice({ form, kind }: ProviderChoiceProps) {
     const rating = ratings?.find(({ providerId }) => providerId === id);
     const stars = rating && formatNumber(Number(rating.averageStars.toFixed(1)));
     return [
-      verifiedAt && t(certified ? 'bookings:provider.certified' : 'bookings:provider.vetted'),
+      verifiedAt
+        ? t(certified ? 'providers:certified' : 'providers:vetted')
+        : t('providers:unverified'),
       rating && t('providerRating', { stars, ratingCount: rating.ratingCount }),
     ]
       .filter(Boolean)
@@ -55,15 +62,18 @@ export function ProviderChoice({ form, kind }: ProviderChoiceProps) {
         {(providers) =>
           providers.some(isEligible) ? (
             <ListGroup>
-              {providers.filter(isEligible).map((provider) => (
-                <OptionRow
-                  key={provider.id}
-                  label={provider.name}
-                  description={describeProvider(provider)}
-                  isSelected={provider.id === field.value}
-                  onPress={() => selectProvider(provider)}
-                />
-              ))}
+              {providers
+                .filter(isEligible)
+                .sort(compareVerification)
+                .map((provider) => (
+                  <OptionRow
+                    key={provider.id}
+                    label={provider.name}
+                    description={describeProvider(provider)}
+                    isSelected={provider.id === field.value}
+                    onPress={() => selectProvider(provider)}
+                  />
+                ))}
             </ListGroup>
           ) : (
             <Banner message={t('noProviders')} />

@@ -144,6 +144,22 @@ it("confirms with the provider's own contact and the typed plate", async () => {
   });
 });
 
+it('offers verified providers before those marked as not verified', async () => {
+  const server = createFakeServer();
+  const providers = [
+    buildProvider({ id: 'provider-1', kind: 'transport', name: 'Agung Cars', verifiedAt: null }),
+    buildProvider({ id: 'provider-2', kind: 'transport', name: 'Sari Trans' }),
+  ];
+  server.reply('get', '/api/v1/providers', buildPage(providers));
+  const { pressButton } = await renderBooking(buildPaidBooking(), server);
+
+  await pressButton('Confirm booking');
+
+  const [firstOption, secondOption] = await screen.findAllByRole('radio');
+  expect(firstOption).toHaveTextContent(/Sari Trans.*Vetted/);
+  expect(secondOption).toHaveTextContent(/Agung Cars.*Not verified/);
+});
+
 it('offers no uncertified guide', async () => {
   const server = createFakeServer();
   const guide = buildProvider({ kind: 'guide', certified: false });

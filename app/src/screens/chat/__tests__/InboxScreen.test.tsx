@@ -8,6 +8,7 @@ import {
 import { buildPage } from '@dev/testing/fixtures/pages';
 import { getCurrentRoute, renderScreen, renderTab } from '@dev/testing/render-app';
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import type { ChatThread } from '@/services/queries/chat-threads';
 
@@ -113,6 +114,18 @@ it('names the assignee when taking a chat over', async () => {
 
   await waitFor(() =>
     expect(server.getRequests('post', CLAIM_PATH)[0]?.body.expectedAssigneeId).toBe('agent-2'),
+  );
+});
+
+it('tells VoiceOver who has the chat', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+
+  await openThread({ assignee: { id: 'agent-2', name: 'Dewi' } });
+
+  await screen.findByText('Assigned to Dewi');
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    'Assigned to Dewi',
+    { queue: true },
   );
 });
 
