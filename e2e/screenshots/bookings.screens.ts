@@ -5,7 +5,7 @@ import { navigateTo } from '../support/fixtures';
 import { createProperty } from '../support/properties';
 import { defineScreens } from '../support/screens';
 import { createGuest } from '../support/stays';
-import { getDemoUser } from '../support/users';
+import { createUser, getDemoUser } from '../support/users';
 
 const createNewGuest = async () => createGuest(await createProperty());
 
@@ -31,7 +31,15 @@ async function openPaymentPage(page: Page) {
   return page.getByTitle('Payment page').contentFrame();
 }
 
-function submitFakePayment(name: string) {
+/** A redirect, unlike the fake page's link, also holds when a language switch reloads the frame. */
+function skipFakePaymentPage(page: Page) {
+  return page.route('**/dev/pay/**', (route) => {
+    const location = route.request().url().replace('/dev/pay/', '/pay/');
+    return route.fulfill({ status: 302, headers: { location } });
+  });
+}
+
+function submitPayment(name: string) {
   return async (page: Page) => {
     await (await openPaymentPage(page)).getByRole('button', { name }).click();
     await page.getByTitle('Payment page').waitFor({ state: 'detached' });
@@ -46,6 +54,7 @@ const tariffs = { user: 'agent', open: (page: Page) => navigateTo(page, 'ManageT
 
 defineScreens('bookings', [
   { name: 'travel-services', user: 'guest', open: (page) => navigateTo(page, 'TravelServices') },
+  { name: 'travel-no-stay', user: createUser, open: openForm('transfer') },
   { name: 'transfer-form', user: 'guest', open: openForm('transfer') },
   {
     name: 'transfer-refused',
@@ -85,13 +94,44 @@ defineScreens('bookings', [
     name: 'payment-page',
     ...transferForm,
     async interact(page) {
-      const frame = await openPaymentPage(page);
-      await frame.getByRole('link', { name: 'Open the real payment page' }).click();
-      await frame.getByText('Bank transfer').waitFor();
+      await skipFakePaymentPage(page);
+      await (await openPaymentPage(page)).getByText('Bank transfer').waitFor();
     },
   },
-  { name: 'payment-paid', ...transferForm, interact: submitFakePayment('Mark as paid') },
-  { name: 'payment-failed', ...transferForm, interact: submitFakePayment('Mark as failed') },
+  {
+    name: 'detail-awaiting-quote',
+    user: createNewGuest,
+    open: openForm('admin'),
+    async interact(page) {
+      await chooseProduct(/^Visa/)(page);
+      await clickButtons('Get a quote')(page);
+    },
+  },
+  {
+    name: 'detail-cancelled',
+    ...transferForm,
+    async interact(page) {
+      await bookTransfer(page);
+      await clickButtons('Cancel booking')(page);
+      await page.getByRole('dialog').getByRole('button', { name: 'Cancel booking' }).click();
+    },
+  },
+  {
+    name: 'rate',
+    user: 'guest',
+    open: (page) => navigateTo(page, 'RateService', { bookingId: '', title: 'Airport transfer' }),
+  },
+  {
+    name: 'payment-reported',
+    ...transferForm,
+    async interact(page) {
+      await skipFakePaymentPage(page);
+      await submitPayment('I have sent the money')(page);
+    },
+  },
+  { name: 'payment-expired', ...transferForm, interact: submitPayment('Mark as expired') },
+  { name: 'payment-paid', ...transferForm, interact: submitPayment('Mark as paid') },
+  { name: 'payment-failed', ...transferForm, interact: submitPayment('Mark as failed') },
   { name: 'queue', ...queue, dataPath: /\/booking-queue$/ },
   { name: 'queue-empty', ...queue, emptyListPath: /\/booking-queue$/ },
   { name: 'agent-quote', ...queue, interact: clickButtons(/Private ride/, 'Send quote') },

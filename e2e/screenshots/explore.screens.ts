@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 
-import { navigateTo } from '../support/fixtures';
+import { denyPermissions, navigateTo, signIn } from '../support/fixtures';
 import { defineScreens, pressButtons } from '../support/screens';
 
 const openExplore = (page: Page) => navigateTo(page, 'Explore');
@@ -28,7 +30,10 @@ defineScreens('explore', [
     name: 'map-location-denied',
     user: 'guest',
     open: openExplore,
-    interact: pressButtons('Near me'),
+    async interact(page) {
+      await denyPermissions(page);
+      await pressButtons('Near me')(page);
+    },
   },
   { name: 'search', user: 'guest', open: openExplore, interact: searchPlaces('pura') },
   { name: 'search-empty', user: 'guest', open: openExplore, interact: searchPlaces('paris') },
@@ -45,6 +50,27 @@ defineScreens('explore', [
     async interact(page) {
       await searchPlaces('tanah lot', /^Pura Tanah Lot/)(page);
       await page.getByText('GSHHG').last().scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'place-missing',
+    user: 'guest',
+    open: (page) => navigateTo(page, 'PlaceDetail', { placeId: randomUUID() }),
+    dataPath: /\/places$/,
+  },
+  {
+    name: 'event-missing',
+    user: 'guest',
+    open: (page) => navigateTo(page, 'EventDetail', { eventId: randomUUID(), startAt: '' }),
+    dataPath: /\/events$/,
+  },
+  {
+    name: 'events-empty',
+    user: null,
+    async open(page) {
+      await page.route('**/api/v1/events*', (route) => route.fulfill({ json: { items: [] } }));
+      await signIn(page, 'guest');
+      await openEvents(page);
     },
   },
   { name: 'events', user: 'guest', open: openEvents, dataPath: /\/events$/ },

@@ -1,13 +1,26 @@
 import type { Page } from '@playwright/test';
+import { addHours } from 'date-fns';
+import { formatInTimeZone } from 'date-fns-tz';
 
 import { unwrapData } from '../support/api';
-import { navigateTo, setOffline } from '../support/fixtures';
+import { navigateTo, setOffline, signIn } from '../support/fixtures';
 import { pressButton } from '../support/locators';
-import { createGuestWithCatalog, reviewNasiGoreng, submitStayCode } from '../support/ordering';
-import { createProperty } from '../support/properties';
+import {
+  createCompletedRequest,
+  createGuestWithCatalog,
+  reviewNasiGoreng,
+  submitStayCode,
+} from '../support/ordering';
+import { createProperty, type TestProperty } from '../support/properties';
 import { defineScreens } from '../support/screens';
-import { createGuest, createStay, getPlainDate } from '../support/stays';
-import { createUser } from '../support/users';
+import {
+  createGuest,
+  createRequest,
+  createStay,
+  getPlainDate,
+  type TestGuest,
+} from '../support/stays';
+import { createUser, getDemoUser } from '../support/users';
 
 const STAYS_PATH = /\/me\/stays$/;
 
@@ -31,6 +44,54 @@ async function createGuestWithTwoStays() {
   return guest;
 }
 
+async function createGuestOutsideServiceHours() {
+  const guest = await createGuestWithCatalog();
+  const formatHour = (hourOffset: number) =>
+    formatInTimeZone(addHours(new Date(), hourOffset), 'Asia/Makassar', 'HH:00');
+  await unwrapData(
+    guest.property.manager.api.PUT('/api/v1/properties/{propertyId}/service-hours/{category}', {
+      params: { path: { propertyId: guest.property.id, category: 'food' } },
+      body: { opensAt: formatHour(3), closesAt: formatHour(9) },
+    }),
+  );
+  return guest;
+}
+
+async function openDemoRequest(page: Page) {
+  const { api } = getDemoUser('guest');
+  const { items: stays } = await unwrapData(api.GET('/api/v1/me/stays'));
+  const params = { path: { stayId: stays[0]!.id } };
+  const { items } = await unwrapData(
+    api.GET('/api/v1/stays/{stayId}/service-requests', { params }),
+  );
+  const request = items.find(({ status }) => status === 'in_progress');
+  await navigateTo(page, 'RequestDetail', { requestId: request?.id });
+}
+
+/** Returns a step that signs a new guest in, and opens the request whose id `arrange` returns. */
+function openNewRequest(arrange: (property: TestProperty, guest: TestGuest) => Promise<string>) {
+  return async (page: Page) => {
+    const property = await createProperty();
+    const guest = await createGuest(property);
+    const requestId = await arrange(property, guest);
+    await signIn(page, guest);
+    await navigateTo(page, 'RequestDetail', { requestId });
+  };
+}
+
+async function createRejectedRequest(property: TestProperty, guest: TestGuest) {
+  const { id } = await createRequest(guest);
+  await unwrapData(
+    property.manager.api.POST('/api/v1/service-requests/{requestId}/transitions', {
+      params: { path: { requestId: id } },
+      body: { status: 'rejected', rejectReason: 'Housekeeping is back at 08:00.' },
+    }),
+  );
+  return id;
+}
+
+const openUnacceptedRequest = openNewRequest(async (_, guest) => (await createRequest(guest)).id);
+
 defineScreens('guest', [
   { name: 'join', user: createUser },
   {
@@ -45,6 +106,7 @@ defineScreens('guest', [
     open: async (page) =>
       navigateTo(page, 'JoinStay', { code: (await createStay(await createProperty())).code }),
   },
+  { name: 'join-scanner', user: createUser, interact: (page) => pressButton(page, 'Scan QR code') },
   { name: 'home', user: 'guest', dataPath: STAYS_PATH },
   {
     name: 'home-one-touch',
@@ -61,8 +123,18 @@ defineScreens('guest', [
     user: createGuestWithTwoStays,
     interact: (page) => pressButton(page, 'Switch stay'),
   },
-  { name: 'stay-guide', user: 'guest', open: (page) => navigateTo(page, 'StayGuide') },
-  { name: 'stay-members', user: 'guest', open: (page) => navigateTo(page, 'StayMembers') },
+  {
+    name: 'stay-guide',
+    user: 'guest',
+    open: (page) => navigateTo(page, 'StayGuide'),
+    dataPath: STAYS_PATH,
+  },
+  {
+    name: 'stay-members',
+    user: 'guest',
+    open: (page) => navigateTo(page, 'StayMembers'),
+    dataPath: STAYS_PATH,
+  },
   {
     name: 'statement',
     user: 'guest',
@@ -95,6 +167,8 @@ defineScreens('guest', [
       await page.getByRole('searchbox').fill('goreng');
     },
   },
+  { name: 'catalog-closed', user: createGuestOutsideServiceHours, open: openFood },
+  { name: 'catalog-ended', user: createGuestWithEndedStay, open: openFood },
   {
     name: 'catalog-maintenance',
     user: 'guest',
@@ -102,15 +176,32 @@ defineScreens('guest', [
   },
   { name: 'review', user: 'guest', open: openFood, interact: reviewNasiGoreng },
   {
+    name: 'review-closed',
+    user: createGuestOutsideServiceHours,
+    open: openFood,
+    interact: reviewNasiGoreng,
+  },
+  {
     name: 'review-fault',
     user: 'guest',
     open: (page) => navigateTo(page, 'ReviewOrder', { category: 'maintenance' }),
+    dataPath: /\/catalog$/,
   },
   {
     name: 'request-detail',
     user: 'guest',
-    interact: (page) => pressButton(page, /Preparing your order/),
+    open: openDemoRequest,
+    dataPath: /\/service-requests(\/[\w-]+)?$/,
   },
+  { name: 'request-new', user: null, open: openUnacceptedRequest },
+  {
+    name: 'request-cancellation',
+    user: null,
+    open: openUnacceptedRequest,
+    interact: (page) => pressButton(page, 'Cancel request'),
+  },
+  { name: 'request-completed', user: null, open: openNewRequest(createCompletedRequest) },
+  { name: 'request-rejected', user: null, open: openNewRequest(createRejectedRequest) },
   {
     name: 'request-sending',
     user: createGuestWithCatalog,
@@ -145,6 +236,7 @@ defineScreens('guest', [
     open: openRequests,
     dataPath: /\/stays\/.+\/service-requests$/,
   },
+  { name: 'requests-no-stay', user: createUser, open: openRequests },
   { name: 'requests-empty', user: createGuestWithCatalog, open: openRequests },
   {
     name: 'rate',

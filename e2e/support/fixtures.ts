@@ -62,3 +62,8 @@ export async function navigateTo(page: Page, routeName: string, params?: object)
 export function setOffline(page: Page, isOffline: boolean): Promise<void> {
   return page.context().setOffline(isOffline);
 }
+
+/** Chromium remembers a denial that answers its prompt, but this one can be cleared. */
+export function denyPermissions(page: Page): Promise<void> {
+  return page.context().grantPermissions([]);
+}

@@ -36,6 +36,7 @@ export const test = base.extend<{ reusedPage: Page }, { workerPage: Page }>({
     page.removeAllListeners();
     await page.unrouteAll({ behavior: 'ignoreErrors' });
     await page.context().setOffline(false);
+    await page.context().clearPermissions();
     if (viewport) await page.setViewportSize(viewport);
     expect(uncaughtErrors, 'uncaught errors in the app').toEqual([]);
   },

@@ -36,7 +36,7 @@ test('acceptance 3: an order of 2 x 45,000 shows 90,000 IDR and reaches the queu
 
   await pressButton(guestPage, 'Send request');
 
-  await expect(getQueueCards(staffPage)).toContainText(/Room 21.*2 × Nasi Goreng.*90,000 IDR/, {
+  await expect(getQueueCards(staffPage)).toContainText(/Room 21.*2\s×\sNasi Goreng.*90,000\sIDR/, {
     timeout: LIVE_TIMEOUT_MS,
   });
   await expect(guestPage.getByRole('heading', { name: 'Sent to the team' })).toBeVisible();

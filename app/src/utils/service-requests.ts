@@ -31,7 +31,7 @@ export function calculateTotal(lines: readonly Pick<RequestLine, 'qty' | 'priceI
 
 /** "2 × Nasi Goreng". */
 export function formatRequestLine({ qty, name }: RequestLine): string {
-  return `${qty} × ${localizeText(name)}`;
+  return `${qty}\u00a0×\u00a0${localizeText(name)}`;
 }
 
 /** The lines, or else the note, or else the category's name. */

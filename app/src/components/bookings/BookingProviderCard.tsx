@@ -17,7 +17,7 @@ export function BookingProviderCard({ provider }: { provider: Schema<'BookingPro
       <ListRow
         leading={<Avatar name={contactName} size="xl" />}
         title={contactName}
-        subtitle={name === contactName ? contactPhone : `${name} · ${contactPhone}`}
+        subtitle={name === contactName ? contactPhone : `${name}\n${contactPhone}`}
         action={<CallButton name={contactName} phoneNumber={contactPhone} />}
       >
         {provider.isVetted && (

@@ -6,8 +6,10 @@ import { RequestThumbnail } from '@/components/requests/RequestThumbnail';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrowLayout } from '@/components/ui/useIsNarrowLayout';
 import { MAX_QUANTITY } from '@/constants/service-requests';
 import { localizeText } from '@/i18n';
 import type { CatalogItem } from '@/services/queries/catalog';
@@ -26,19 +28,24 @@ interface CatalogItemCardProps {
 
 function QuantityControl({ item, quantity, onQuantityChange }: CatalogItemCardProps) {
   const { t } = useTranslation(['catalog', 'common']);
+  const isNarrow = useIsNarrowLayout();
   const name = localizeText(item.name);
   if (!item.available) return <Badge icon="block" label={t('soldOut')} />;
   if (!onQuantityChange) return null;
   if (quantity > 0)
     return <Stepper label={name} value={quantity} max={MAX_QUANTITY} onChange={onQuantityChange} />;
+  const accessibleName = t('addItem', { name });
+  const addItem = () => onQuantityChange(1);
+  if (isNarrow)
+    return <IconButton icon="add" variant="tonal" label={accessibleName} onPress={addItem} />;
   return (
     <Button
       label={t('common:actions.add')}
-      aria-label={t('addItem', { name })}
+      aria-label={accessibleName}
       icon="add"
       variant="tonal"
       size="compact"
-      onPress={() => onQuantityChange(1)}
+      onPress={addItem}
     />
   );
 }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { StayStatusNotice } from '@/components/stays/StayStatusNotice';
-import { useCallFrontDesk } from '@/components/stays/useCallFrontDesk';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -16,6 +15,7 @@ import { useCatalog } from '@/hooks/catalog/useCatalog';
 import { useCatalogFilter } from '@/hooks/catalog/useCatalogFilter';
 import { useIsStayActive } from '@/hooks/stays/useGuestStays';
 import { useNow } from '@/hooks/useNow';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ServiceCategory } from '@/services/queries/catalog';
 import type { GuestStay } from '@/services/queries/stays';
 import { setCartQuantity } from '@/stores/cart.store';
@@ -32,14 +32,17 @@ interface CatalogViewProps {
 
 function EmptyCatalogState({ stay, category }: CatalogViewProps) {
   const { t } = useTranslation('catalog');
-  const callFrontDesk = useCallFrontDesk(stay);
+  const navigation = useAppNavigation();
   return (
     <EmptyState
       artwork="scene-warung"
       icon={CATEGORY_ICONS[category]}
       title={t('emptyTitle')}
       message={t('emptyMessage', { property: stay.property.name })}
-      action={callFrontDesk && { label: t('callFrontDesk'), onPress: callFrontDesk }}
+      action={{
+        label: t('askFrontDesk'),
+        onPress: () => navigation.navigate('ChatThread', { threadId: stay.id }),
+      }}
     />
   );
 }

@@ -5,6 +5,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconDisc } from '@/components/ui/IconDisc';
+import { SettingsButton } from '@/components/ui/SettingsButton';
 import { Text } from '@/components/ui/Text';
 import { useUserId } from '@/hooks/account/useProfile';
 import { useHasUndeliveredAlert, useUnsentMessages } from '@/hooks/chat/useUnsentMessages';
@@ -51,8 +52,14 @@ export function LocationCard({ stay }: { stay: GuestStay | null }) {
           </Text>
         </YStack>
       </XStack>
-      {failure && <Banner message={t(`location.failures.${failure}`)} />}
       {userId ? <AlertProgress threadId={userId} /> : null}
+      {failure && (
+        <Banner
+          icon="location-off"
+          message={t(`location.failures.${failure}`)}
+          action={failure === 'denied' && <SettingsButton />}
+        />
+      )}
       {deliveredSource && (
         <Banner
           tone="success"

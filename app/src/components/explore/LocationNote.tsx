@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
+import { SettingsButton } from '@/components/ui/SettingsButton';
 import type { LocationFailure } from '@/hooks/places/useExploreOrigin';
-import { useDevice } from '@/hooks/useDevice';
 
 interface LocationNoteProps {
   failure: LocationFailure | undefined;
@@ -14,7 +13,6 @@ interface LocationNoteProps {
 
 export function LocationNote({ failure, isLocating, homeName }: LocationNoteProps) {
   const { t } = useTranslation('explore');
-  const { links } = useDevice();
   if (isLocating) return <Banner tone="accent" icon="my-location" message={t('locating')} />;
   if (!failure) return null;
   return (
@@ -22,16 +20,7 @@ export function LocationNote({ failure, isLocating, homeName }: LocationNoteProp
       tone="accent"
       icon="location-off"
       message={t(`locationNotes.${failure}`, { name: homeName })}
-      action={
-        failure === 'blocked' && (
-          <Button
-            label={t('openSettings')}
-            variant="text"
-            size="small"
-            onPress={() => void links.openAppSettings()}
-          />
-        )
-      }
+      action={failure === 'blocked' && <SettingsButton />}
     />
   );
 }

@@ -4,7 +4,14 @@ import { memo, type ReactNode } from 'react';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { PIN_SIZE } from '@/services/map/layout';
-import { borderWidth, discSize, shadow, size, type ColorToken } from '@/theme';
+import {
+  borderWidth,
+  COMPACT_FONT_SCALE_LIMIT,
+  discSize,
+  shadow,
+  size,
+  type ColorToken,
+} from '@/theme';
 
 interface PinDiscProps {
   /** The accessible name. The map handles the press. */
@@ -74,7 +81,7 @@ interface ClusterPinProps {
 
 export const ClusterPin = memo(function ClusterPin({ label, count, icon }: ClusterPinProps) {
   const countText = (
-    <Text variant="badge" color="$accent">
+    <Text variant="badge" color="$accent" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
       {icon ? String(count) : `+${count}`}
     </Text>
   );

@@ -4,7 +4,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { Coordinates } from '@/services/device/types';
 import { PIN_SIZE } from '@/services/map/layout';
-import { borderWidth, shadow } from '@/theme';
+import { borderWidth, COMPACT_FONT_SCALE_LIMIT, shadow } from '@/theme';
 
 /** The point that distances are measured from. */
 export interface MapOrigin {
@@ -27,7 +27,12 @@ export function OriginMarker({ label, icon }: Omit<MapOrigin, 'location'>) {
       boxShadow={shadow.floating}
     >
       <Icon name={icon} size="xs" color="$onInverseSurface" />
-      <Text variant="badge" color="$onInverseSurface" numberOfLines={1}>
+      <Text
+        variant="badge"
+        color="$onInverseSurface"
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+      >
         {label}
       </Text>
     </XStack>

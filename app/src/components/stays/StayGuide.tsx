@@ -1,6 +1,7 @@
 import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 
+import { CallButton } from '@/components/emergency/CallButton';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -14,13 +15,10 @@ import { localizeText } from '@/i18n';
 import type { GuestStay } from '@/services/queries/stays';
 import { formatDateTime } from '@/utils/dates';
 
-import { useCallFrontDesk } from './useCallFrontDesk';
-
 export function StayGuide({ stay }: { stay: GuestStay }) {
   const { t } = useTranslation(['stay', 'common']);
   const { links } = useDevice();
   const { guide, property } = stay;
-  const callFrontDesk = useCallFrontDesk(stay);
   const houseNotes = localizeText(guide.houseNotes);
 
   async function copyText(text: string) {
@@ -48,20 +46,12 @@ export function StayGuide({ stay }: { stay: GuestStay }) {
             }
           />
         )}
-        {callFrontDesk && (
+        {property.phone !== null && (
           <ListRow
             icon="room-service"
             title={t('guide.frontDesk')}
             subtitle={property.phone}
-            action={
-              <Button
-                label={t('common:actions.call')}
-                icon="call"
-                variant="tonal"
-                size="compact"
-                onPress={callFrontDesk}
-              />
-            }
+            action={<CallButton name={property.name} phoneNumber={property.phone} />}
           />
         )}
         <ListRow

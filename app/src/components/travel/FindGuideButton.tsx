@@ -8,9 +8,10 @@ import { toPlainDate } from '@/utils/dates';
 interface FindGuideButtonProps {
   eventTitle: string;
   eventStartAt: string;
+  variant: 'primary' | 'outline';
 }
 
-export function FindGuideButton({ eventTitle, eventStartAt }: FindGuideButtonProps) {
+export function FindGuideButton({ eventTitle, eventStartAt, variant }: FindGuideButtonProps) {
   const { t } = useTranslation('travel');
   const navigation = useAppNavigation();
 
@@ -23,5 +24,5 @@ export function FindGuideButton({ eventTitle, eventStartAt }: FindGuideButtonPro
     });
   }
 
-  return <Button label={t('findGuide')} variant="outline" flex={1} onPress={openForm} />;
+  return <Button label={t('findGuide')} variant={variant} flex={1} onPress={openForm} />;
 }

@@ -4,6 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { Thumbnail } from '@/components/ui/Thumbnail';
+import { useIsNarrowLayout } from '@/components/ui/useIsNarrowLayout';
 import { BOOKING_TYPE_ICONS, TRAVEL_TYPE_ARTWORK } from '@/constants/bookings';
 import type { Tariff } from '@/hooks/tariffs/useTariffs';
 import type { TravelType } from '@/services/queries/bookings';
@@ -18,6 +19,7 @@ interface TravelServiceCardProps {
 
 export function TravelServiceCard({ type, tariffs, onPress }: TravelServiceCardProps) {
   const { t } = useTranslation('travel');
+  const isNarrow = useIsNarrowLayout();
   const cheapest = tariffs.find(
     (tariff) => tariff.type === type && tariff.active && tariff.priceIdr,
   );
@@ -30,7 +32,7 @@ export function TravelServiceCard({ type, tariffs, onPress }: TravelServiceCardP
           <Thumbnail
             artwork={TRAVEL_TYPE_ARTWORK[type]}
             icon={BOOKING_TYPE_ICONS[type]}
-            size="lg"
+            size={isNarrow ? 'md' : 'lg'}
           />
         }
         onPress={onPress}

@@ -1,4 +1,4 @@
-import { XStack } from '@tamagui/stacks';
+import { XStack, YStack } from '@tamagui/stacks';
 
 import { Text } from './Text';
 
@@ -17,9 +17,12 @@ export function DetailRow({ label, value, isTotal = false }: DetailRowProps) {
       >
         {label}
       </Text>
-      <Text variant={isTotal ? 'section' : 'value'} textAlign="right">
-        {value}
-      </Text>
+      {/* The label wraps first, so that an amount stays whole. */}
+      <YStack maxWidth="70%">
+        <Text variant={isTotal ? 'section' : 'value'} textAlign="right">
+          {value}
+        </Text>
+      </YStack>
     </XStack>
   );
 }

@@ -35,7 +35,7 @@ export function Hero({
   const minHeight = useHeroHeight(height);
   const { scrim } = usePalette();
   const cornerRadius = isRounded ? '$sheet' : '$none';
-  const captionAlpha = CAPTION_SCRIM_ALPHA[url ? 'photo' : 'artwork'];
+  const captionScrim = applyAlpha(scrim, CAPTION_SCRIM_ALPHA[url ? 'photo' : 'artwork']);
 
   return (
     <YStack
@@ -59,13 +59,15 @@ export function Hero({
         {trailing}
       </XStack>
       {children ? (
-        <LinearGradient
-          colors={[applyAlpha(scrim, 0), applyAlpha(scrim, captionAlpha), applyAlpha(scrim, 0.72)]}
-          locations={[0, 0.4, 1]}
-          style={styles.caption}
-        >
-          {children}
-        </LinearGradient>
+        <YStack>
+          <LinearGradient
+            colors={[applyAlpha(scrim, 0), captionScrim]}
+            style={styles.captionFade}
+          />
+          <LinearGradient colors={[captionScrim, applyAlpha(scrim, 0.72)]} style={styles.caption}>
+            {children}
+          </LinearGradient>
+        </YStack>
       ) : null}
     </YStack>
   );
@@ -73,5 +75,6 @@ export function Hero({
 
 const styles = StyleSheet.create({
   topScrim: { position: 'absolute', top: 0, left: 0, right: 0, height: TOP_SCRIM_HEIGHT },
-  caption: { paddingTop: space.xxxl, paddingHorizontal: space.xl, paddingBottom: space.lg },
+  captionFade: { height: space.xxxl },
+  caption: { paddingHorizontal: space.xl, paddingBottom: space.lg },
 });

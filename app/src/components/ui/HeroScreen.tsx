@@ -11,10 +11,13 @@ import { Hero, type HeroProps } from './Hero';
 import { OfflineBanner } from './OfflineBanner';
 import { Screen } from './Screen';
 import { ScrollBody } from './ScrollBody';
+import { StackHeader } from './StackHeader';
 import { useHeroHeight } from './useHeroHeight';
 import type { RefreshHandler } from './useRefreshControl';
 
 interface HeroScreenProps extends Omit<HeroProps, 'children' | 'isRounded'> {
+  /** Heads a bar with a back button, which is pinned once the picture has scrolled away. */
+  pinnedTitle?: string;
   caption?: ReactNode;
   /** `sheet` lays the content over the picture's bottom edge, with a wider gutter. */
   variant?: 'cards' | 'sheet';
@@ -25,6 +28,7 @@ interface HeroScreenProps extends Omit<HeroProps, 'children' | 'isRounded'> {
 }
 
 export function HeroScreen({
+  pinnedTitle,
   caption,
   variant = 'cards',
   height = 'detail',
@@ -72,9 +76,11 @@ export function HeroScreen({
           top={0}
           left={0}
           right={0}
-          height={insets.top}
+          paddingTop={insets.top}
           backgroundColor="$background"
-        />
+        >
+          {pinnedTitle ? <StackHeader title={pinnedTitle} /> : null}
+        </YStack>
       )}
     </Screen>
   );

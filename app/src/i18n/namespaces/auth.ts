@@ -24,7 +24,7 @@ export const auth = defineNamespace({
     },
     signUp: {
       title: 'Create an account',
-      heading: 'Selamat datang',
+      heading: 'Welcome to Bali',
       introduction: 'One account for room service, trips and help, at every place you stay.',
       submit: 'Create account',
     },

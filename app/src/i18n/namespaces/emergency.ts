@@ -22,7 +22,7 @@ export const emergency = defineNamespace({
       share: 'Share my location with support',
       show: 'Show my coordinates',
       failures: {
-        denied: 'Tamiu may not use this phone’s location. You can allow it in Settings.',
+        denied: 'Location access is off for Tamiu.',
         noSignal: 'This phone could not find its location. Turn location on, or step outside.',
       },
       delivered: {
@@ -54,8 +54,7 @@ export const emergency = defineNamespace({
       share: 'Kirim lokasi ke Tamiu',
       show: 'Lihat koordinat saya',
       failures: {
-        denied:
-          'Tamiu tidak diizinkan memakai lokasi ponsel. Anda bisa mengizinkannya di Pengaturan.',
+        denied: 'Akses lokasi untuk Tamiu nonaktif.',
         noSignal: 'Ponsel tidak menemukan lokasinya. Nyalakan lokasi, atau pergi ke luar ruangan.',
       },
       delivered: {

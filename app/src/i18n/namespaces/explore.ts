@@ -10,7 +10,6 @@ export const explore = defineNamespace({
     distanceFrom: '{{distance}} from {{name}}',
     expandList: 'Expand the list',
     collapseList: 'Show the map',
-    openSettings: 'Settings',
     origins: {
       villa: { marker: 'Your villa', title: 'Near your villa', back: 'Back to your villa' },
       hotel: { marker: 'Your hotel', title: 'Near your hotel', back: 'Back to your hotel' },
@@ -65,7 +64,6 @@ export const explore = defineNamespace({
     distanceFrom: '{{distance}} dari {{name}}',
     expandList: 'Perluas daftar',
     collapseList: 'Tampilkan peta',
-    openSettings: 'Pengaturan',
     origins: {
       villa: { marker: 'Vila Anda', title: 'Dekat vila Anda', back: 'Kembali ke vila' },
       hotel: { marker: 'Hotel Anda', title: 'Dekat hotel Anda', back: 'Kembali ke hotel' },

@@ -123,7 +123,7 @@ export const travel = defineNamespace({
     perDay: '{{price}} per hari',
     perPerson: '{{price}} per orang',
     bookRide: 'Pesan mobil',
-    findGuide: 'Cari pemandu',
+    findGuide: 'Pemandu',
     guideNote: 'Untuk {{title}}',
     privateRide: 'Antar-jemput pribadi',
     details: 'Rincian',

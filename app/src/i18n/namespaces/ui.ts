@@ -13,6 +13,7 @@ export const ui = defineNamespace({
     hidePassword: 'Hide password',
     optional: '{{label}} (optional)',
     choose: 'Choose',
+    settings: 'Settings',
     checkFields: 'Check the marked fields.',
     discard: {
       title: 'Discard your changes?',
@@ -53,6 +54,7 @@ export const ui = defineNamespace({
     hidePassword: 'Sembunyikan kata sandi',
     optional: '{{label}} (opsional)',
     choose: 'Pilih',
+    settings: 'Pengaturan',
     checkFields: 'Periksa kolom yang ditandai.',
     discard: {
       title: 'Buang perubahan?',

@@ -51,6 +51,7 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>) {
     <HeroScreen
       url={event.photo?.url}
       artwork={event.artwork}
+      pinnedTitle={title}
       leading={<BackButton />}
       trailing={
         <ShareButton lines={[title, formatEventDates(event, now), locationName, description]} />
@@ -65,7 +66,11 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>) {
       }
       footer={
         <ActionBar>
-          <FindGuideButton eventTitle={title} eventStartAt={event.startAt} />
+          <FindGuideButton
+            eventTitle={title}
+            eventStartAt={event.startAt}
+            variant={location ? 'outline' : 'primary'}
+          />
           {location && <DirectionsButton destination={location} />}
         </ActionBar>
       }

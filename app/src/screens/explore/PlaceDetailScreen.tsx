@@ -34,6 +34,7 @@ export function PlaceDetailScreen({ route }: ScreenProps<'PlaceDetail'>) {
     <HeroScreen
       url={place.photo?.url}
       artwork={place.artwork}
+      pinnedTitle={place.name}
       leading={<BackButton />}
       trailing={
         <ShareButton lines={[place.name, description, formatCoordinates(place.location)]} />

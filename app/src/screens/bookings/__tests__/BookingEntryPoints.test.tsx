@@ -6,7 +6,7 @@ import { buildEvent, buildPlace } from '@dev/testing/fixtures/explore';
 import { buildPage } from '@dev/testing/fixtures/pages';
 import { getCurrentRoute, renderScreen } from '@dev/testing/render-app';
 
-import { addPlainDays, formatDate, toInstant, toPlainDate } from '@/utils/dates';
+import { addPlainDays, formatDay, toInstant, toPlainDate } from '@/utils/dates';
 
 it('starts a ride to the place from its detail screen', async () => {
   const place = buildPlace();
@@ -27,7 +27,7 @@ it('starts a guide booking on the day of the event', async () => {
 
   await user.press(await screen.findByRole('button', { name: 'Find a guide' }));
 
-  expect(await screen.findByLabelText(`First day: ${formatDate(day)}`)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(`First day: ${formatDay(day)}`)).toBeOnTheScreen();
 });
 
 it('starts a medical booking from an urgent thread', async () => {

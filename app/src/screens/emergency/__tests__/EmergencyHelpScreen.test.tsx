@@ -91,6 +91,16 @@ it("shares the property's location, and says so, when permission is denied", asy
   expect(listSentMessages(app.server)[0]?.location?.source).toBe('property');
 });
 
+it("offers the phone's settings when location permission is denied", async () => {
+  const app = await openEmergencyHelp();
+  jest.mocked(app.device.location.requestPermission).mockResolvedValue('denied');
+  await shareLocation(app);
+
+  await app.user.press(await screen.findByRole('button', { name: 'Settings' }));
+
+  expect(app.device.links.openAppSettings).toHaveBeenCalled();
+});
+
 it('shares nothing without a position once the stay has ended', async () => {
   const endedAt = new Date(Date.now() - 60_000).toISOString();
   const app = await openEmergencyHelp([buildGuestStay({ status: 'ended', endedAt })]);

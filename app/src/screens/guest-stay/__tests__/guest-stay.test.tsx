@@ -89,7 +89,7 @@ describe('Stay guide', () => {
   it('shows the number when the device cannot call', async () => {
     const { user, device } = await renderScreen('StayGuide', undefined);
     jest.mocked(device.links.callPhoneNumber).mockResolvedValue(false);
-    await user.press(await findButton('Call'));
+    await user.press(await findButton('Call Villa Kemuning'));
     expect(await screen.findByText(/Dial \+62361000000/)).toBeOnTheScreen();
   });
 

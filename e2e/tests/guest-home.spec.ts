@@ -1,0 +1,48 @@
+import { expect, test } from '../support/fixtures';
+import { getButton, getVisibleText, pressButton } from '../support/locators';
+import { createGuestWithCatalog, listRequests } from '../support/ordering';
+
+test('a quick request takes 1 tap from Home', async ({ openApp }) => {
+  const guest = await createGuestWithCatalog();
+  const page = await openApp(guest);
+
+  await pressButton(page, 'Fresh towels');
+
+  await expect
+    .poll(() => listRequests(guest))
+    .toMatchObject([{ status: 'new', items: [{ name: { en: 'Fresh towels' }, qty: 1 }] }]);
+});
+
+test('a dish takes 4 taps from Home', async ({ openApp }) => {
+  const guest = await createGuestWithCatalog();
+  const page = await openApp(guest);
+
+  await pressButton(page, 'Food & Drink');
+  await pressButton(page, 'Add Nasi Goreng');
+  await pressButton(page, 'Review order');
+  await pressButton(page, 'Send request');
+
+  await expect.poll(() => listRequests(guest)).toMatchObject([{ status: 'new', totalIdr: 45_000 }]);
+});
+
+test('the cart total stays on one line on a narrow phone', async ({ openApp }) => {
+  const page = await openApp(await createGuestWithCatalog(), {
+    viewport: { width: 320, height: 640 },
+  });
+  await pressButton(page, 'Food & Drink');
+
+  await pressButton(page, 'Add Nasi Goreng');
+  await pressButton(page, 'Add Sate Lilit');
+
+  await expect(getVisibleText(page, '110,000 IDR')).toHaveCSS('height', '24px');
+});
+
+test('Back stays in view when an event is scrolled to its end', async ({ openApp }) => {
+  const page = await openApp('guest', { viewport: { width: 360, height: 640 } });
+  await getButton(page, 'Events').click();
+  await getButton(page, /Kecak/).click();
+
+  await getVisibleText(page, 'Photography').scrollIntoViewIfNeeded();
+
+  await expect(page.getByRole('button', { name: 'Back' }).last()).toBeInViewport();
+});
