@@ -46,6 +46,7 @@ export function existsMMKV(id: string): boolean {
   return fakeDisk.files.has(id);
 }
 
+/** @public The app calls it through `jest.mock`, which Knip cannot follow. */
 export function deleteMMKV(id: string): boolean {
   return fakeDisk.files.delete(id);
 }

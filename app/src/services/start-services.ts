@@ -64,6 +64,8 @@ function watchForeground(): () => void {
     // Gaining focus refetches the queries on screen.
     focusManager.setFocused(status === 'active');
     if (status !== 'active') return;
+    // Android does not restart the app when its language is changed in the system settings.
+    applyLanguage();
     recheckNetwork();
     resumeConnection();
   });

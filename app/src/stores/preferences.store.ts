@@ -22,8 +22,9 @@ export const usePreferencesStore = createPersistedStore<PreferencesState>({
 });
 
 export function applyLanguage(): void {
-  const { language } = usePreferencesStore.getState();
-  void i18n.changeLanguage(language ?? resolveLanguage(getLocales()[0].languageTag));
+  const language =
+    usePreferencesStore.getState().language ?? resolveLanguage(getLocales()[0].languageTag);
+  if (language !== i18n.language) void i18n.changeLanguage(language);
 }
 
 export function setLanguage(language: Language): void {
