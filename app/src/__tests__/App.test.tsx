@@ -44,24 +44,40 @@ it('draws from the cache on a warm start without a network', async () => {
   expect(screen.getByText(NOTIFICATION_TITLE)).toBeOnTheScreen();
 });
 
-it('shows nothing of the previous user to the next', async () => {
-  const { server, device } = await renderLoadedInbox();
-  await advanceTime(1000);
+describe('after the next user signs in', () => {
+  async function switchUser() {
+    const { server, device } = await renderLoadedInbox();
+    await advanceTime(1000);
 
-  act(signOut);
-  seedProfile(
-    server,
-    buildProfile('guest', { id: 'guest-2', name: 'Made', email: 'made@example.com' }),
-  );
-  server.reply('get', '/api/v1/notifications', () => new Promise(() => {}));
-  await act(() => startSession({ token: 'second-token' }));
-  act(() => navigationRef.navigate('Notifications'));
-  await advanceTime(1000);
+    act(signOut);
+    seedProfile(
+      server,
+      buildProfile('guest', { id: 'guest-2', name: 'Made', email: 'made@example.com' }),
+    );
+    server.reply('get', '/api/v1/notifications', () => new Promise(() => {}));
+    await act(() => startSession({ token: 'second-token' }));
+    act(() => navigationRef.navigate('Notifications'));
+    await advanceTime(1000);
+    return device;
+  }
 
-  const { getAllKeys, getItem } = device.keyValueStorage;
-  expect(screen.queryByText(NOTIFICATION_TITLE)).not.toBeOnTheScreen();
-  expect(getAllKeys().map(getItem).join()).not.toMatch(/guest@example.com|on its way/);
-  expect(device.notifications.clearNotifications).toHaveBeenCalled();
+  it("shows none of the previous user's data", async () => {
+    await switchUser();
+
+    expect(screen.queryByText(NOTIFICATION_TITLE)).not.toBeOnTheScreen();
+  });
+
+  it("stores none of the previous user's data", async () => {
+    const { getAllKeys, getItem } = (await switchUser()).keyValueStorage;
+
+    expect(getAllKeys().map(getItem).join()).not.toMatch(/guest@example.com|on its way/);
+  });
+
+  it("has cleared the previous user's notifications", async () => {
+    const { notifications } = await switchUser();
+
+    expect(notifications.clearNotifications).toHaveBeenCalled();
+  });
 });
 
 it('returns to Sign in with the reason after a 401', async () => {

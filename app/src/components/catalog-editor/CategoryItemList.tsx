@@ -7,6 +7,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { CATEGORY_ICONS } from '@/constants/service-requests';
 import type { Catalog, ServiceCategory } from '@/services/queries/catalog';
+import { findServiceHours } from '@/utils/catalog';
 
 import { EditableItemCard } from './EditableItemCard';
 
@@ -19,7 +20,7 @@ interface CategoryItemListProps {
 export function CategoryItemList({ catalog, category, onRefresh }: CategoryItemListProps) {
   const { t } = useTranslation(['catalogEditor', 'catalog', 'requests']);
   const navigation = useNavigation();
-  const hours = catalog.serviceHours.find((entry) => entry.category === category);
+  const hours = findServiceHours(catalog, category);
   return (
     <ListBody
       data={catalog.items.filter((item) => item.category === category)}

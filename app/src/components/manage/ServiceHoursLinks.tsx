@@ -7,6 +7,7 @@ import { CATEGORIES, CATEGORY_ICONS } from '@/constants/service-requests';
 import { useCatalog } from '@/hooks/catalog/useCatalog';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ServiceCategory } from '@/services/queries/catalog';
+import { findServiceHours } from '@/utils/catalog';
 
 export function ServiceHoursLinks({ propertyId }: { propertyId: string }) {
   const { t } = useTranslation(['catalogEditor', 'catalog', 'requests']);
@@ -14,7 +15,7 @@ export function ServiceHoursLinks({ propertyId }: { propertyId: string }) {
   const catalog = useCatalog(propertyId, true).data;
 
   function describeHours(category: ServiceCategory) {
-    const hours = catalog?.serviceHours.find((entry) => entry.category === category);
+    const hours = findServiceHours(catalog, category);
     return hours ? t('hours.range', { ...hours }) : t('catalog:alwaysOpen');
   }
 

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -19,7 +19,6 @@ type SheetName = 'move' | 'checkout' | 'rotate' | 'end';
 export function StayManagerActions({ stay }: { stay: Stay }) {
   const { t } = useTranslation('propertyStays');
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
-  const [outcome, setOutcome] = useState<{ message: string } | null>(null);
   const update = useUpdateStay(stay.id);
   const checkoutChange = useSetCheckoutTime(stay.id);
   const hasEnded = stay.status === 'ended';
@@ -32,13 +31,8 @@ export function StayManagerActions({ stay }: { stay: Stay }) {
 
   function finishAction(message: string) {
     setOpenSheet(null);
-    setOutcome({ message });
+    showToast({ message });
   }
-
-  // After the render that closes the sheet, because a toast shown inside it would close with it.
-  useEffect(() => {
-    if (outcome) showToast(outcome);
-  }, [outcome]);
 
   return (
     <>

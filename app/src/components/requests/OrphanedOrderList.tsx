@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { NoStayState } from '@/components/stays/CurrentStayGate';
+import { NoStayState } from '@/components/stays/NoStayState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useOrphanedOrders } from '@/hooks/requests/useUnsentOrders';

@@ -1,30 +1,12 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
-import { ScrollBody } from '@/components/ui/ScrollBody';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { useCurrentStayQuery } from '@/hooks/stays/useGuestStays';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { GuestStay } from '@/services/queries/stays';
 
-export function NoStayState() {
-  const { t } = useTranslation('stay');
-  const navigation = useAppNavigation();
-  return (
-    <ScrollBody>
-      <EmptyState
-        artwork="scene-villa"
-        icon="vpn-key"
-        title={t('noStayTitle')}
-        message={t('noStayMessage')}
-        action={{ label: t('join.title'), onPress: () => navigation.navigate('JoinStay') }}
-      />
-    </ScrollBody>
-  );
-}
+import { NoStayState } from './NoStayState';
 
 interface CurrentStayGateProps {
   /** The header's title while there is no stay to show. */

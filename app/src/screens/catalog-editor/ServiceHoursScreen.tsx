@@ -6,6 +6,7 @@ import { ServiceHoursForm } from '@/forms/service-hours/service-hours.form';
 import { useMembership } from '@/hooks/account/useWorkspace';
 import { useSaveServiceHours } from '@/hooks/catalog/useCatalogEditor';
 import type { ScreenProps } from '@/navigation/types';
+import { findServiceHours } from '@/utils/catalog';
 
 export function ServiceHoursScreen({ route }: ScreenProps<'ServiceHours'>) {
   const { t } = useTranslation('catalogEditor');
@@ -14,10 +15,10 @@ export function ServiceHoursScreen({ route }: ScreenProps<'ServiceHours'>) {
   const returnAfterSave = useReturnAfterSave();
   return (
     <EditableCatalogGate title={t('hours.title')}>
-      {({ serviceHours }) => (
+      {(catalog) => (
         <ServiceHoursForm
           category={category}
-          hours={serviceHours.find((hours) => hours.category === category)}
+          hours={findServiceHours(catalog, category)}
           onSubmit={async (hours) => {
             await saving.mutateAsync(hours);
             returnAfterSave();

@@ -1,3 +1,4 @@
+import { getButton } from '@dev/testing/buttons';
 import { pickInstant } from '@dev/testing/date-time-picker';
 import { FAKE_PHOTO } from '@dev/testing/fake-device';
 import { renderComponent } from '@dev/testing/render-component';
@@ -79,12 +80,8 @@ function renderForm(saveItem = jest.fn()) {
   return saveItem;
 }
 
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 async function submitForm(saveItem: jest.Mock) {
-  pressButton('Save');
+  fireEvent.press(getButton('Save'));
   await waitFor(() => expect(screen.queryByText('Item')).toBeNull());
   return saveItem.mock.calls[0][0];
 }
@@ -109,9 +106,9 @@ it('submits the value of each kind of field', async () => {
   const saveItem = renderForm();
   fireEvent.changeText(screen.getByLabelText('Name, Bahasa Indonesia'), 'Kopi');
   fireEvent.press(screen.getByRole('checkbox', { name: /Spicy/ }));
-  pressButton('Section: Choose');
+  fireEvent.press(getButton('Section: Choose'));
   fireEvent.press(screen.getByRole('radio', { name: /Vegan/ }));
-  pressButton('Increase Quantity');
+  fireEvent.press(getButton('Increase Quantity'));
   fireEvent.press(screen.getByRole('switch', { name: 'Hidden' }));
   expect(await submitForm(saveItem)).toMatchObject({
     name: { en: '', id: 'Kopi' },
@@ -124,22 +121,22 @@ it('submits the value of each kind of field', async () => {
 
 it('submits the picked photo', async () => {
   const saveItem = renderForm();
-  pressButton('Add a photo');
-  pressButton(/Take a photo/);
+  fireEvent.press(getButton('Add a photo'));
+  fireEvent.press(getButton(/Take a photo/));
   await screen.findByRole('button', { name: 'Change photo' });
   expect(await submitForm(saveItem)).toMatchObject({ photo: FAKE_PHOTO.uri });
 });
 
 it('shows a picked instant in WITA', () => {
   renderForm();
-  pressButton('Start: Choose');
+  fireEvent.press(getButton('Start: Choose'));
   pickInstant(new Date('2027-02-11T23:00Z'));
   expect(screen.getByText('Fri 12 Feb, 07:00 WITA')).toBeOnTheScreen();
 });
 
 it('submits once for two quick presses', async () => {
   const saveItem = renderForm();
-  pressButton('Save');
+  fireEvent.press(getButton('Save'));
   await submitForm(saveItem);
   expect(saveItem).toHaveBeenCalledTimes(1);
 });
@@ -147,28 +144,34 @@ it('submits once for two quick presses', async () => {
 it('keeps text over the limit and names the limit', async () => {
   renderForm();
   fireEvent.changeText(screen.getByLabelText('Note'), 'eleven char');
-  pressButton('Save');
+  fireEvent.press(getButton('Save'));
   expect(await screen.findByText('Use at most 10 characters')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('eleven char')).toBeOnTheScreen();
 });
 
 it("shows the server's error for a nested field", async () => {
   renderForm(jest.fn().mockRejectedValue(createValidationError({ 'name.en': 'Name is taken' })));
-  pressButton('Save');
+  fireEvent.press(getButton('Save'));
   expect(await screen.findByText('Name is taken')).toBeOnTheScreen();
 });
 
 it("shows the server's error for a field that the form lacks", async () => {
   renderForm(jest.fn().mockRejectedValue(createValidationError({ stayId: 'Stay has ended' })));
-  pressButton('Save');
+  fireEvent.press(getButton('Save'));
   expect(await screen.findByText('Stay has ended')).toBeOnTheScreen();
 });
 
 it('asks before typed text is discarded', () => {
   renderForm();
   fireEvent.changeText(screen.getByLabelText('Note'), 'No ice');
-  pressButton('Back');
+  fireEvent.press(getButton('Back'));
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
-  pressButton('Discard');
+});
+
+it('leaves once discarding is confirmed', () => {
+  renderForm();
+  fireEvent.changeText(screen.getByLabelText('Note'), 'No ice');
+  fireEvent.press(getButton('Back'));
+  fireEvent.press(getButton('Discard'));
   expect(screen.queryByText('Item')).toBeNull();
 });

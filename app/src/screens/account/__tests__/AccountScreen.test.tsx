@@ -1,3 +1,4 @@
+import { pressButton, pressSheetButton } from '@dev/testing/buttons';
 import { createFakeDevice } from '@dev/testing/fake-device';
 import { renderTab, restartApp, type RenderedApp } from '@dev/testing/render-app';
 import { advanceTime } from '@dev/testing/timers';
@@ -7,13 +8,8 @@ import type { PermissionStatus } from '@/services/device/types';
 import { enqueueCommand } from '@/services/outbox/outbox';
 import { useWorkspaceStore } from '@/stores/workspace.store';
 
-async function pressButton({ user }: RenderedApp, name: string | RegExp) {
-  // A sheet's button comes after the one that opened the sheet.
-  await user.press(screen.getAllByRole('button', { name }).at(-1)!);
-}
-
 async function chooseOption(app: RenderedApp, row: RegExp, option: RegExp) {
-  await pressButton(app, row);
+  await pressButton(row);
   await app.user.press(screen.getByRole('radio', { name: option }));
 }
 
@@ -27,9 +23,9 @@ describe('profile', () => {
   it('shows a changed name', async () => {
     const app = await renderTab('Account');
 
-    await pressButton(app, /Edit profile/);
+    await pressButton(/Edit profile/);
     await app.user.paste(screen.getByLabelText('Your name'), 'Emma Berg');
-    await pressButton(app, 'Save');
+    await pressButton('Save');
 
     expect(await screen.findByText('Emma Berg')).toBeOnTheScreen();
   });
@@ -37,9 +33,9 @@ describe('profile', () => {
   it("saves a manager's contact phone", async () => {
     const app = await renderTab('Account', { role: 'manager' });
 
-    await pressButton(app, /Edit profile/);
+    await pressButton(/Edit profile/);
     await app.user.paste(screen.getByLabelText('Contact phone'), '0812 3456 7890');
-    await pressButton(app, 'Save');
+    await pressButton('Save');
 
     await screen.findByText('Saved');
     expect(app.server.getRequests('patch', '/api/v1/me')).toMatchObject([
@@ -121,10 +117,10 @@ describe('workspaces', () => {
 
 describe('leaving', () => {
   it('returns to Sign in after sign-out', async () => {
-    const app = await renderTab('Account');
+    await renderTab('Account');
 
-    await pressButton(app, 'Sign out');
-    await pressButton(app, 'Sign out');
+    await pressButton('Sign out');
+    await pressSheetButton('Sign out');
 
     expect(await screen.findByText('Welcome to Tamiu')).toBeOnTheScreen();
   });
@@ -134,16 +130,16 @@ describe('leaving', () => {
     await app.server.setNetwork('offline');
     await act(async () => enqueueCommand({ kind: 'note', send: jest.fn() }, 'Towels'));
 
-    await pressButton(app, 'Sign out');
+    await pressButton('Sign out');
 
     expect(screen.getByText(/^1 request or message has not been sent/)).toBeOnTheScreen();
   });
 
   it('deletes the account after a confirmation', async () => {
-    const app = await renderTab('Account');
+    await renderTab('Account');
 
-    await pressButton(app, 'Delete account');
-    await pressButton(app, 'Delete my account');
+    await pressButton('Delete account');
+    await pressButton('Delete my account');
 
     expect(await screen.findByText('Your account has been deleted')).toBeOnTheScreen();
     expect(screen.getByText('Welcome to Tamiu')).toBeOnTheScreen();
@@ -156,8 +152,8 @@ describe('leaving', () => {
       message: 'You are the last manager.',
     });
 
-    await pressButton(app, 'Delete account');
-    await pressButton(app, 'Delete my account');
+    await pressButton('Delete account');
+    await pressButton('Delete my account');
 
     expect(await screen.findByText('You are the last manager.')).toBeOnTheScreen();
   });

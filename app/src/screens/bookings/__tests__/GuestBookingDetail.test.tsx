@@ -1,3 +1,5 @@
+import { pressButton, pressSheetButton } from '@dev/testing/buttons';
+import { advanceTime } from '@dev/testing/timers';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServer } from '@dev/testing/fake-server';
@@ -24,17 +26,23 @@ async function renderBooking(booking: Booking) {
   });
   const app = await renderScreen('BookingDetail', { bookingId: BOOKING_ID }, { server });
   await screen.findByText('Booking K7M4XQ2B');
-  const pressButton = async (name: string | RegExp) =>
-    app.user.press(await screen.findByRole('button', { name }));
-  return { ...app, server, pressButton };
+  return app;
 }
 
-it('shows the provider and hides Cancel once the confirmation arrives', async () => {
+it('shows the provider once the confirmation arrives', async () => {
   const { server } = await renderBooking(buildPaidBooking());
 
   await server.emit('booking:updated', buildConfirmedBooking());
 
   expect(await screen.findByText('DK 1482 KM')).toBeOnTheScreen();
+});
+
+it('hides Cancel once the confirmation arrives', async () => {
+  const { server } = await renderBooking(buildPaidBooking());
+
+  await server.emit('booking:updated', buildConfirmedBooking());
+
+  await screen.findByText('DK 1482 KM');
   expect(screen.queryByRole('button', { name: 'Cancel booking' })).toBeNull();
 });
 
@@ -42,12 +50,13 @@ it('ignores an event that is older than the shown booking', async () => {
   const { server } = await renderBooking(buildConfirmedBooking());
 
   await server.emit('booking:updated', buildBooking());
+  await advanceTime();
 
   expect(screen.getByText('DK 1482 KM')).toBeOnTheScreen();
 });
 
 it('calls the driver', async () => {
-  const { device, pressButton } = await renderBooking(buildConfirmedBooking());
+  const { device } = await renderBooking(buildConfirmedBooking());
 
   await pressButton(/Ketut Sudana/);
 
@@ -61,7 +70,7 @@ it('shows a cached invoice as expired after its deadline', async () => {
 });
 
 it('shows the refund after a paid booking is cancelled', async () => {
-  const { user, server, pressButton } = await renderBooking(buildPaidBooking());
+  const { server } = await renderBooking(buildPaidBooking());
   server.reply(
     'post',
     '/api/v1/bookings/{bookingId}/cancellation',
@@ -69,7 +78,7 @@ it('shows the refund after a paid booking is cancelled', async () => {
   );
 
   await pressButton('Cancel booking');
-  await user.press(screen.getAllByRole('button', { name: 'Cancel booking' }).at(-1)!);
+  await pressSheetButton('Cancel booking');
 
   expect(await screen.findByText(/We owe you 400,000 IDR/)).toBeOnTheScreen();
 });
@@ -85,7 +94,7 @@ it("shows the agent's reason for a cancellation", async () => {
 it('offers a rating when the booking is done', async () => {
   const rateableUntil = new Date(Date.now() + 60_000).toISOString();
   const booking = buildConfirmedBooking({ status: 'done', rateableUntil });
-  const { pressButton } = await renderBooking(booking);
+  await renderBooking(booking);
 
   await pressButton('Rate this service');
 
@@ -96,7 +105,7 @@ it('offers a rating when the booking is done', async () => {
 });
 
 it('opens the support chat', async () => {
-  const { pressButton } = await renderBooking(buildBooking());
+  await renderBooking(buildBooking());
 
   await pressButton(/Chat with support/);
 
@@ -105,7 +114,7 @@ it('opens the support chat', async () => {
 
 describe('payment', () => {
   it('says "Connection required" offline', async () => {
-    const { server, pressButton } = await renderBooking(buildBooking());
+    const { server } = await renderBooking(buildBooking());
     await server.setNetwork('offline');
 
     await pressButton('Pay now');
@@ -114,7 +123,7 @@ describe('payment', () => {
   });
 
   it("opens the page on our server in the app's language", async () => {
-    const { pressButton } = await renderBooking(buildBooking());
+    await renderBooking(buildBooking());
 
     await pressButton('Pay now');
 
@@ -124,7 +133,7 @@ describe('payment', () => {
   });
 
   it('shows the result after the page has loaded, without a socket event', async () => {
-    const { server, pressButton } = await renderBooking(buildBooking());
+    const { server } = await renderBooking(buildBooking());
     await pressButton('Pay now');
     const webView = await screen.findByTestId('web-view');
     server.reply('get', '/api/v1/bookings/{bookingId}', buildPaidBooking());
@@ -135,7 +144,7 @@ describe('payment', () => {
   });
 
   it('opens a new invoice after a failed payment', async () => {
-    const { server, pressButton } = await renderBooking(buildBooking());
+    const { server } = await renderBooking(buildBooking());
     await pressButton('Pay now');
     const failed = buildInvoice({ status: 'failed' });
     await server.emit(
@@ -155,7 +164,7 @@ describe('payment', () => {
   });
 
   it('loads the page again after an error', async () => {
-    const { pressButton } = await renderBooking(buildBooking());
+    await renderBooking(buildBooking());
     await pressButton('Pay now');
     fireEvent(await screen.findByTestId('web-view'), 'error');
 

@@ -1,3 +1,4 @@
+import { pressButton } from '@dev/testing/buttons';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { pickInstant } from '@dev/testing/date-time-picker';
@@ -15,8 +16,6 @@ async function renderForm(preset: BookingPreset, server = createFakeServer()) {
   server.reply('post', '/api/v1/bookings', buildBooking());
   const { user } = await renderScreen('NewBooking', preset, { server });
   await screen.findByText('Free to cancel until your booking is confirmed.');
-  const pressButton = async (name: string | RegExp) =>
-    user.press(await screen.findByRole('button', { name }));
 
   async function pickTime(time: string) {
     await pressButton(/^Pickup time/);
@@ -24,7 +23,7 @@ async function renderForm(preset: BookingPreset, server = createFakeServer()) {
   }
   const getSentBodies = () =>
     server.getRequests('post', '/api/v1/bookings').map(({ body }) => body);
-  return { user, server, pressButton, pickTime, getSentBodies };
+  return { user, server, pickTime, getSentBodies };
 }
 
 describe('airport transfer', () => {
@@ -37,7 +36,7 @@ describe('airport transfer', () => {
   });
 
   it('books the check-out day at the shown price and opens the booking', async () => {
-    const { pressButton, pickTime, getSentBodies } = await renderForm({ type: 'transfer' });
+    const { pickTime, getSentBodies } = await renderForm({ type: 'transfer' });
     await pickTime('12:30');
     await screen.findByText('400,000 IDR');
 
@@ -64,7 +63,7 @@ describe('airport transfer', () => {
   });
 
   it('swaps pickup and drop-off', async () => {
-    const { pressButton } = await renderForm({ type: 'transfer' });
+    await renderForm({ type: 'transfer' });
 
     await pressButton('Swap pickup and drop-off');
 
@@ -72,7 +71,7 @@ describe('airport transfer', () => {
   });
 
   it('asks for the pickup time', async () => {
-    const { pressButton, getSentBodies } = await renderForm({ type: 'transfer' });
+    const { getSentBodies } = await renderForm({ type: 'transfer' });
 
     await pressButton('Book transfer');
 
@@ -80,7 +79,7 @@ describe('airport transfer', () => {
     expect(getSentBodies()).toEqual([]);
   });
 
-  it('shows why the server refuses the plan and disables booking', async () => {
+  it('shows why the server refuses the plan', async () => {
     const server = createFakeServer();
     const message = 'No travel is possible because of Nyepi.';
     server.refuse('post', '/api/v1/booking-quotes', {
@@ -92,13 +91,27 @@ describe('airport transfer', () => {
     await renderForm({ type: 'transfer' }, server);
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+
+  it('disables booking while the plan is refused', async () => {
+    const server = createFakeServer();
+    const message = 'No travel is possible because of Nyepi.';
+    server.refuse('post', '/api/v1/booking-quotes', {
+      status: 422,
+      message,
+      fields: [{ field: 'startAt', message }],
+    });
+
+    await renderForm({ type: 'transfer' }, server);
+
+    await screen.findByText(message);
     expect(screen.getByRole('button', { name: 'Book transfer' })).toBeDisabled();
   });
 
   it.each(['offline', 'loginPage'] as const)(
     'says "Connection required" and keeps the form when the network is %s',
     async (network) => {
-      const { user, server, pressButton, pickTime } = await renderForm({ type: 'transfer' });
+      const { user, server, pickTime } = await renderForm({ type: 'transfer' });
       await pickTime('12:30');
       await user.paste(screen.getByLabelText('Flight number'), 'NV 482');
       await server.setNetwork(network);
@@ -111,7 +124,7 @@ describe('airport transfer', () => {
   );
 
   it('retries with the same client id', async () => {
-    const { server, pressButton, pickTime, getSentBodies } = await renderForm({ type: 'transfer' });
+    const { server, pickTime, getSentBodies } = await renderForm({ type: 'transfer' });
     await pickTime('12:30');
     server.refuse('post', '/api/v1/bookings', { status: 503, message: 'Tamiu is busy.' });
 
@@ -128,7 +141,7 @@ describe('route', () => {
   it('becomes a private ride when a place replaces the airport', async () => {
     const server = createFakeServer();
     server.reply('get', '/api/v1/places', buildPage([buildPlace({ name: 'Tirta Empul' })]));
-    const { user, pressButton } = await renderForm({ type: 'transfer' }, server);
+    const { user } = await renderForm({ type: 'transfer' }, server);
 
     await pressButton(/^Drop-off/);
     await user.paste(screen.getByLabelText('Search places'), 'tirta');
@@ -139,7 +152,7 @@ describe('route', () => {
   });
 
   it('takes a map pin', async () => {
-    const { pressButton } = await renderForm({ type: 'transfer' });
+    await renderForm({ type: 'transfer' });
 
     await pressButton(/^Pickup:/);
     await pressButton('Pick on the map');
@@ -148,7 +161,7 @@ describe('route', () => {
     expect(screen.getByRole('button', { name: /^Pickup: Map pin/ })).toBeOnTheScreen();
   });
 
-  it('says when it needs a boat, and offers a quote', async () => {
+  it('says when it needs a boat', async () => {
     const server = createFakeServer();
     const estimate = { ...AIRPORT_ESTIMATE, needsBoat: true };
     server.reply('post', '/api/v1/transfer-estimates', estimate);
@@ -157,13 +170,23 @@ describe('route', () => {
     await renderForm({ type: 'transfer' }, server);
 
     expect(await screen.findByText(/needs a boat/)).toBeOnTheScreen();
+  });
+
+  it('offers a quote when the route has no price', async () => {
+    const server = createFakeServer();
+    const estimate = { ...AIRPORT_ESTIMATE, needsBoat: true };
+    server.reply('post', '/api/v1/transfer-estimates', estimate);
+    server.reply('post', '/api/v1/booking-quotes', { quoteIdr: null, productName: null, estimate });
+
+    await renderForm({ type: 'transfer' }, server);
+
     expect(await screen.findByRole('button', { name: 'Get a quote' })).toBeOnTheScreen();
   });
 });
 
 describe('products', () => {
   it('books a rental for the chosen days', async () => {
-    const { user, pressButton, getSentBodies } = await renderForm({ type: 'vehicle' });
+    const { user, getSentBodies } = await renderForm({ type: 'vehicle' });
     await user.press(await screen.findByRole('radio', { name: /Scooter/ }));
     await pressButton('Increase Days');
 
@@ -176,7 +199,7 @@ describe('products', () => {
 
   it('books a guide in the chosen language, to meet at the chosen point', async () => {
     const preset = { type: 'guide', note: 'For Galungan' } as const;
-    const { user, pressButton, getSentBodies } = await renderForm(preset);
+    const { user, getSentBodies } = await renderForm(preset);
     await user.press(await screen.findByRole('radio', { name: /Something else/ }));
     await pressButton(/^Language/);
     await user.press(screen.getByRole('radio', { name: 'Japanese' }));
@@ -190,7 +213,7 @@ describe('products', () => {
   });
 
   it('needs a description of a product that has no tariff', async () => {
-    const { user, pressButton } = await renderForm({ type: 'ticket' });
+    const { user } = await renderForm({ type: 'ticket' });
     await user.press(await screen.findByRole('radio', { name: /Something else/ }));
 
     await pressButton('Book tickets');

@@ -1,3 +1,4 @@
+import { getTimestamp } from '@dev/testing/fixtures/service-requests';
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServer } from '@dev/testing/fake-server';
@@ -30,6 +31,15 @@ it('offers no services after the stay has ended', async () => {
 
   expect(await screen.findByRole('button', { name: /^Join/ })).toBeOnTheScreen();
   expect(screen.queryByText('Airport transfer')).toBeNull();
+});
+
+it('offers no services for a cached stay that is past its checkout time', async () => {
+  const server = createFakeServer();
+  seedGuestStays(server, [buildGuestStay({ scheduledEndAt: getTimestamp(-1) })]);
+
+  await renderScreen('TravelServices', undefined, { server });
+
+  expect(await screen.findByText('No stay yet')).toBeOnTheScreen();
 });
 
 it('shows on Home only the closure that falls in the stay', async () => {

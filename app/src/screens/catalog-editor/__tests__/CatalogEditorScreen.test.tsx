@@ -1,4 +1,4 @@
-import { findButton } from '@dev/testing/buttons';
+import { findButton, pressButton } from '@dev/testing/buttons';
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServer } from '@dev/testing/fake-server';
@@ -73,6 +73,16 @@ it('sets service hours', async () => {
   expect(server.getRequests('put', HOURS_PATH)).toMatchObject([
     { params: { category: 'food' }, body: { opensAt: '07:00', closesAt: '22:00' } },
   ]);
+});
+
+it('confirms that the service hours are saved', async () => {
+  const { server } = await renderEditor();
+  server.reply('delete', HOURS_PATH, null);
+
+  await pressButton(/^Service hours/);
+  await pressButton('Save');
+
+  expect(await screen.findByText('Saved')).toBeOnTheScreen();
 });
 
 it('clears service hours', async () => {

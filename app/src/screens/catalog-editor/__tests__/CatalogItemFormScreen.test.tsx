@@ -1,4 +1,4 @@
-import { findButton } from '@dev/testing/buttons';
+import { findButton, pressButton } from '@dev/testing/buttons';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { NASI_GORENG, YOUNG_COCONUT } from '@dev/testing/fixtures/catalog';
@@ -70,6 +70,17 @@ it('marks an item as sold out', async () => {
 
   await screen.findByText('Saved');
   expect(server.getRequests('put', AVAILABILITY_PATH)[0]?.body).toEqual({ available: false });
+});
+
+it('leaves the availability unchanged when saving fails', async () => {
+  const { user, server } = await renderForm(NASI_GORENG.id);
+  server.refuse('put', ITEM_PATH, { status: 503, message: 'Tamiu is busy' });
+
+  await user.press(screen.getByRole('switch', { name: 'Sold out' }));
+  await pressButton('Save');
+
+  await screen.findByText('Tamiu is busy');
+  expect(server.getRequests('put', AVAILABILITY_PATH)).toEqual([]);
 });
 
 it('keeps the input when saving fails', async () => {

@@ -1,26 +1,24 @@
+import { findButton, pressButton } from '@dev/testing/buttons';
 import { createFakeServer } from '@dev/testing/fake-server';
 import { PROPERTY_ID } from '@dev/testing/fixtures/accounts';
 import { buildCatalogItem, seedCatalog } from '@dev/testing/fixtures/catalog';
 import { seedStayRequests } from '@dev/testing/fixtures/service-requests';
 import { renderScreen, type RenderedApp } from '@dev/testing/render-app';
+import { advanceTime } from '@dev/testing/timers';
 import { act, screen } from '@testing-library/react-native';
 
 const CREATE_PATH = '/api/v1/service-requests';
 
-async function pressButton({ user }: RenderedApp, name: string | RegExp) {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
 async function reviewOrder(server = createFakeServer()) {
   const app = await renderScreen('Catalog', { category: 'food' }, { server });
-  await pressButton(app, 'Add Nasi Goreng');
-  await pressButton(app, 'Increase Nasi Goreng');
-  await pressButton(app, 'Review order');
+  await pressButton('Add Nasi Goreng');
+  await pressButton('Increase Nasi Goreng');
+  await pressButton('Review order');
   return app;
 }
 
-async function sendOrder(app: RenderedApp, expectedHeadline = 'Sent to the team') {
-  await pressButton(app, 'Send request');
+async function sendOrder(expectedHeadline = 'Sent to the team') {
+  await pressButton('Send request');
   await screen.findByRole('heading', { name: expectedHeadline });
 }
 
@@ -32,7 +30,7 @@ describe('review', () => {
   it('sends the lines, the note and the total that the guest saw', async () => {
     const app = await reviewOrder();
     await app.user.paste(screen.getByLabelText('Note'), ' No chilli ');
-    await sendOrder(app);
+    await sendOrder();
     expect(getSentBodies(app)).toMatchObject([
       {
         items: [{ itemId: 'nasi-goreng', qty: 2 }],
@@ -43,22 +41,32 @@ describe('review', () => {
     ]);
   });
 
-  it('empties the cart once the order is sent', async () => {
+  it('starts the next order without the sent note', async () => {
     const app = await reviewOrder();
     await app.user.paste(screen.getByLabelText('Note'), 'No chilli');
-    await sendOrder(app);
-    await pressButton(app, 'Back');
-    await pressButton(app, 'Food & Drink');
-    await pressButton(app, 'Add Nasi Goreng');
-    await pressButton(app, 'Review order');
+    await sendOrder();
+    await pressButton('Back');
+    await pressButton('Food & Drink');
+    await pressButton('Add Nasi Goreng');
+    await pressButton('Review order');
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
+  });
+
+  it('empties the cart once the order is sent', async () => {
+    await reviewOrder();
+    await sendOrder();
+    await pressButton('Back');
+
+    await pressButton('Food & Drink');
+
+    expect(await findButton('Add Nasi Goreng')).toBeOnTheScreen();
   });
 
   it('keeps the note when the guest goes back to the menu', async () => {
     const app = await reviewOrder();
     await app.user.paste(screen.getByLabelText('Note'), 'No chilli');
-    await pressButton(app, /Add more/);
-    await pressButton(app, 'Review order');
+    await pressButton(/Add more/);
+    await pressButton('Review order');
     expect(screen.getByDisplayValue('No chilli')).toBeOnTheScreen();
   });
 
@@ -71,8 +79,8 @@ describe('review', () => {
   });
 
   it('asks for a description of a fault', async () => {
-    const app = await renderScreen('ReviewOrder', { category: 'maintenance' });
-    await pressButton(app, 'Send request');
+    await renderScreen('ReviewOrder', { category: 'maintenance' });
+    await pressButton('Send request');
     expect(
       await screen.findByText('Write a note, add a photo or choose an item.'),
     ).toBeOnTheScreen();
@@ -80,21 +88,21 @@ describe('review', () => {
 
   it('sends a fault with only a photo', async () => {
     const app = await renderScreen('ReviewOrder', { category: 'maintenance' });
-    await pressButton(app, 'Add a photo');
-    await pressButton(app, /Take a photo/);
-    await sendOrder(app);
+    await pressButton('Add a photo');
+    await pressButton(/Take a photo/);
+    await sendOrder();
     expect(getSentBodies(app)).toMatchObject([{ items: [], photoId: 'photo-1' }]);
   });
 
   it('keeps the photo of a fault across a restart', async () => {
     const firstRun = await renderScreen('ReviewOrder', { category: 'maintenance' });
-    await pressButton(firstRun, 'Add a photo');
-    await pressButton(firstRun, /Take a photo/);
+    await pressButton('Add a photo');
+    await pressButton(/Take a photo/);
     await act(async () => screen.unmount());
 
     const { server, device } = firstRun;
     const app = await renderScreen('ReviewOrder', { category: 'maintenance' }, { server, device });
-    await sendOrder(app);
+    await sendOrder();
     expect(getSentBodies(app)).toMatchObject([{ photoId: 'photo-1' }]);
   });
 });
@@ -105,7 +113,7 @@ describe('unsent order', () => {
     async (networkState) => {
       const app = await reviewOrder();
       await app.server.setNetwork(networkState);
-      await sendOrder(app, 'Sending…');
+      await sendOrder('Sending…');
       await app.server.setNetwork('online');
       await screen.findByRole('heading', { name: 'Sent to the team' });
       expect(getSentBodies(app)).toHaveLength(1);
@@ -115,52 +123,61 @@ describe('unsent order', () => {
   it('asks before it is sent after more than 30 minutes', async () => {
     const app = await reviewOrder();
     await app.server.setNetwork('offline');
-    await sendOrder(app, 'Sending…');
+    await sendOrder('Sending…');
     jest.setSystemTime(Date.now() + 31 * 60_000);
     await app.server.setNetwork('online');
     await screen.findByRole('heading', { name: 'Still want this?' });
     expect(getSentBodies(app)).toEqual([]);
 
-    await pressButton(app, 'Send now');
+    await pressButton('Send now');
     expect(await screen.findByRole('heading', { name: 'Sent to the team' })).toBeOnTheScreen();
   });
 
   it('can be removed', async () => {
     const app = await reviewOrder();
     await app.server.setNetwork('offline');
-    await sendOrder(app, 'Sending…');
-    await pressButton(app, 'Remove request');
-    await pressButton(app, 'Yes, remove it');
+    await sendOrder('Sending…');
+    await pressButton('Remove request');
+    await pressButton('Yes, remove it');
     await screen.findByText('Request removed');
     await app.server.setNetwork('online');
+    await advanceTime();
     expect(getSentBodies(app)).toEqual([]);
   });
 
   it('keeps its photo when it is changed after a refusal', async () => {
     const app = await renderScreen('ReviewOrder', { category: 'maintenance' });
     app.server.refuse('post', CREATE_PATH, { status: 409, code: 'sold_out', message: 'Sold out.' });
-    await pressButton(app, 'Add a photo');
-    await pressButton(app, /Take a photo/);
-    await sendOrder(app, 'Not sent');
+    await pressButton('Add a photo');
+    await pressButton(/Take a photo/);
+    await sendOrder('Not sent');
 
-    await pressButton(app, 'Change order');
+    await pressButton('Change order');
     expect(await screen.findByRole('button', { name: 'Remove photo' })).toBeOnTheScreen();
   });
 
-  it('shows the reason for a refusal, and is replaced by the changed order', async () => {
+  async function sendRefusedOrder() {
     const app = await reviewOrder();
-    app.server.refuse('post', CREATE_PATH, {
-      status: 409,
-      code: 'price_changed',
-      message: 'A price has changed.',
-    });
-    await sendOrder(app, 'Not sent');
-    expect(screen.getByText('A price has changed.')).toBeOnTheScreen();
+    const message = 'A price has changed.';
+    app.server.refuse('post', CREATE_PATH, { status: 409, code: 'price_changed', message });
+    await sendOrder('Not sent');
+    return app;
+  }
 
-    seedStayRequests(app.server);
-    await pressButton(app, 'Change order');
-    await sendOrder(app);
-    await pressButton(app, 'Back');
+  it('shows the reason for a refusal', async () => {
+    await sendRefusedOrder();
+
+    expect(screen.getByText('A price has changed.')).toBeOnTheScreen();
+  });
+
+  it('is replaced by the changed order after a refusal', async () => {
+    const { server } = await sendRefusedOrder();
+    seedStayRequests(server);
+
+    await pressButton('Change order');
+    await sendOrder();
+    await pressButton('Back');
+
     expect(screen.queryByText('Not sent')).toBeNull();
   });
 });

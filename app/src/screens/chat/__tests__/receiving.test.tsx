@@ -20,12 +20,19 @@ async function openThread(messages: Message[], thread = buildThread()) {
   return app;
 }
 
-it('shows an incoming message with its sender, and marks it as read', async () => {
+it('shows an incoming message with its sender', async () => {
   const { server } = await openThread([READ_MESSAGE]);
 
   await server.emit('message:new', buildMessage({ ...FROM_KADEK, sequence: 2 }));
 
   expect(await screen.findByText('Kadek')).toBeOnTheScreen();
+});
+
+it('marks an incoming message as read', async () => {
+  const { server } = await openThread([READ_MESSAGE]);
+
+  await server.emit('message:new', buildMessage({ ...FROM_KADEK, sequence: 2 }));
+
   await waitFor(() =>
     expect(server.getEvents('message:read')).toEqual([{ threadId: STAY_ID, sequence: 2 }]),
   );

@@ -3,6 +3,7 @@ import { Refusal } from '@dev/testing/fake-http-server';
 import { buildMessage, listSentMessages } from '@dev/testing/fixtures/chat';
 import { STAY_ID } from '@dev/testing/fixtures/stays';
 import { renderScreen, restartApp, type RenderedApp } from '@dev/testing/render-app';
+import { advanceTime } from '@dev/testing/timers';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { queryClient } from '@/services/cache/query-client';
@@ -43,13 +44,21 @@ async function sendRefusedPhoto(app: RenderedApp) {
   await screen.findByText('Not sent. Try again.');
 }
 
-it('sends the trimmed text through the socket and empties the composer', async () => {
+it('sends the trimmed text through the socket', async () => {
   const app = await openThread();
 
   await sendText(app, ' Terima kasih 🙏 ');
 
-  expect(await screen.findByText('Sent')).toBeOnTheScreen();
+  await screen.findByText('Sent');
   expect(app.server.getEvents('message:send')).toMatchObject([{ body: 'Terima kasih 🙏' }]);
+});
+
+it('empties the composer after sending', async () => {
+  const app = await openThread();
+
+  await sendText(app, ' Terima kasih 🙏 ');
+
+  await screen.findByText('Sent');
   expect(getComposer()).toHaveDisplayValue('');
 });
 
@@ -143,6 +152,7 @@ it('does not deliver an unsent message that the user removed', async () => {
 
   await app.user.press(await screen.findByRole('button', { name: 'Remove unsent message' }));
   await app.server.setNetwork('online');
+  await advanceTime();
 
   expect(listSentMessages(app.server)).toEqual([]);
 });

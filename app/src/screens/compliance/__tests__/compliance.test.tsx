@@ -19,10 +19,16 @@ describe('Compliance', () => {
       { role: 'manager', server },
     );
 
-  it('shows the score with its band in words, and the trend', async () => {
+  it('shows the score with its band in words', async () => {
     await renderCompliance();
 
     expect(await screen.findByRole('img', { name: '77 of 100, Fair' })).toBeOnTheScreen();
+  });
+
+  it('compares the score with the previous audit', async () => {
+    await renderCompliance();
+
+    await screen.findByRole('img', { name: '77 of 100, Fair' });
     expect(screen.getByText('Audited 5 Jan · up from 72')).toBeOnTheScreen();
   });
 
@@ -72,12 +78,20 @@ describe('Compliance', () => {
     expect(await screen.findByText('Audit of 7 Oct 2026')).toBeOnTheScreen();
   });
 
-  it('opens a report with its guidance, and no zero for a missing rating', async () => {
+  it('opens a report with its guidance', async () => {
     const { user } = await renderScreen('Reports', PROPERTY_PARAMS, { role: 'manager' });
 
     await user.press(await screen.findByText('January 2027'));
 
     expect(await screen.findByText('Walk the property monthly.')).toBeOnTheScreen();
+  });
+
+  it("shows no zero for a report's missing rating", async () => {
+    const { user } = await renderScreen('Reports', PROPERTY_PARAMS, { role: 'manager' });
+
+    await user.press(await screen.findByText('January 2027'));
+
+    await screen.findByText('Walk the property monthly.');
     expect(screen.getByText('No data')).toBeOnTheScreen();
   });
 });

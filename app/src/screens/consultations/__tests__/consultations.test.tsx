@@ -1,8 +1,12 @@
+import { findButton, pressButton } from '@dev/testing/buttons';
+import { createFakeServer } from '@dev/testing/fake-server';
 import { PROPERTY_ID } from '@dev/testing/fixtures/accounts';
 import { CONSULTATION } from '@dev/testing/fixtures/compliance';
+import { buildPage } from '@dev/testing/fixtures/pages';
 import { renderScreen } from '@dev/testing/render-app';
 import { screen, waitFor } from '@testing-library/react-native';
 
+const LIST_PATH = '/api/v1/consultations';
 const TRANSITIONS_PATH = '/api/v1/consultations/{consultationId}/transitions';
 
 const renderAsManager = () =>
@@ -44,4 +48,17 @@ it('lets an agent schedule it at the requested slot', async () => {
       scheduledAt: CONSULTATION.requestedSlot,
     }),
   );
+});
+
+it('says why a consultation that was cancelled meanwhile cannot be completed', async () => {
+  const server = createFakeServer();
+  server.reply('get', LIST_PATH, buildPage([{ ...CONSULTATION, status: 'scheduled' }]));
+  await renderScreen('Consultations', {}, { role: 'agent', server });
+  await findButton('Reschedule');
+  server.reply('get', LIST_PATH, buildPage([{ ...CONSULTATION, status: 'cancelled' }]));
+  server.refuse('post', TRANSITIONS_PATH, { status: 409, message: 'It has been cancelled.' });
+
+  await pressButton('Complete');
+
+  expect(await screen.findByText('It has been cancelled.')).toBeOnTheScreen();
 });

@@ -11,6 +11,7 @@ import {
 } from '@dev/testing/fixtures/service-requests';
 import { buildGuestStay, seedGuestStays, STAY_ID } from '@dev/testing/fixtures/stays';
 import { getCurrentRoute, renderApp } from '@dev/testing/render-app';
+import { advanceTime } from '@dev/testing/timers';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { ServiceRequest } from '@/services/queries/service-requests';
@@ -63,6 +64,7 @@ describe('one touch', () => {
     await user.press(await findButton('Undo'));
     await screen.findByText('Request cancelled');
     await server.setNetwork('online');
+    await advanceTime();
     expect(server.getRequests('post', CREATE_PATH)).toEqual([]);
   });
 
@@ -114,7 +116,8 @@ describe('live request', () => {
     const { server } = await renderHome({ requests: [buildAcceptedRequest()] });
     await screen.findByText('We are on it');
     await server.emit('request:created', buildServiceRequest());
-    await waitFor(() => expect(screen.getByText('We are on it')).toBeOnTheScreen());
+    await advanceTime();
+    expect(screen.getByText('We are on it')).toBeOnTheScreen();
   });
 
   it('says that a request past its promised time is running late', async () => {

@@ -1,4 +1,4 @@
-import { findButton } from '@dev/testing/buttons';
+import { findButton, pressSheetButton } from '@dev/testing/buttons';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServer } from '@dev/testing/fake-server';
@@ -110,7 +110,7 @@ describe('a partner', () => {
     server.reply('post', `${PARTNER_PATH}/deactivate`, null);
     server.reply('get', PARTNER_PATH, buildPartner({ active: false }));
 
-    await user.press(screen.getAllByRole('button', { name: 'Deactivate property' }).at(-1)!);
+    await pressSheetButton('Deactivate property');
 
     expect(await findButton('Reactivate property')).toBeOnTheScreen();
   });

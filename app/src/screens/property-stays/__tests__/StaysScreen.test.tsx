@@ -41,13 +41,21 @@ it('asks for the chosen status', async () => {
   expect(server.getRequests('get', STAYS_PATH).at(-1)?.query).toEqual({ status: 'pending' });
 });
 
-it('searches every status, and says when nothing matches', async () => {
+it('searches every status', async () => {
   const { user, server } = await renderStays('staff', []);
 
   await user.paste(await screen.findByLabelText('Search room, guest or code'), ' tanaka ');
 
-  expect(await screen.findByText('No stay matches')).toBeOnTheScreen();
+  await screen.findByText('No stay matches');
   expect(server.getRequests('get', STAYS_PATH).at(-1)?.query).toEqual({ search: 'tanaka' });
+});
+
+it('says when no stay matches the search', async () => {
+  const { user } = await renderStays('staff', []);
+
+  await user.paste(await screen.findByLabelText('Search room, guest or code'), ' tanaka ');
+
+  expect(await screen.findByText('No stay matches')).toBeOnTheScreen();
 });
 
 it('offers a manager the first stay', async () => {

@@ -25,13 +25,21 @@ function openProviders() {
   return renderScreen('Providers', undefined, { role: 'agent', server });
 }
 
-it('filters by kind, and does not call an unverified guide certified', async () => {
+it('filters by kind', async () => {
   const { user } = await openProviders();
   await screen.findByText(CLINIC.name);
 
   await user.press(screen.getByText('Guide'));
 
   expect(screen.queryByText(CLINIC.name)).not.toBeOnTheScreen();
+});
+
+it('does not call an unverified guide certified', async () => {
+  const { user } = await openProviders();
+  await screen.findByText(CLINIC.name);
+
+  await user.press(screen.getByText('Guide'));
+
   expect(screen.getByText('Not verified')).toBeOnTheScreen();
   expect(screen.queryByText('Certified')).not.toBeOnTheScreen();
 });

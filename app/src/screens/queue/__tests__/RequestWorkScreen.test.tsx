@@ -10,6 +10,7 @@ import {
   seedStayRequests,
 } from '@dev/testing/fixtures/service-requests';
 import { getCurrentRoute, renderApp, renderScreen } from '@dev/testing/render-app';
+import { advanceTime } from '@dev/testing/timers';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 
@@ -92,7 +93,22 @@ it.each([
   await waitFor(() => expect(listTransitions()).toMatchObject([{ status }]));
 });
 
-it('shows who won a race to accept, and keeps the typed note', async () => {
+it('shows who won a race to accept', async () => {
+  const { user, server } = await renderRequestWork();
+  server.refuse('post', TRANSITIONS_PATH, {
+    status: 409,
+    code: 'status_conflict',
+    message: 'This request has already been accepted.',
+    current: buildAcceptedRequest({ acceptedByName: 'Kadek' }),
+  });
+
+  await user.press(await findButton('Accept · 20 min'));
+
+  expect(await screen.findByText('This request has already been accepted.')).toBeOnTheScreen();
+  expect(screen.getByText('Accepted by Kadek')).toBeOnTheScreen();
+});
+
+it('keeps the typed note after a lost race', async () => {
   const { user, server } = await renderRequestWork();
   server.refuse('post', TRANSITIONS_PATH, {
     status: 409,
@@ -104,8 +120,7 @@ it('shows who won a race to accept, and keeps the typed note', async () => {
 
   await user.press(await findButton('Accept · 20 min'));
 
-  expect(await screen.findByText('This request has already been accepted.')).toBeOnTheScreen();
-  expect(screen.getByText('Accepted by Kadek')).toBeOnTheScreen();
+  await screen.findByText('This request has already been accepted.');
   expect(screen.getByLabelText('Internal note')).toHaveDisplayValue('Sambal on the side');
 });
 
@@ -137,8 +152,18 @@ it('lists an added note once, though its event arrives too', async () => {
 
   await user.press(await findButton('Add note'));
   await server.emit('request:noted', NOTE);
+  await advanceTime();
 
-  expect(await screen.findAllByText(NOTE.body)).toHaveLength(1);
+  expect(screen.getAllByText(NOTE.body)).toHaveLength(1);
+});
+
+it('empties the field after a note is added', async () => {
+  const { user, server } = await renderRequestWork();
+  server.reply('post', '/api/v1/service-requests/{requestId}/notes', NOTE);
+  await user.paste(screen.getByLabelText('Internal note'), NOTE.body);
+
+  await user.press(await findButton('Add note'));
+
   expect(screen.getByLabelText('Internal note')).toHaveDisplayValue('');
 });
 

@@ -160,7 +160,7 @@ describe('Rate Service', () => {
     );
   }
 
-  it('sends the stars, tags and comment, and goes back with thanks', async () => {
+  it('sends the stars, tags and comment', async () => {
     const { user, server } = await renderRating();
     await user.press(screen.getByRole('radio', { name: '4 stars' }));
     await user.press(screen.getByRole('checkbox', { name: /Speed/ }));
@@ -173,6 +173,13 @@ describe('Rate Service', () => {
       tags: ['speed'],
       comment: 'Lovely',
     });
+  });
+
+  it('goes back after the rating is sent', async () => {
+    const { user } = await renderRating();
+    await user.press(screen.getByRole('radio', { name: '4 stars' }));
+    await user.press(await findButton('Send rating'));
+    await screen.findByText('Thank you for your rating');
     expect(getCurrentRoute()?.name).toBe('Home');
   });
 

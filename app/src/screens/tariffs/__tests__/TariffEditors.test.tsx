@@ -1,3 +1,4 @@
+import { pressButton } from '@dev/testing/buttons';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServer } from '@dev/testing/fake-server';
@@ -18,20 +19,19 @@ const ZONE = {
   active: true,
 };
 
-async function renderContentTab() {
+function renderContentTab() {
   const server = createFakeServer();
   server.reply('get', '/api/v1/transfer-zones', buildPage([ZONE]));
   server.reply('get', '/api/v1/service-closures', buildPage([buildServiceClosure(30)]));
-  const { user } = await renderTab('Content', { role: 'agent', server });
+  return renderTab('Content', { role: 'agent', server });
+}
 
-  async function pressButtons(...names: (string | RegExp)[]) {
-    for (const name of names) await user.press(await screen.findByRole('button', { name }));
-  }
-  return { user, server, pressButtons };
+async function pressButtons(...names: (string | RegExp)[]) {
+  for (const name of names) await pressButton(name);
 }
 
 it('lists the new price after a tariff is saved', async () => {
-  const { user, server, pressButtons } = await renderContentTab();
+  const { user, server } = await renderContentTab();
   await pressButtons(/^Tariffs/, 'Vehicle', /Scooter/);
   server.reply('put', '/api/v1/tariffs/{tariffId}', ({ body }) => {
     const tariff = buildTariff({ priceIdr: body.priceIdr });
@@ -46,7 +46,7 @@ it('lists the new price after a tariff is saved', async () => {
 });
 
 it("groups the digits of a zone's saved price", async () => {
-  const { pressButtons } = await renderContentTab();
+  await renderContentTab();
 
   await pressButtons(/^Tariffs/, /^Ubud/);
 
@@ -54,7 +54,7 @@ it("groups the digits of a zone's saved price", async () => {
 });
 
 it('saves a blank price as a quote on request', async () => {
-  const { user, server, pressButtons } = await renderContentTab();
+  const { user, server } = await renderContentTab();
   server.reply('post', '/api/v1/tariffs', buildTariff());
   await pressButtons(/^Tariffs/, 'Vehicle', 'New tariff');
 
@@ -71,7 +71,7 @@ it('saves a blank price as a quote on request', async () => {
 });
 
 it('saves the van price of a zone and keeps its other values', async () => {
-  const { user, server, pressButtons } = await renderContentTab();
+  const { user, server } = await renderContentTab();
   server.reply('put', '/api/v1/transfer-zones/{zoneId}', ZONE);
   await pressButtons(/^Tariffs/, /Ubud/);
 
@@ -85,7 +85,7 @@ it('saves the van price of a zone and keeps its other values', async () => {
 });
 
 it('refuses a distance that is not a whole number', async () => {
-  const { user, pressButtons } = await renderContentTab();
+  const { user } = await renderContentTab();
   await pressButtons(/^Tariffs/, /Ubud/);
 
   await user.paste(screen.getByLabelText(/^Road distance/), '3.8');
@@ -95,7 +95,7 @@ it('refuses a distance that is not a whole number', async () => {
 });
 
 it('switches a closure off', async () => {
-  const { user, server, pressButtons } = await renderContentTab();
+  const { user, server } = await renderContentTab();
   const path = '/api/v1/service-closures/{closureId}';
   server.reply('put', path, buildServiceClosure(30));
   await pressButtons(/^Service closures/, /^Nyepi/);

@@ -1,3 +1,4 @@
+import { pressSheetButton } from '@dev/testing/buttons';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServer, type FakeServer } from '@dev/testing/fake-server';
@@ -158,7 +159,7 @@ describe('accepting', () => {
     const { user } = await openInvitation(createServer(), 'guest');
 
     await user.press(await screen.findByRole('button', { name: 'Sign out' }));
-    await user.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!);
+    await pressSheetButton('Sign out');
 
     expect(
       await screen.findByRole('button', { name: 'Create account and join' }),

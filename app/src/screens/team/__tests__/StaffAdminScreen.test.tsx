@@ -1,3 +1,4 @@
+import { pressButton } from '@dev/testing/buttons';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServer } from '@dev/testing/fake-server';
@@ -15,22 +16,19 @@ const TEAM_PATH = '/api/v1/properties/{propertyId}/team';
 const DEACTIVATE_PATH = '/api/v1/properties/{propertyId}/team/{userId}/deactivate';
 const ROLE_PATH = '/api/v1/properties/{propertyId}/team/{userId}/role';
 
-async function openStaffAdmin(team: Partial<Team> = {}) {
+function openStaffAdmin(team: Partial<Team> = {}) {
   const server = createFakeServer();
   server.reply('get', TEAM_PATH, { members: [buildTeamMember()], invitations: [], ...team });
-  const app = await renderScreen('StaffAdmin', undefined, { role: 'manager', server });
-  const pressButton = async (name: string | RegExp) =>
-    app.user.press(await screen.findByRole('button', { name }));
-  return { ...app, pressButton };
+  return renderScreen('StaffAdmin', undefined, { role: 'manager', server });
 }
 
 describe('inviting', () => {
   async function sendInvitation(email: string) {
     const app = await openStaffAdmin();
-    await app.pressButton('Invite');
+    await pressButton('Invite');
     await app.user.paste(screen.getByLabelText('E-mail'), email);
     await app.user.press(screen.getByRole('radio', { name: /Manager/ }));
-    await app.pressButton('Send invitation');
+    await pressButton('Send invitation');
     return app;
   }
 
@@ -46,7 +44,7 @@ describe('inviting', () => {
   });
 
   it('shares the link of the sent invitation', async () => {
-    const { device, pressButton } = await sendInvitation('kadek@example.com');
+    const { device } = await sendInvitation('kadek@example.com');
 
     await pressButton('Share link');
 
@@ -54,7 +52,7 @@ describe('inviting', () => {
   });
 
   it('copies the code of the sent invitation', async () => {
-    const { device, pressButton } = await sendInvitation('kadek@example.com');
+    const { device } = await sendInvitation('kadek@example.com');
 
     await pressButton('Copy code');
 
@@ -69,7 +67,7 @@ describe('inviting', () => {
   });
 
   it('fills in the address of a deactivated member', async () => {
-    const { pressButton } = await openStaffAdmin({ members: [buildTeamMember({ active: false })] });
+    await openStaffAdmin({ members: [buildTeamMember({ active: false })] });
 
     await pressButton('Invite again: Wayan');
 
@@ -85,7 +83,7 @@ describe('an open invitation', () => {
   });
 
   it('shows a new code after it is sent again', async () => {
-    const { server, pressButton } = await openStaffAdmin({ invitations: [buildInvitation()] });
+    const { server } = await openStaffAdmin({ invitations: [buildInvitation()] });
     server.reply(
       'post',
       '/api/v1/invitations/{invitationId}/resend',
@@ -99,7 +97,7 @@ describe('an open invitation', () => {
   });
 
   it('leaves the list when it is revoked', async () => {
-    const { server, pressButton } = await openStaffAdmin({ invitations: [buildInvitation()] });
+    const { server } = await openStaffAdmin({ invitations: [buildInvitation()] });
     await pressButton(/kadek@example.com/);
     server.reply('delete', '/api/v1/invitations/{invitationId}', null);
     server.reply('get', TEAM_PATH, { members: [], invitations: [] });
@@ -112,7 +110,7 @@ describe('an open invitation', () => {
 
 describe('a member', () => {
   it('gets the chosen role', async () => {
-    const { server, user, pressButton } = await openStaffAdmin();
+    const { server, user } = await openStaffAdmin();
     server.reply('put', ROLE_PATH, null);
 
     await pressButton(/Wayan/);
@@ -127,7 +125,7 @@ describe('a member', () => {
   });
 
   it('is not deactivated before the confirmation', async () => {
-    const { server, pressButton } = await openStaffAdmin();
+    const { server } = await openStaffAdmin();
 
     await pressButton(/Wayan/);
     await pressButton('Deactivate');
@@ -137,7 +135,7 @@ describe('a member', () => {
   });
 
   it('moves to the deactivated list after the confirmation', async () => {
-    const { server, pressButton } = await openStaffAdmin();
+    const { server } = await openStaffAdmin();
     await pressButton(/Wayan/);
     server.reply('post', DEACTIVATE_PATH, null);
     server.reply('get', TEAM_PATH, {
@@ -152,7 +150,7 @@ describe('a member', () => {
   });
 
   it('shows why the last manager cannot be deactivated', async () => {
-    const { server, pressButton } = await openStaffAdmin();
+    const { server } = await openStaffAdmin();
     server.refuse('post', DEACTIVATE_PATH, { status: 409, message: 'Add another manager first.' });
 
     await pressButton(/Wayan/);

@@ -30,13 +30,20 @@ describe('connection', () => {
     expect(server.sockets).toMatchObject([{ token: SESSION_TOKEN, connected: true }]);
   });
 
-  it('reconnects and marks the cache stale after the server disconnects it', async () => {
+  it('reconnects after the server disconnects it', async () => {
+    const { server } = await startConnectedApp();
+
+    await server.disconnectSockets();
+
+    expect(server.sockets[0]?.connected).toBe(true);
+  });
+
+  it('marks the cache stale after a reconnect', async () => {
     const { server } = await startConnectedApp();
     queryClient.setQueryData(['queue'], []);
 
     await server.disconnectSockets();
 
-    expect(server.sockets[0]?.connected).toBe(true);
     expect(queryClient.getQueryState(['queue'])?.isInvalidated).toBe(true);
   });
 
@@ -104,7 +111,7 @@ describe('emitEvent', () => {
 });
 
 describe('push', () => {
-  it('shows a repeated push once, and acknowledges it each time', async () => {
+  it('shows a repeated push once', async () => {
     const { server, device } = await startConnectedApp();
 
     await server.emit('notification:push', buildPush('repeated'));
@@ -113,6 +120,14 @@ describe('push', () => {
     expect(jest.mocked(device.notifications.showNotification).mock.calls).toEqual([
       [{ id: 'repeated', ...buildPush('repeated') }],
     ]);
+  });
+
+  it('acknowledges a repeated push each time', async () => {
+    const { server } = await startConnectedApp();
+
+    await server.emit('notification:push', buildPush('repeated'));
+    await server.emit('notification:push', buildPush('repeated'));
+
     expect(server.getEvents('notification:ack')).toEqual([{ id: 'repeated' }, { id: 'repeated' }]);
   });
 
