@@ -75,10 +75,11 @@ export function PartnerRanking() {
           data={summaries}
           keyExtractor={(summary) => summary.propertyId}
           renderItem={({ item, index }) => <RankingCard summary={item} rank={index + 1} />}
-          ListHeaderComponent={header}
+          ListHeaderComponent={summaries.length > 0 ? header : null}
           ListEmptyComponent={
             <EmptyState
               icon="leaderboard"
+              artwork="scene-hotel"
               title={t('ranking.emptyTitle')}
               message={t('ranking.emptyMessage')}
             />

@@ -90,6 +90,7 @@ export function ContentList<Item extends ContentItem>({
             ListEmptyComponent={
               <EmptyState
                 icon={items.length > 0 ? 'search-off' : 'add-location-alt'}
+                artwork={items.length > 0 ? undefined : 'scene-sea-temple'}
                 title={items.length > 0 ? t('noMatches') : emptyTitle}
                 message={t(items.length > 0 ? 'noMatchesHint' : 'emptyHint')}
                 action={{ label: addLabel, onPress: () => onEdit() }}

@@ -11,7 +11,7 @@ export const tariffs = defineNamespace({
     editTariff: 'Edit tariff',
     newZone: 'New airport zone',
     editZone: 'Edit airport zone',
-    zonePrices: 'Car {{car}} · Van {{van}}',
+    zonePrices: 'Car {{car}} · Van\u00a0{{van}}',
     onRequest: 'on request',
     fields: {
       name: 'Name',
@@ -52,7 +52,7 @@ export const tariffs = defineNamespace({
     editTariff: 'Ubah tarif',
     newZone: 'Zona bandara baru',
     editZone: 'Ubah zona bandara',
-    zonePrices: 'Mobil {{car}} · Van {{van}}',
+    zonePrices: 'Mobil {{car}} · Van\u00a0{{van}}',
     onRequest: 'sesuai permintaan',
     fields: {
       name: 'Nama',

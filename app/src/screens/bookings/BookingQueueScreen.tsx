@@ -30,7 +30,12 @@ export function BookingQueueScreen() {
   const emptyState = reference ? (
     <EmptyState icon="search-off" title={t('noMatch.title')} message={t('noMatch.message')} />
   ) : (
-    <EmptyState icon="task-alt" title={t('emptyTitle')} message={t(`emptyMessages.${queue}`)} />
+    <EmptyState
+      icon="task-alt"
+      artwork="scene-cliff-beach"
+      title={t('emptyTitle')}
+      message={t(`emptyMessages.${queue}`)}
+    />
   );
 
   return (

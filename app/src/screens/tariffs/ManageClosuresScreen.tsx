@@ -30,6 +30,7 @@ export function ManageClosuresScreen({ navigation }: ScreenProps<'ManageClosures
         describeItem={describeClosure}
         emptyState={{
           icon: 'nights-stay',
+          artwork: 'scene-nyepi',
           title: t('closures.emptyTitle'),
           message: t('closures.emptyMessage'),
           action: addAction,

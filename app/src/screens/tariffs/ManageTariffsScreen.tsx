@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EditableRowList } from '@/components/tariffs/EditableRowList';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
+import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
@@ -26,8 +27,9 @@ export function ManageTariffsScreen({ navigation }: ScreenProps<'ManageTariffs'>
     type === 'transfer'
       ? { label: t('newZone'), onPress: () => navigation.navigate('EditTransferZone', {}) }
       : { label: t('newTariff'), onPress: () => navigation.navigate('EditTariff', { type }) };
-  const emptyState = {
+  const emptyState: EmptyStateProps = {
     icon: BOOKING_TYPE_ICONS[type],
+    artwork: 'scene-volcano',
     title: t('emptyTitle'),
     message: t('emptyMessage'),
     action: addAction,

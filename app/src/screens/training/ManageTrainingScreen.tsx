@@ -15,14 +15,9 @@ export function ManageTrainingScreen({ navigation }: ScreenProps<'ManageTraining
   const modulesQuery = useTrainingModules();
   const openEditor = (module?: TrainingModule) => navigation.navigate('EditModule', { module });
 
-  const addButton = (
-    <IconButton
-      icon="add"
-      variant="primary"
-      label={t('common:actions.add')}
-      onPress={() => openEditor()}
-    />
-  );
+  const addAction = { label: t('common:actions.add'), onPress: () => openEditor() };
+  const addButton = <IconButton icon="add" variant="primary" {...addAction} />;
+
   return (
     <Screen header={<StackHeader title={t('title')} trailing={addButton} />}>
       <QueryState query={modulesQuery}>
@@ -31,8 +26,10 @@ export function ManageTrainingScreen({ navigation }: ScreenProps<'ManageTraining
             {modules.length === 0 && (
               <EmptyState
                 icon="school"
+                artwork="scene-split-gate"
                 title={t('emptyTitle')}
                 message={t('editor.emptyMessage')}
+                action={addAction}
               />
             )}
             <ModuleGroups modules={modules} onSelect={openEditor} />
