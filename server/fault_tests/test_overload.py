@@ -17,12 +17,12 @@ from tamiu.service_requests.models import ServiceRequest
 from tests.support.factory import encode_image
 
 CONNECTION_COUNT = 500
-MEMORY_CAP_BYTES = 1024**3
+MEMORY_LIMIT_BYTES = 1024**3
 
 
 @pytest.fixture(autouse=True)
-def memory_cap(deployment):
-    resource.prlimit(deployment.server.process.pid, resource.RLIMIT_DATA, (MEMORY_CAP_BYTES,) * 2)
+def memory_limit(deployment):
+    resource.prlimit(deployment.server.process.pid, resource.RLIMIT_DATA, (MEMORY_LIMIT_BYTES,) * 2)
 
 
 def encode_blank_png(edge, mode="1"):

@@ -15,14 +15,14 @@ AGENT_EMAIL = "nyoman@example.com"
 PASSWORD = "frangipani"
 
 
-async def post(client, path, **body):
+async def post_json(client, path, **body):
     response = await client.post(path, json=body)
     assert response.is_success, response.text
     return response.json()
 
 
 async def start_session(deployment, path, **body):
-    session = await post(deployment.create_client(), path, password=PASSWORD, **body)
+    session = await post_json(deployment.create_client(), path, password=PASSWORD, **body)
     return deployment.create_client(session["token"])
 
 
@@ -39,22 +39,22 @@ async def test_empty_database_reaches_a_completed_order():
     async with start_deployment() as deployment:
         await run_create_agent(deployment)
         agent = await start_session(deployment, "/auth/sign-in", email=AGENT_EMAIL)
-        property_id = (await post(agent, "/partners", **build_partner()))["id"]
-        invitation = await post(
+        property_id = (await post_json(agent, "/partners", **build_partner()))["id"]
+        invitation = await post_json(
             agent, "/invitations", email=INVITED_EMAIL, role="manager", propertyId=property_id
         )
 
         manager = await start_session(
             deployment, "/invitations/sign-up", token=invitation["token"], name="Kadek"
         )
-        item = await post(
+        item = await post_json(
             manager,
             f"/properties/{property_id}/catalog-items",
             category="food",
             name={"en": "Nasi Goreng"},
             priceIdr=45_000,
         )
-        stay = await post(
+        stay = await post_json(
             manager,
             f"/properties/{property_id}/stays",
             room="12",
@@ -66,8 +66,8 @@ async def test_empty_database_reaches_a_completed_order():
         guest = await start_session(
             deployment, "/auth/sign-up", name="Emma", email="emma@example.com"
         )
-        await post(guest, "/stays/join", code=stay["code"])
-        order = await post(
+        await post_json(guest, "/stays/join", code=stay["code"])
+        order = await post_json(
             guest,
             "/service-requests",
             clientId=str(uuid4()),
@@ -76,7 +76,7 @@ async def test_empty_database_reaches_a_completed_order():
             items=[{"itemId": item["id"], "qty": 2}],
         )
         for status in ("accepted", "completed"):
-            await post(manager, f"/service-requests/{order['id']}/transitions", status=status)
+            await post_json(manager, f"/service-requests/{order['id']}/transitions", status=status)
 
         order = (await guest.get(f"/service-requests/{order['id']}")).json()
         assert (order["status"], order["totalIdr"]) == ("completed", 90_000)

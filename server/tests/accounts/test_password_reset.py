@@ -1,4 +1,5 @@
 import re
+from datetime import timedelta
 
 import pytest
 
@@ -36,3 +37,13 @@ async def test_unknown_address_gets_the_same_reply_and_no_email(anonymous, run_j
     await run_job(send_due_emails)
 
     assert (response.status_code, sent_emails) == (204, [])
+
+
+async def test_address_gets_at_most_five_reset_codes_a_day(anonymous, guest, clock):
+    statuses = []
+    for _ in range(6):
+        response = await anonymous.post("/auth/password-reset-codes", json={"email": guest.email})
+        statuses.append(response.status_code)
+        clock.shift(timedelta(minutes=2))
+
+    assert statuses == [204] * 5 + [429]

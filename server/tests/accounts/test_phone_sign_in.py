@@ -2,7 +2,9 @@ from dataclasses import replace
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import select
 
+from tamiu.accounts.models import VerificationCode
 from tamiu.adapters.errors import DeliveryError
 
 PHONE = "+6281234567890"
@@ -51,6 +53,15 @@ async def test_new_number_is_asked_for_a_name_and_keeps_its_code(anonymous, requ
 
     assert (await sign_in(anonymous, code, name=None)).json()["code"] == "name_required"
     assert (await sign_in(anonymous, code)).status_code == 200
+
+
+async def test_code_and_number_are_stored_hashed(runtime, request_code):
+    code = await request_code()
+
+    async with runtime.begin() as context:
+        stored = (await context.db.scalars(select(VerificationCode))).one()
+    assert PHONE not in stored.auth_id_hash + stored.code_hash
+    assert not stored.code_hash.endswith(code)
 
 
 async def test_code_works_once(anonymous, request_code):

@@ -13,7 +13,7 @@ AFTER_MIDNIGHT = datetime(2027, 1, 31, 16, 30, tzinfo=UTC)
 
 
 @pytest.fixture(autouse=True)
-def _start_on_7_february(clock):
+def start_on_7_february(clock):
     clock.move_to(datetime(2027, 2, 7, 4, tzinfo=UTC))
 
 

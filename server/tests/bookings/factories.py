@@ -130,3 +130,13 @@ async def pay_and_confirm(factory, agent, booking):
     await post_invoice_action(agent, booking, "receipt")
     confirmation = await build_confirmation(factory)
     return (await post_booking_action(agent, booking, "confirmation", **confirmation)).json()
+
+
+async def fetch_quote(guest, details=None, **overrides):
+    return (
+        await guest.client.post("/booking-quotes", json=build_plan(details, **overrides))
+    ).json()
+
+
+def get_refused_fields(reply):
+    return [error["field"] for error in reply.get("fields", [])]

@@ -70,7 +70,7 @@ async def test_racing_calls_leave_one_consistent_state(
     booking = await create_booking(guest, stay)
     receipts = []
 
-    async def record(invoice_index):
+    async def record_receipt(invoice_index):
         response = await post_invoice_action(agent, booking, "receipt", invoice_index)
         if response.is_success:
             receipts.append(booking["invoices"][invoice_index]["amountIdr"])
@@ -79,8 +79,8 @@ async def test_racing_calls_leave_one_consistent_state(
     actions = {
         "pay": lambda: post_booking_action(guest, booking, "payment"),
         "report": lambda: report_transfer(factory, booking),
-        "record": lambda: record(-1),
-        "record_first": lambda: record(0),
+        "record": lambda: record_receipt(-1),
+        "record_first": lambda: record_receipt(0),
         "reject": lambda: post_invoice_action(agent, booking, "rejection", reason="Not found"),
         "refund": lambda: post_invoice_action(agent, booking, "refund"),
         "expire": lambda: run_job(expire_due_invoices),

@@ -21,7 +21,7 @@ from tests.bookings.factories import (
 )
 
 
-async def confirm(factory, agent, booking, *provider_args, **provider_columns):
+async def confirm_booking(factory, agent, booking, *provider_args, **provider_columns):
     confirmation = await build_confirmation(factory, *provider_args, **provider_columns)
     return await post_booking_action(agent, booking, "confirmation", **confirmation)
 
@@ -42,7 +42,7 @@ async def test_confirmation_gives_the_guest_the_contact_and_plate(factory, agent
 
 
 async def test_confirming_an_unpaid_quote_is_409(factory, agent, booking):
-    response = await confirm(factory, agent, booking)
+    response = await confirm_booking(factory, agent, booking)
 
     assert (response.status_code, response.json()["code"]) == (409, "booking_unpaid")
 
@@ -50,13 +50,13 @@ async def test_confirming_an_unpaid_quote_is_409(factory, agent, booking):
 async def test_free_booking_is_confirmed_without_payment(factory, agent, booking):
     await post_booking_action(agent, booking, "quote", quoteIdr=0)
 
-    assert (await confirm(factory, agent, booking)).json()["status"] == "confirmed"
+    assert (await confirm_booking(factory, agent, booking)).json()["status"] == "confirmed"
 
 
 async def test_provider_of_another_kind_is_refused(factory, agent, booking):
     await post_invoice_action(agent, booking, "receipt")
 
-    response = await confirm(factory, agent, booking, ProviderKind.TICKETS)
+    response = await confirm_booking(factory, agent, booking, ProviderKind.TICKETS)
 
     assert response.json()["fields"][0]["field"] == "providerId"
 
@@ -80,7 +80,7 @@ async def test_guide_needs_a_verified_certificate(
     tariff = await create_tariff(factory, TariffType.GUIDE, 0)
     booking = await create_booking(guest, stay, build_guide(tariff))
 
-    response = await confirm(
+    response = await confirm_booking(
         factory, agent, booking, ProviderKind.GUIDE, certified=certified, verified_at=verified_at
     )
 

@@ -5,6 +5,7 @@ import pytest
 
 from tamiu.compliance.jobs import create_due_monthly_reports
 from tamiu.notifications.jobs import send_due_emails
+from tests.analytics.factories import History
 from tests.compliance.factories import list_reports, post_audit
 
 
@@ -60,6 +61,44 @@ async def test_monthly_report_is_made_after_midnight_in_bali(factory, villa, run
     await run_job(create_due_monthly_reports)
 
     assert await list_report_months(factory, villa) == ["2027-01-01"]
+
+
+async def test_request_after_midnight_in_bali_is_in_the_next_months_report(
+    factory, villa, guest, run_job, clock
+):
+    await History(factory, villa, guest).add_request(datetime(2027, 1, 31, 16, 30, tzinfo=UTC))
+    clock.move_to(datetime(2027, 3, 1, tzinfo=UTC))
+
+    await run_job(create_due_monthly_reports)
+
+    reports = await list_reports(await factory.create_user(is_agent=True), villa)
+    contents = [report["content"] for report in reports]
+    assert {content["periodStart"]: content["metrics"]["requestCount"] for content in contents} == {
+        "2027-01-01": 0,
+        "2027-02-01": 1,
+    }
+
+
+async def test_report_before_the_first_audit_says_so(villa, manager, run_job, clock, sent_emails):
+    clock.shift(timedelta(days=1))
+
+    await run_job(create_due_monthly_reports)
+    await run_job(send_due_emails)
+
+    assert "Not audited yet." in sent_emails[0].text
+
+
+async def test_report_email_gives_the_measured_response_and_rating(
+    factory, villa, guest, manager, run_job, clock, sent_emails
+):
+    await History(factory, villa, guest).add_rating(4)
+    clock.shift(timedelta(days=1))
+
+    await run_job(create_due_monthly_reports)
+    await run_job(send_due_emails)
+
+    assert "Median response: 1 min." in sent_emails[0].text
+    assert "Average rating: 4.0 of 5." in sent_emails[0].text
 
 
 async def test_each_month_missed_during_downtime_is_made_once(factory, villa, run_job, clock):

@@ -1,5 +1,5 @@
 from tamiu.accounts.passwords import hash_password
-from tests.invitations.factories import build_invitation, invite
+from tests.invitations.factories import build_invitation, send_invitation
 from tests.support.access import EVERYONE, AccessRule, Call
 
 PASSWORD = "frangipani"
@@ -10,23 +10,23 @@ async def arrange_invitee(world):
 
 
 async def arrange_invitation_id(world):
-    return Call(path={"invitationId": (await invite(world.manager, world.villa))["id"]})
+    return Call(path={"invitationId": (await send_invitation(world.manager, world.villa))["id"]})
 
 
 async def arrange_new_account(world):
     email = f"kadek-{world.villa.id.hex}@example.com"
-    invitation = await invite(world.manager, world.villa, email=email)
+    invitation = await send_invitation(world.manager, world.villa, email=email)
     return Call(json={"token": invitation["token"], "name": "Kadek", "password": PASSWORD})
 
 
 async def arrange_existing_account(world):
     user = await world.factory.create_user(password_hash=await hash_password(PASSWORD))
-    invitation = await invite(world.manager, world.villa, email=user.email)
+    invitation = await send_invitation(world.manager, world.villa, email=user.email)
     return Call(json={"token": invitation["token"], "password": PASSWORD})
 
 
 async def arrange_invited_guest(world):
-    invitation = await invite(world.manager, world.villa, email=world.guest.email)
+    invitation = await send_invitation(world.manager, world.villa, email=world.guest.email)
     return Call(json={"token": invitation["token"]})
 
 

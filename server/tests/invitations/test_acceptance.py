@@ -4,7 +4,12 @@ from datetime import timedelta
 import pytest
 
 from tamiu.accounts.passwords import hash_password
-from tests.invitations.factories import INVITED_EMAIL, accept, invite, look_up
+from tests.invitations.factories import (
+    INVITED_EMAIL,
+    accept_invitation,
+    look_up_invitation,
+    send_invitation,
+)
 
 PASSWORD = "frangipani"
 
@@ -25,7 +30,7 @@ async def sign_in(client, invitation, password):
 
 @pytest.fixture
 async def invitation(manager, villa):
-    return await invite(manager, villa)
+    return await send_invitation(manager, villa)
 
 
 @pytest.fixture
@@ -36,7 +41,7 @@ async def invitee(factory):
 
 
 async def test_lookup_describes_the_invitation(anonymous, invitation, villa):
-    assert (await look_up(anonymous, invitation)).json() == {
+    assert (await look_up_invitation(anonymous, invitation)).json() == {
         "email": INVITED_EMAIL,
         "role": "staff",
         "propertyId": str(villa.id),
@@ -48,11 +53,11 @@ async def test_lookup_describes_the_invitation(anonymous, invitation, villa):
 async def test_lookup_does_not_reveal_whether_the_address_has_an_account(
     factory, anonymous, invitation
 ):
-    reply_without_account = (await look_up(anonymous, invitation)).json()
+    reply_without_account = (await look_up_invitation(anonymous, invitation)).json()
 
     await factory.create_user(auth_id=INVITED_EMAIL, email=INVITED_EMAIL)
 
-    assert (await look_up(anonymous, invitation)).json() == reply_without_account
+    assert (await look_up_invitation(anonymous, invitation)).json() == reply_without_account
 
 
 async def test_sign_up_by_invitation_is_throttled_like_any_other(anonymous, invitee, invitation):
@@ -64,7 +69,7 @@ async def test_sign_up_by_invitation_is_throttled_like_any_other(anonymous, invi
 async def test_typed_token_ignores_case_and_separators(anonymous, invitation):
     typed = {"token": f" {invitation['token'].lower().replace('-', ' ')} "}
 
-    assert (await look_up(anonymous, typed)).status_code == 200
+    assert (await look_up_invitation(anonymous, typed)).status_code == 200
 
 
 async def test_new_account_gets_the_role(anonymous, create_client, invitation):
@@ -74,7 +79,7 @@ async def test_new_account_gets_the_role(anonymous, create_client, invitation):
 
 
 async def test_signed_in_account_gets_the_role(invitee, invitation):
-    await accept(invitee, invitation)
+    await accept_invitation(invitee, invitation)
 
     assert await get_role(invitee.client) == "staff"
 
@@ -91,7 +96,7 @@ async def test_wrong_password_leaves_the_invitation_open(anonymous, invitee, inv
     response = await sign_in(anonymous, invitation, "wrong-password")
 
     assert response.json()["code"] == "invalid_credentials"
-    assert (await look_up(anonymous, invitation)).status_code == 200
+    assert (await look_up_invitation(anonymous, invitation)).status_code == 200
 
 
 async def test_token_cannot_replace_the_password_of_an_existing_account(
@@ -109,31 +114,35 @@ async def test_matching_address_alone_grants_no_role(anonymous, create_client, i
 
 
 async def test_another_account_cannot_accept(guest, invitation):
-    assert (await accept(guest, invitation)).json()["code"] == "invitation_wrong_account"
+    assert (await accept_invitation(guest, invitation)).json()["code"] == "invitation_wrong_account"
 
 
 async def test_agent_invitation_makes_an_agent(agent, invitee):
-    await accept(invitee, await invite(agent, None, role="agent"))
+    await accept_invitation(invitee, await send_invitation(agent, None, role="agent"))
 
     assert await get_role(invitee.client) == "agent"
 
 
 async def test_agent_can_promote_a_staff_member_by_invitation(agent, staff, villa):
-    await accept(staff, await invite(agent, villa, email=staff.email, role="manager"))
+    await accept_invitation(
+        staff, await send_invitation(agent, villa, email=staff.email, role="manager")
+    )
 
     assert await get_role(staff.client) == "manager"
 
 
 async def test_two_simultaneous_acceptances_use_the_token_once(invitee, invitation):
-    responses = await asyncio.gather(accept(invitee, invitation), accept(invitee, invitation))
+    responses = await asyncio.gather(
+        accept_invitation(invitee, invitation), accept_invitation(invitee, invitation)
+    )
 
     assert sorted(response.status_code for response in responses) == [204, 409]
 
 
 async def test_used_invitation_says_so(anonymous, invitee, invitation):
-    await accept(invitee, invitation)
+    await accept_invitation(invitee, invitation)
 
-    assert (await look_up(anonymous, invitation)).json()["code"] == "invitation_used"
+    assert (await look_up_invitation(anonymous, invitation)).json()["code"] == "invitation_used"
 
 
 async def test_invitation_expires_after_seven_days(anonymous, invitation, clock):
@@ -158,7 +167,7 @@ async def test_sign_in_holds_no_invitation_lock_while_it_counts_the_attempt(
     manager, villa, guest, anonymous, record_statements
 ):
     """Holding it would deadlock with a duplicate call, which takes the two in the other order."""
-    invitation = await invite(manager, villa, email=guest.email)
+    invitation = await send_invitation(manager, villa, email=guest.email)
     body = {"token": invitation["token"], "password": "incorrect password"}
 
     with record_statements() as statements:

@@ -4,11 +4,16 @@ from sqlalchemy import select
 from tamiu.core.i18n import Locale
 from tamiu.invitations.models import Invitation
 from tamiu.notifications.jobs import send_due_emails
-from tests.invitations.factories import INVITED_EMAIL, build_invitation, invite, look_up
+from tests.invitations.factories import (
+    INVITED_EMAIL,
+    build_invitation,
+    look_up_invitation,
+    send_invitation,
+)
 
 
 async def test_invitation_email_holds_the_link_and_the_code(manager, villa, run_job, sent_emails):
-    invitation = await invite(manager, villa)
+    invitation = await send_invitation(manager, villa)
     await run_job(send_due_emails)
 
     [email] = sent_emails
@@ -21,7 +26,7 @@ async def test_invitation_email_uses_the_invitees_language(
 ):
     invitee = await factory.create_user(locale=Locale.ID)
 
-    await invite(manager, villa, email=invitee.email)
+    await send_invitation(manager, villa, email=invitee.email)
     await run_job(send_due_emails)
 
     assert sent_emails[0].subject == "Anda diundang bergabung dengan Villa Kemuning"
@@ -30,20 +35,20 @@ async def test_invitation_email_uses_the_invitees_language(
 async def test_property_name_stays_text_in_the_email(factory, agent, run_job, sent_emails):
     partner = await factory.create_property("Villa <b>\nBiru")
 
-    await invite(agent, partner, role="manager")
+    await send_invitation(agent, partner, role="manager")
     await run_job(send_due_emails)
 
     assert "Villa &lt;b&gt;" in sent_emails[0].html
 
 
 async def test_address_is_trimmed_and_lower_cased(manager, villa):
-    invitation = await invite(manager, villa, email="  Kadek@Example.COM ")
+    invitation = await send_invitation(manager, villa, email="  Kadek@Example.COM ")
 
     assert invitation["email"] == "kadek@example.com"
 
 
 async def test_token_is_stored_hashed(runtime, manager, villa):
-    invitation = await invite(manager, villa)
+    invitation = await send_invitation(manager, villa)
 
     async with runtime.begin() as context:
         token_hash = await context.db.scalar(select(Invitation.token_hash))
@@ -61,8 +66,8 @@ async def test_inviting_an_active_member_is_refused_at_the_email_field(manager, 
 
 
 async def test_inviting_an_agent_twice_keeps_one_invitation(agent):
-    await invite(agent, None, role="agent")
-    await invite(agent, None, role="agent")
+    await send_invitation(agent, None, role="agent")
+    await send_invitation(agent, None, role="agent")
 
     assert len((await agent.client.get("/agents")).json()["invitations"]) == 1
 
@@ -91,17 +96,17 @@ async def test_inviting_to_an_inactive_property_is_refused(factory, agent):
 
 
 async def test_resend_replaces_the_token(manager, villa, anonymous):
-    first = await invite(manager, villa)
+    first = await send_invitation(manager, villa)
 
     second = (await manager.client.post(f"/invitations/{first['id']}/resend")).json()
 
-    assert (await look_up(anonymous, first)).status_code == 404
-    assert (await look_up(anonymous, second)).status_code == 200
+    assert (await look_up_invitation(anonymous, first)).status_code == 404
+    assert (await look_up_invitation(anonymous, second)).status_code == 200
 
 
 async def test_revoked_token_stops_working(manager, villa, anonymous):
-    invitation = await invite(manager, villa)
+    invitation = await send_invitation(manager, villa)
 
     await manager.client.delete(f"/invitations/{invitation['id']}")
 
-    assert (await look_up(anonymous, invitation)).json()["code"] == "invitation_unknown"
+    assert (await look_up_invitation(anonymous, invitation)).json()["code"] == "invitation_unknown"

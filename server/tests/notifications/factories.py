@@ -2,7 +2,7 @@ from tamiu.core.i18n import LocalizedText
 from tamiu.notifications.service import NotificationContent, notify_users
 
 
-async def notify(runtime, actor, title="Order accepted", send=notify_users):
+async def notify_user(runtime, actor, title="Order accepted", send=notify_users):
     content = NotificationContent(
         kind="example",
         title=LocalizedText(en=title, id="Pesanan diterima"),

@@ -3,12 +3,12 @@ from datetime import timedelta
 from dev.fakes.smtp import SmtpCatcher
 from tamiu.notifications.jobs import send_due_emails, send_due_sms
 from tamiu.notifications.service import alert_users
-from tests.notifications.factories import notify
+from tests.notifications.factories import notify_user
 
 
 async def test_alert_goes_by_sms_to_the_contact_number(runtime, factory, run_job, sent_sms):
     user = await factory.create_user(email=None, phone="+6281234567890")
-    await notify(runtime, user, send=alert_users)
+    await notify_user(runtime, user, send=alert_users)
 
     await run_job(send_due_sms)
 
@@ -16,7 +16,7 @@ async def test_alert_goes_by_sms_to_the_contact_number(runtime, factory, run_job
 
 
 async def test_email_keeps_markup_as_text(runtime, manager, run_job, sent_emails):
-    await notify(runtime, manager, send=alert_users)
+    await notify_user(runtime, manager, send=alert_users)
 
     await run_job(send_due_emails)
 
@@ -25,7 +25,7 @@ async def test_email_keeps_markup_as_text(runtime, manager, run_job, sent_emails
 
 
 async def test_line_break_in_a_subject_adds_no_header(runtime, manager, run_job, sent_emails):
-    await notify(runtime, manager, "Hello\r\nBcc: x@example.com", alert_users)
+    await notify_user(runtime, manager, "Hello\r\nBcc: x@example.com", alert_users)
 
     await run_job(send_due_emails)
 
@@ -33,7 +33,7 @@ async def test_line_break_in_a_subject_adds_no_header(runtime, manager, run_job,
 
 
 async def test_email_is_sent_once_when_smtp_comes_back(runtime, manager, run_job, clock):
-    await notify(runtime, manager, send=alert_users)
+    await notify_user(runtime, manager, send=alert_users)
     await run_job(send_due_emails)
 
     catcher = SmtpCatcher()
@@ -57,7 +57,7 @@ async def test_message_that_raises_does_not_block_the_next(
 
     monkeypatch.setattr(runtime.adapters.sms_sender, "send", fail_for_first_number)
     for phone in ("+6281234567891", "+6281234567892"):
-        await notify(runtime, await factory.create_user(phone=phone), send=alert_users)
+        await notify_user(runtime, await factory.create_user(phone=phone), send=alert_users)
 
     await run_job(send_due_sms)
 

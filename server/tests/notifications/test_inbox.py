@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from tamiu.core.clock import get_now
 from tamiu.notifications.jobs import delete_old_notifications
-from tests.notifications.factories import notify
+from tests.notifications.factories import notify_user
 
 
 async def get_unread_count(actor):
@@ -11,7 +11,7 @@ async def get_unread_count(actor):
 
 async def test_inbox_pages_from_newest_to_oldest(runtime, guest):
     for title in "abc":
-        await notify(runtime, guest, title)
+        await notify_user(runtime, guest, title)
 
     first = (await guest.client.get("/notifications", params={"limit": 2})).json()
     second = (
@@ -22,15 +22,15 @@ async def test_inbox_pages_from_newest_to_oldest(runtime, guest):
 
 
 async def test_inbox_omits_other_users_notifications(runtime, guest, staff):
-    await notify(runtime, staff)
+    await notify_user(runtime, staff)
 
     assert (await guest.client.get("/notifications")).json()["items"] == []
 
 
 async def test_mark_all_read_leaves_newer_notifications_unread(runtime, guest):
-    await notify(runtime, guest)
+    await notify_user(runtime, guest)
     created_until = get_now().isoformat()
-    await notify(runtime, guest)
+    await notify_user(runtime, guest)
 
     await guest.client.post("/notifications/read", json={"createdUntil": created_until})
 
@@ -38,7 +38,7 @@ async def test_mark_all_read_leaves_newer_notifications_unread(runtime, guest):
 
 
 async def test_another_user_cannot_mark_a_notification_read(runtime, guest, staff):
-    await notify(runtime, guest)
+    await notify_user(runtime, guest)
     notification = (await guest.client.get("/notifications")).json()["items"][0]
 
     await staff.client.post(f"/notifications/{notification['id']}/read")
@@ -48,7 +48,7 @@ async def test_another_user_cannot_mark_a_notification_read(runtime, guest, staf
 
 async def test_notification_is_deleted_after_90_days(runtime, guest, clock, run_job):
     clock.shift(timedelta(days=-91))
-    await notify(runtime, guest)
+    await notify_user(runtime, guest)
     clock.shift(timedelta(days=91))
 
     await run_job(delete_old_notifications)

@@ -1,25 +1,27 @@
 import asyncio
 from dataclasses import replace
 from datetime import timedelta
+from unittest.mock import AsyncMock
 
 import pytest
 
+from tamiu.adapters.errors import DeliveryError
 from tamiu.adapters.push import SocketPushSender
 from tamiu.core.i18n import Locale
 from tamiu.notifications.jobs import send_due_pushes
-from tests.notifications.factories import notify, register_device
+from tests.notifications.factories import notify_user, register_device
 
 
 @pytest.fixture
 async def pending_push(runtime, guest):
     await register_device(guest)
-    await notify(runtime, guest)
+    await notify_user(runtime, guest)
 
 
 async def test_push_is_in_the_language_of_its_recipient(runtime, factory, run_job, sent_pushes):
     user = await factory.create_user(locale=Locale.ID)
     await register_device(user)
-    await notify(runtime, user)
+    await notify_user(runtime, user)
 
     await run_job(send_due_pushes)
 
@@ -34,6 +36,19 @@ async def test_unacknowledged_push_is_retried_three_times(
         clock.shift(timedelta(minutes=1))
 
     assert len(sent_pushes) == 4
+
+
+async def test_failing_push_is_retried_three_times_and_then_dropped(
+    pending_push, runtime, run_job, clock, monkeypatch
+):
+    send_push = AsyncMock(side_effect=DeliveryError)
+    monkeypatch.setattr(runtime.adapters.push_sender, "send", send_push)
+
+    for _ in range(6):
+        await run_job(send_due_pushes)
+        clock.shift(timedelta(minutes=1))
+
+    assert send_push.await_count == 4
 
 
 async def test_acknowledged_push_is_not_retried(

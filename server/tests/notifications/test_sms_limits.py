@@ -6,7 +6,7 @@ from tamiu.chat.alerts import send_due_chat_alerts
 from tamiu.notifications.jobs import send_due_emails, send_due_sms
 from tamiu.notifications.service import alert_users
 from tests.chat.factories import send_message
-from tests.notifications.factories import notify
+from tests.notifications.factories import notify_user
 
 
 @pytest.fixture
@@ -26,7 +26,7 @@ def send_sms_of_kind(runtime, factory, agent, anonymous, run_job):
         if kind == "code":
             await anonymous.post("/auth/phone-codes", json={"phone": f"+628139988776{index}"})
         elif kind == "alert":
-            await notify(runtime, agent, f"Alert {index}", alert_users)
+            await notify_user(runtime, agent, f"Alert {index}", alert_users)
         else:
             guest = await factory.create_user(f"Guest {index}")
             await send_message(guest, guest.id, urgent=True)

@@ -3,7 +3,7 @@ from datetime import timedelta
 from tamiu.core.clock import get_now, get_wita_date
 from tamiu.ratings.models import FollowUpStatus
 from tests.analytics.factories import History
-from tests.invitations.factories import invite
+from tests.invitations.factories import send_invitation
 from tests.property_settings.factories import build_settings
 
 
@@ -22,7 +22,7 @@ async def test_empty_property_has_no_setup_step_done(manager, villa):
 async def test_each_setup_step_is_recognized(manager, villa, stay):
     await manager.client.post(f"/properties/{villa.id}/catalog/starter")
     await manager.client.put(f"/properties/{villa.id}/settings", json=build_settings())
-    await invite(manager, villa)
+    await send_invitation(manager, villa)
 
     assert set((await get_overview(manager, villa))["setup"].values()) == {True}
 

@@ -6,7 +6,7 @@ from tamiu.providers.reference_data import import_hospitals
 from tests.providers.factories import PROVIDER_BODY, create_provider
 
 
-async def list_items(client, path, **params):
+async def list_providers(client, path, **params):
     return (await client.get(path, params=params)).json()["items"]
 
 
@@ -33,7 +33,7 @@ async def test_list_providers_filters_by_kind(factory, agent):
     await create_provider(factory)
     await create_provider(factory, ProviderKind.GUIDE, name="Made Wirata")
 
-    providers = await list_items(agent.client, "/providers", kind="guide")
+    providers = await list_providers(agent.client, "/providers", kind="guide")
 
     assert [provider["name"] for provider in providers] == ["Made Wirata"]
 
@@ -44,7 +44,7 @@ async def test_public_list_holds_only_verified_medical_providers(factory, anonym
     await create_provider(factory, ProviderKind.TRANSPORT)
     await create_provider(factory, active=False)
 
-    providers = await list_items(anonymous, "/medical-providers")
+    providers = await list_providers(anonymous, "/medical-providers")
 
     assert [provider["id"] for provider in providers] == [str(verified.id)]
 
@@ -62,7 +62,7 @@ async def test_revoked_verification_hides_the_provider_from_guests(factory, agen
 
     await agent.client.delete(f"/providers/{provider.id}/verification")
 
-    assert await list_items(anonymous, "/medical-providers") == []
+    assert await list_providers(anonymous, "/medical-providers") == []
 
 
 @pytest.mark.parametrize(
@@ -82,7 +82,7 @@ async def test_changing_the_description_keeps_the_verification(factory, agent):
 
     await agent.client.put(f"/providers/{provider.id}", json=body)
 
-    [saved] = await list_items(agent.client, "/medical-providers")
+    [saved] = await list_providers(agent.client, "/medical-providers")
     assert saved["description"] == {"en": "Open 24 h", "id": ""}
 
 
@@ -98,18 +98,18 @@ async def test_removed_provider_cannot_be_edited(factory, agent):
 async def test_hospitals_are_imported_as_unverified(runtime, agent):
     await run_import(runtime)
 
-    hospitals = await list_items(agent.client, "/providers")
+    hospitals = await list_providers(agent.client, "/providers")
 
     assert [hospital["verifiedAt"] for hospital in hospitals] == [None] * 5
 
 
 async def test_second_import_keeps_edits_and_removals(runtime, agent):
     await run_import(runtime)
-    edited, removed, *_ = await list_items(agent.client, "/providers")
+    edited, removed, *_ = await list_providers(agent.client, "/providers")
     await agent.client.put(f"/providers/{edited['id']}", json=PROVIDER_BODY)
     await agent.client.delete(f"/providers/{removed['id']}")
-    expected = await list_items(agent.client, "/providers")
+    expected = await list_providers(agent.client, "/providers")
 
     await run_import(runtime)
 
-    assert await list_items(agent.client, "/providers") == expected
+    assert await list_providers(agent.client, "/providers") == expected

@@ -80,3 +80,10 @@ async def test_follow_up_closes_once(guest, manager, completed):
     await close_follow_up(manager, rating)
 
     assert (await close_follow_up(manager, rating)).status_code == 409
+
+
+@pytest.mark.parametrize(("length", "status_code"), [(1000, 201), (1001, 422)])
+async def test_comment_holds_at_most_1000_characters(guest, completed, length, status_code):
+    rating = {"requestId": completed["id"], "stars": 5, "comment": "x" * length}
+
+    assert (await guest.client.post("/ratings", json=rating)).status_code == status_code

@@ -1,9 +1,10 @@
 import asyncio
 from datetime import timedelta
 
-from tamiu.notifications.jobs import send_due_emails
+from tamiu.notifications.jobs import send_due_emails, send_due_pushes, send_due_sms
 from tamiu.properties.models import StaffRole
 from tamiu.service_requests.jobs import send_due_request_alerts
+from tests.notifications.factories import register_device
 from tests.service_requests.factories import fetch_request, move_request
 from tests.support.lists import list_notifications
 
@@ -39,6 +40,34 @@ async def test_overdue_alert_is_also_e_mailed(order, clock, run_job, sent_emails
     await run_job(send_due_emails)
 
     assert len(sent_emails) == 1
+
+
+async def test_overdue_alert_also_goes_by_sms(order, manager, clock, run_job, sent_sms):
+    await manager.client.patch("/me", json={"phone": "+6281234567890"})
+    clock.shift(timedelta(minutes=31))
+
+    await run_job(send_due_request_alerts)
+    await run_job(send_due_sms)
+
+    assert [sms.to for sms in sent_sms] == ["+6281234567890"]
+
+
+async def test_overdue_alert_is_pushed_to_the_manager(order, manager, clock, run_job, sent_pushes):
+    await register_device(manager)
+    clock.shift(timedelta(minutes=31))
+
+    await run_job(send_due_request_alerts)
+    await run_job(send_due_pushes)
+
+    assert "Overdue, not accepted: room 12" in [push.title for push in sent_pushes]
+
+
+async def test_assigning_notifies_the_assignee(order, staff, manager):
+    path = f"/service-requests/{order['id']}/assignee"
+
+    await manager.client.put(path, json={"assigneeId": str(staff.id)})
+
+    assert len(await list_notifications(staff, "request_assigned")) == 1
 
 
 async def test_assigning_does_not_stop_the_sla_timer(order, staff, manager, clock, run_job):

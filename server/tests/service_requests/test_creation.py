@@ -245,3 +245,16 @@ async def test_manual_request_cannot_use_the_app_channel(staff, villa, stay):
     response = await staff.client.post(f"/properties/{villa.id}/service-requests", json=body)
 
     assert [error["field"] for error in response.json()["fields"]] == ["channel"]
+
+
+async def test_manual_request_for_an_ended_stay_is_refused(staff, villa, stay, clock):
+    clock.move_to(stay.scheduled_end_at)
+
+    response = await post_manual_request(staff, villa, stayId=str(stay.id))
+
+    assert response.json()["code"] == "stay_ended"
+
+
+@pytest.mark.parametrize(("length", "status_code"), [(300, 201), (301, 422)])
+async def test_note_holds_at_most_300_characters(guest, stay, length, status_code):
+    assert (await post_order(guest, stay, note="x" * length)).status_code == status_code

@@ -3,7 +3,9 @@ from datetime import timedelta
 
 import pytest
 
+from tamiu.core.i18n import LocalizedText
 from tamiu.stays.membership import MAX_MEMBER_COUNT
+from tests.chat.factories import post_message
 from tests.stays.factories import join_stay, post_stay
 from tests.support.lists import list_notifications
 
@@ -59,6 +61,26 @@ async def test_pending_stay_can_be_joined(relative, manager, villa):
     pending = (await post_stay(manager, villa, 2, 5)).json()
 
     assert (await join_stay(relative, pending["code"])).json()["status"] == "pending"
+
+
+async def test_pending_stay_has_a_chat(relative, manager, villa):
+    pending = (await post_stay(manager, villa, 2, 5)).json()
+    await join_stay(relative, pending["code"])
+
+    assert (await post_message(relative, pending["id"])).status_code == 201
+
+
+async def test_stay_guide_holds_the_phone_address_wifi_and_house_notes(factory, guest):
+    notes = LocalizedText(en="Quiet after 22:00", id="Tenang setelah 22.00")
+    villa = await factory.create_property(
+        phone="+62361000000", address="Jalan Kemuning 8", wifi_name="Kemuning", house_notes=notes
+    )
+    await factory.create_stay(villa, guest)
+
+    [stay] = await list_stays(guest)
+
+    assert stay["property"].items() >= {"phone": villa.phone, "address": villa.address}.items()
+    assert stay["guide"].items() >= {"wifiName": "Kemuning", "houseNotes": dict(notes)}.items()
 
 
 async def test_lookup_and_join_share_a_limit_of_ten_failures(relative, stay):

@@ -141,13 +141,13 @@ def record_statements(runtime):
     def record_statements():
         statements = []
 
-        def record(_connection, _cursor, statement, *_rest):
+        def record_statement(_connection, _cursor, statement, *_rest):
             statements.append(statement)
 
-        event.listen(runtime.engine.sync_engine, "before_cursor_execute", record)
+        event.listen(runtime.engine.sync_engine, "before_cursor_execute", record_statement)
         try:
             yield statements
         finally:
-            event.remove(runtime.engine.sync_engine, "before_cursor_execute", record)
+            event.remove(runtime.engine.sync_engine, "before_cursor_execute", record_statement)
 
     return record_statements

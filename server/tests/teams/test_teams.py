@@ -1,7 +1,7 @@
 import asyncio
 
 from tamiu.properties.models import StaffRole
-from tests.invitations.factories import INVITED_EMAIL, invite, look_up
+from tests.invitations.factories import INVITED_EMAIL, look_up_invitation, send_invitation
 
 
 async def set_role(caller, partner, member, role):
@@ -10,7 +10,7 @@ async def set_role(caller, partner, member, role):
 
 
 async def test_team_lists_members_and_open_invitations(manager, staff, villa):
-    await invite(manager, villa)
+    await send_invitation(manager, villa)
 
     team = (await manager.client.get(f"/properties/{villa.id}/team")).json()
 
@@ -22,7 +22,7 @@ async def test_team_lists_members_and_open_invitations(manager, staff, villa):
 
 
 async def test_agent_sees_only_the_managers_of_a_property(agent, manager, staff, villa):
-    await invite(manager, villa)
+    await send_invitation(manager, villa)
 
     team = (await agent.client.get(f"/partners/{villa.id}/managers")).json()
 
@@ -60,11 +60,11 @@ async def test_two_managers_demoting_each_other_leave_one(factory, manager, vill
 
 async def test_demotion_revokes_the_managers_open_invitations(factory, manager, villa, anonymous):
     other = await factory.create_staff(villa, "Made", StaffRole.MANAGER)
-    invitation = await invite(other, villa, role="manager")
+    invitation = await send_invitation(other, villa, role="manager")
 
     await set_role(manager, villa, other, "staff")
 
-    assert (await look_up(anonymous, invitation)).status_code == 404
+    assert (await look_up_invitation(anonymous, invitation)).status_code == 404
 
 
 async def test_role_of_a_user_outside_the_team_is_404(manager, guest, villa):
@@ -74,9 +74,9 @@ async def test_role_of_a_user_outside_the_team_is_404(manager, guest, villa):
 async def test_demotion_revokes_an_open_invitation_to_become_manager(
     manager, staff, villa, anonymous
 ):
-    invitation = await invite(manager, villa, email=staff.email, role="manager")
+    invitation = await send_invitation(manager, villa, email=staff.email, role="manager")
     await set_role(manager, villa, staff, "manager")
 
     await set_role(manager, villa, staff, "staff")
 
-    assert (await look_up(anonymous, invitation)).status_code == 404
+    assert (await look_up_invitation(anonymous, invitation)).status_code == 404

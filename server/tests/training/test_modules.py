@@ -1,7 +1,9 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import select
 
+from tamiu.training.models import TrainingProgress
 from tamiu.training.reference_data import import_guides
 from tamiu.training.videos import MAX_VIDEO_BYTES, delete_abandoned_videos
 from tests.compliance.factories import import_standard
@@ -67,6 +69,16 @@ async def test_manager_sees_completion_per_person(agent, manager, staff, villa):
         manager.name: [],
         staff.name: [module["id"]],
     }
+
+
+async def test_account_deletion_erases_the_progress(runtime, agent, staff):
+    module = await factories.create_module(agent)
+    await staff.client.put(f"/training-modules/{module['id']}/completion")
+
+    await staff.client.delete("/me")
+
+    async with runtime.begin() as context:
+        assert list(await context.db.scalars(select(TrainingProgress))) == []
 
 
 async def test_video_is_served_by_range(agent, staff):

@@ -14,7 +14,7 @@ from tamiu.media import service as media_service
 from tamiu.media.models import Photo
 from tamiu.notifications.models import Notification
 from tests.chat.factories import build_message, list_messages, post_message, send_message
-from tests.notifications.factories import notify
+from tests.notifications.factories import notify_user
 from tests.service_requests.factories import post_order
 from tests.support.factory import encode_image
 from tests.support.sockets import TIMEOUT_SECONDS
@@ -79,7 +79,7 @@ async def test_profile_edit_during_the_deletion_restores_no_name(
 
 
 async def test_notification_during_the_deletion_is_not_stored(runtime, guest, run_during_deletion):
-    await run_during_deletion(notify(runtime, guest))
+    await run_during_deletion(notify_user(runtime, guest))
 
     assert await fetch_scalar(runtime, select(func.count(Notification.id))) == 0
 

@@ -24,6 +24,7 @@ from tamiu.core.codes import generate_code
 from tamiu.core.errors import InvalidFieldsError, NotFoundError
 from tamiu.core.i18n import LocalizedText
 from tamiu.core.idempotency import find_original_id, hash_body
+from tamiu.core.rows import get_row
 from tamiu.stays.errors import StayEndedError
 from tamiu.stays.models import Stay, StayStatus
 
@@ -68,7 +69,7 @@ async def find_replay(
     context: Context, user_id: UUID, body: BookingInput | MedicalBookingInput
 ) -> BookingReply | None:
     # The lock orders this call with a concurrent duplicate, and with the account's deletion.
-    user = await context.db.get_one(User, user_id, with_for_update={"key_share": True})
+    user = await get_row(context.db, User, user_id, lock=True)
     if user.auth_id is None:
         raise NotFoundError
     is_creator = TravelBooking.user_id == user_id
@@ -110,8 +111,8 @@ async def create_medical_booking(
     context: Context, agent: Caller, body: MedicalBookingInput
 ) -> BookingReply:
     """Medical help is free of charge, and exempt from service closures."""
-    thread = await context.db.get(ChatThread, body.thread_id)
-    if thread is None or thread.user_id is None:
+    thread = await get_row(context.db, ChatThread, body.thread_id)
+    if thread.user_id is None:
         raise NotFoundError
     if replay := await find_replay(context, thread.user_id, body):
         return replay

@@ -45,7 +45,9 @@ def find_guest_title(booking: TravelBooking, kind: Kind) -> LocalizedText | None
     return MEDICAL_TITLE if is_new_medical_booking else GUEST_TITLES.get(kind)
 
 
-def build_content(booking: TravelBooking, kind: str, title: LocalizedText) -> NotificationContent:
+def build_notification(
+    booking: TravelBooking, kind: str, title: LocalizedText
+) -> NotificationContent:
     label = TYPE_LABELS[booking.type]
     return NotificationContent(
         kind=kind,
@@ -63,8 +65,8 @@ async def notify_about_booking(
     for event in events:
         if event.actor_id == booking.user_id:
             if title := find_agent_title(event):
-                content = build_content(booking, "booking_needs_agent", title)
+                content = build_notification(booking, "booking_needs_agent", title)
                 await notify_users(context, select_agent_ids(), content)
         elif title := find_guest_title(booking, event.kind):
-            content = build_content(booking, "booking_updated", title)
+            content = build_notification(booking, "booking_updated", title)
             await notify_users(context, [booking.user_id], content)

@@ -18,7 +18,7 @@ from tamiu.catalog.schemas import (
 from tamiu.context import Context
 from tamiu.core.reference_data import read_data_file
 from tamiu.core.rooms import get_property_room, get_stay_room
-from tamiu.core.rows import save_row
+from tamiu.core.rows import get_row, save_row
 from tamiu.media.schemas import PhotoReply, build_photo_reply
 from tamiu.media.service import require_own_photo
 from tamiu.properties.models import Property
@@ -72,7 +72,7 @@ async def add_starter_catalog(context: Context, property_id: UUID) -> list[Catal
 
 async def lock_catalog(context: Context, property_id: UUID) -> tuple[int, int]:
     """Serialise changes to the list, and return its item count and next free position."""
-    await context.db.get(Property, property_id, with_for_update={"key_share": True})
+    await get_row(context.db, Property, property_id, lock=True)
     result = await context.db.execute(
         select(func.count(), func.coalesce(func.max(CatalogItem.position) + 1, 0)).where(
             CatalogItem.property_id == property_id

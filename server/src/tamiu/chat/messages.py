@@ -23,7 +23,7 @@ from tamiu.core.clock import get_now
 from tamiu.core.pagination import Page
 from tamiu.core.rows import get_row
 from tamiu.media.schemas import build_photo_reply
-from tamiu.notifications.inbox import mark_read
+from tamiu.notifications.inbox import mark_notifications_read
 from tamiu.notifications.models import Notification
 
 
@@ -103,7 +103,9 @@ async def mark_messages_read(context: Context, caller: Caller, read: ReadMessage
     )
     if sequence == thread.last_sequence:
         # This also cancels the push for a message that arrived while the thread was open.
-        await mark_read(context, caller, Notification.data.contains({"threadId": str(thread.id)}))
+        await mark_notifications_read(
+            context, caller, Notification.data.contains({"threadId": str(thread.id)})
+        )
     event = MessagesReadEvent(
         thread_id=thread.id,
         sequence=sequence,

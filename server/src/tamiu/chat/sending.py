@@ -11,6 +11,7 @@ from tamiu.chat.errors import ThreadReadOnlyError
 from tamiu.chat.membership import is_stay_writable, list_thread_rooms, load_thread
 from tamiu.chat.messages import build_message_reply
 from tamiu.chat.models import ChatSide, ChatThread, Message, ThreadKind
+from tamiu.chat.notifications import notify_participants
 from tamiu.chat.schemas import MessageInput, MessageReply
 from tamiu.context import Context
 from tamiu.core.clock import get_now
@@ -51,7 +52,7 @@ async def send_message(context: Context, caller: Caller, values: MessageInput) -
     if is_new_emergency:
         await alerts.alert_team(context, thread)
     else:
-        await alerts.notify_participants(context, thread, reply)
+        await notify_participants(context, thread, reply)
     return reply
 
 

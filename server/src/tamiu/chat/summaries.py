@@ -112,7 +112,7 @@ def build_thread_reply(caller: Caller, row: Row[*tuple[Any, ...]]) -> ChatThread
         guest_phone=row.guest_phone,
         guest_locale=row.guest_locale,
         workplace_name=row.workplace_name,
-        stay=build_stay_reply(row.Stay, row.Property) if row.Stay else None,
+        stay=build_thread_stay_reply(row.Stay, row.Property) if row.Stay else None,
         urgent=thread.urgent,
         has_shared_location=thread.has_shared_location,
         is_closed=thread.is_closed,
@@ -130,7 +130,7 @@ def build_thread_reply(caller: Caller, row: Row[*tuple[Any, ...]]) -> ChatThread
     )
 
 
-def build_stay_reply(stay: Stay, stay_property: Property) -> ThreadStayReply:
+def build_thread_stay_reply(stay: Stay, stay_property: Property) -> ThreadStayReply:
     return ThreadStayReply(
         id=stay.id,
         room=stay.room,

@@ -44,7 +44,7 @@ async def list_improvement_areas(context: Context, audit: Audit) -> list[Improve
     return sorted(below_green, key=lambda area: area.score)
 
 
-async def build_content(
+async def build_report_content(
     context: Context, property_id: UUID, period_start: date, period_end: date
 ) -> ReportContent:
     """Report on the audit that was current at `period_end`."""
@@ -70,13 +70,13 @@ def build_report_reply(report: Report) -> ReportReply:
     )
 
 
-async def store_and_deliver(
-    context: Context, subject: Property, content: ReportContent, **occasion: date | UUID
+async def store_and_deliver_report(
+    context: Context, subject: Property, content: ReportContent, **unique_key: date | UUID
 ) -> None:
-    """`occasion` is `month` or `audit_id`. A report that already exists is not sent again."""
+    """`unique_key` is `month` or `audit_id`. A report that already exists is not sent again."""
     report = await context.db.scalar(
         insert(Report)
-        .values(property_id=subject.id, content=content.model_dump(mode="json"), **occasion)
+        .values(property_id=subject.id, content=content.model_dump(mode="json"), **unique_key)
         .on_conflict_do_nothing()
         .returning(Report)
     )
@@ -86,14 +86,14 @@ async def store_and_deliver(
 
 async def create_audit_report(context: Context, subject: Property, audit: Audit) -> None:
     period_start = audit.date - timedelta(days=AUDIT_REPORT_DAY_COUNT - 1)
-    content = await build_content(context, subject.id, period_start, audit.date)
-    await store_and_deliver(context, subject, content, audit_id=audit.id)
+    content = await build_report_content(context, subject.id, period_start, audit.date)
+    await store_and_deliver_report(context, subject, content, audit_id=audit.id)
 
 
 async def create_monthly_report(context: Context, subject: Property, month: date) -> None:
     last_day = get_next_month(month) - timedelta(days=1)
-    content = await build_content(context, subject.id, month, last_day)
-    await store_and_deliver(context, subject, content, month=month)
+    content = await build_report_content(context, subject.id, month, last_day)
+    await store_and_deliver_report(context, subject, content, month=month)
 
 
 async def list_reports(context: Context, property_id: UUID, query: PageQuery) -> Page[ReportReply]:

@@ -14,7 +14,7 @@ CriterionKey = Annotated[str, TextLimits(40)]
 Score = Annotated[int, Field(strict=True, ge=0, le=100)]
 
 
-def require_a_score(scores: dict[str, int]) -> dict[str, int]:
+def require_scores(scores: dict[str, int]) -> dict[str, int]:
     if not scores:
         raise InvalidValueError(
             LocalizedText(en="Score at least one criterion.", id="Nilai setidaknya satu kriteria.")
@@ -38,7 +38,7 @@ class ImprovementActionInput(ApiModel):
 class AuditInput(ApiModel):
     client_id: UUID | None = None
     date: PlainDate
-    scores: Annotated[dict[CriterionKey, Score], AfterValidator(require_a_score)]
+    scores: Annotated[dict[CriterionKey, Score], AfterValidator(require_scores)]
     actions: list[ImprovementActionInput] = Field(default_factory=list, max_length=20)
 
 

@@ -14,7 +14,6 @@ PAGE_HEADERS = {
     ),
     # The path of a page can hold a secret token.
     "Referrer-Policy": "no-referrer",
-    "Cache-Control": "no-store",
 }
 
 environment = Environment(

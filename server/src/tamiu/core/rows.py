@@ -1,5 +1,6 @@
 """Reads and writes one row by its id. A missing row is a 404."""
 
+from collections.abc import Collection
 from typing import TypeVar
 from uuid import UUID
 
@@ -20,10 +21,13 @@ async def get_row(db: AsyncSession, model: type[RowT], row_id: UUID, *, lock: bo
     return row
 
 
-async def save_row(db: AsyncSession, row: RowT, values: BaseModel) -> RowT:
+async def save_row(
+    db: AsyncSession, row: RowT, values: BaseModel, *, exclude: Collection[str] = ()
+) -> RowT:
     """Copy each field of `values` to the column of the same name, and insert or update `row`."""
     for name, value in values:
-        setattr(row, name, value)
+        if name not in exclude:
+            setattr(row, name, value)
     db.add(row)
     await db.flush()
     return row

@@ -10,6 +10,7 @@ from tamiu.core.clock import WITA, combine_wita, get_now, get_wita_date
 from tamiu.core.errors import InvalidFieldsError, NotFoundError
 from tamiu.core.geography import Coordinates
 from tamiu.core.messages import END_BEFORE_START
+from tamiu.core.rows import get_row, save_row
 from tamiu.events.models import Event, Recurrence
 from tamiu.events.recurrence import iterate_starts
 from tamiu.events.schemas import EventInput, EventRangeQuery, EventReply
@@ -88,8 +89,8 @@ async def list_all_events(context: Context) -> list[EventReply]:
 
 
 async def get_event(context: Context, caller: Caller, event_id: UUID) -> Event:
-    event = await context.db.get(Event, event_id)
-    if event is None or (event.is_hidden and not caller.is_agent):
+    event = await get_row(context.db, Event, event_id)
+    if event.is_hidden and not caller.is_agent:
         raise NotFoundError
     return event
 
@@ -98,20 +99,7 @@ async def save_event(
     context: Context, caller: Caller, event: Event, values: EventInput
 ) -> EventReply:
     await require_own_photo(context, caller.user_id, values.photo_id, current_id=event.photo_id)
-    event.title = values.title
-    event.description = values.description
-    event.recurrence = values.recurrence
-    event.start_at = values.start_at
-    event.end_at = values.end_at
-    event.location_name = values.location_name
     event.lat = values.location.lat if values.location else None
     event.lng = values.location.lng if values.location else None
-    event.dress = values.dress
-    event.behaviour = values.behaviour
-    event.photography = values.photography
-    event.artwork = values.artwork
-    event.photo_id = values.photo_id
-    event.is_hidden = values.is_hidden
-    context.db.add(event)
-    await context.db.flush()
+    await save_row(context.db, event, values, exclude={"location"})
     return build_next_occurrence(event)

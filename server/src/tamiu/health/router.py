@@ -1,6 +1,6 @@
 from typing import Literal
 
-from fastapi import APIRouter, Response
+from fastapi import APIRouter
 from sqlalchemy import select
 
 from tamiu.context import RequestContext
@@ -14,8 +14,7 @@ class HealthReply(ApiModel):
 
 
 @router.get("/health")
-async def check_health(context: RequestContext, response: Response) -> HealthReply:
+async def check_health(context: RequestContext) -> HealthReply:
     """Answer 200 only when the database does."""
     await context.db.execute(select(1))
-    response.headers["Cache-Control"] = "no-store"
     return HealthReply(status="ok")

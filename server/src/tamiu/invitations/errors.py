@@ -32,11 +32,3 @@ class WrongAccountError(ForbiddenError):
         en="This invitation is for another e-mail address. Sign in with that address.",
         id="Undangan ini untuk alamat e-mail lain. Masuklah dengan alamat tersebut.",
     )
-
-
-class PropertyInactiveError(ConflictError):
-    code = "property_inactive"
-    message = LocalizedText(
-        en="This property is no longer active on Tamiu.",
-        id="Properti ini sudah tidak aktif di Tamiu.",
-    )

@@ -15,11 +15,11 @@ from tamiu.core.errors import InvalidFieldsError, NotFoundError
 from tamiu.core.i18n import LocalizedText
 from tamiu.core.rows import get_row
 from tamiu.invitations.email import build_invitation_email
-from tamiu.invitations.errors import PropertyInactiveError
 from tamiu.invitations.models import Invitation, TeamRole
 from tamiu.invitations.schemas import InvitationInput, SentInvitationReply
 from tamiu.invitations.tokens import generate_token, hash_token
 from tamiu.notifications.mail import queue_email
+from tamiu.properties.errors import PropertyInactiveError
 from tamiu.properties.models import Property, StaffMembership
 from tamiu.properties.recipients import select_manager_ids, select_staff_ids
 from tamiu.throttling.service import RateLimit, count_attempt

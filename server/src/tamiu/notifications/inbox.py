@@ -46,14 +46,16 @@ async def count_unread(context: Context, caller: Caller) -> int:
 
 
 async def mark_one_read(context: Context, caller: Caller, notification_id: UUID) -> None:
-    await mark_read(context, caller, Notification.id == notification_id)
+    await mark_notifications_read(context, caller, Notification.id == notification_id)
 
 
 async def mark_all_read(context: Context, caller: Caller, created_until: datetime) -> None:
-    await mark_read(context, caller, Notification.created_at <= created_until)
+    await mark_notifications_read(context, caller, Notification.created_at <= created_until)
 
 
-async def mark_read(context: Context, caller: Caller, condition: ColumnElement[bool]) -> None:
+async def mark_notifications_read(
+    context: Context, caller: Caller, condition: ColumnElement[bool]
+) -> None:
     await context.db.execute(
         update(Notification)
         .where(Notification.user_id == caller.user_id, Notification.read_at.is_(None), condition)

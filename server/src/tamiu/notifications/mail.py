@@ -1,4 +1,4 @@
-"""Queues e-mail and SMS in the transaction that causes them."""
+"""Queues e-mail in the transaction that causes it."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -40,18 +40,6 @@ def queue_email(context: Context, address: str, locale: Locale, content: EmailCo
             text="\n\n".join(filter(None, [*paragraphs, content.code, content.link_url])),
             html=html,
             quoted_user_id=content.quoted_user_id,
-            due_at=get_now(),
-        )
-    )
-
-
-def queue_sms(context: Context, phone: str, text: str, quoted_user_id: UUID | None) -> None:
-    context.db.add(
-        OutgoingMessage(
-            channel=MessageChannel.SMS,
-            address=phone,
-            text=text,
-            quoted_user_id=quoted_user_id,
             due_at=get_now(),
         )
     )

@@ -12,9 +12,9 @@ from tamiu.context import Context
 from tamiu.core.clock import get_now
 from tamiu.core.database import Base
 from tamiu.core.i18n import LocalizedText
-from tamiu.notifications.mail import EmailContent, queue_email, queue_sms
+from tamiu.notifications.mail import EmailContent, queue_email
 from tamiu.notifications.models import Notification
-from tamiu.notifications.sms_limits import reserve_alert_sms
+from tamiu.notifications.sms import queue_alert_sms
 
 Recipients = Select[UUID] | Collection[UUID]
 
@@ -80,5 +80,6 @@ async def alert_users(
         if user.phone and context.adapters.sms_sender:
             title, body = content.title.translate(user.locale), content.body.translate(user.locale)
             text = f"Tamiu: {title}. {body}"
-            if await reserve_alert_sms(context, user.phone, text, is_urgent=is_urgent):
-                queue_sms(context, user.phone, text, content.quoted_user_id)
+            await queue_alert_sms(
+                context, user.phone, text, content.quoted_user_id, is_urgent=is_urgent
+            )

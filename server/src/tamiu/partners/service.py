@@ -8,6 +8,7 @@ from tamiu.context import Context
 from tamiu.core.errors import NotFoundError
 from tamiu.core.geography import Coordinates
 from tamiu.core.pagination import Page, build_page, paginate
+from tamiu.core.rows import save_row
 from tamiu.core.search import match_words
 from tamiu.partners.schemas import PartnerInput, PartnerQuery, PartnerReply
 from tamiu.properties.models import Property, StaffMembership, StaffRole
@@ -54,10 +55,6 @@ async def get_partner(context: Context, property_id: UUID) -> PartnerReply:
 
 
 async def save_partner(context: Context, partner: Property, details: PartnerInput) -> PartnerReply:
-    partner.name = details.name
-    partner.type = details.type
-    partner.area = details.area
     partner.lat, partner.lng = details.location.lat, details.location.lng
-    context.db.add(partner)
-    await context.db.flush()
+    await save_row(context.db, partner, details, exclude={"location"})
     return await get_partner(context, partner.id)

@@ -9,6 +9,7 @@ from tamiu.core.errors import NotFoundError
 from tamiu.core.etags import compute_etag
 from tamiu.core.geography import Coordinates
 from tamiu.core.pagination import build_single_page
+from tamiu.core.rows import get_row, save_row
 from tamiu.media.schemas import build_photo_reply
 from tamiu.media.service import require_own_photo
 from tamiu.places.models import Place
@@ -61,8 +62,8 @@ async def get_list_json(context: Context, etag: str) -> str:
 
 
 async def get_place(context: Context, caller: Caller, place_id: UUID) -> Place:
-    place = await context.db.get(Place, place_id)
-    if place is None or (place.is_hidden and not caller.is_agent):
+    place = await get_row(context.db, Place, place_id)
+    if place.is_hidden and not caller.is_agent:
         raise NotFoundError
     return place
 
@@ -71,17 +72,6 @@ async def save_place(
     context: Context, caller: Caller, place: Place, values: PlaceInput
 ) -> PlaceReply:
     await require_own_photo(context, caller.user_id, values.photo_id, current_id=place.photo_id)
-    place.name = values.name
-    place.category = values.category
-    place.area = values.area
-    place.lat = values.location.lat
-    place.lng = values.location.lng
-    place.description = values.description
-    place.hours = values.hours
-    place.etiquette = values.etiquette
-    place.artwork = values.artwork
-    place.photo_id = values.photo_id
-    place.is_hidden = values.is_hidden
-    context.db.add(place)
-    await context.db.flush()
+    place.lat, place.lng = values.location.lat, values.location.lng
+    await save_row(context.db, place, values, exclude={"location"})
     return build_place_reply(place)

@@ -5,7 +5,7 @@ from sqlalchemy import ColumnElement, select
 
 from tamiu.context import Context
 from tamiu.core.errors import NotFoundError
-from tamiu.core.rows import save_row
+from tamiu.core.rows import get_row, save_row
 from tamiu.providers.models import Provider, ProviderKind
 from tamiu.providers.schemas import ProviderInput
 
@@ -22,8 +22,8 @@ async def list_verified_medical_providers(context: Context) -> Sequence[Provider
 
 
 async def get_provider(context: Context, provider_id: UUID) -> Provider:
-    provider = await context.db.get(Provider, provider_id)
-    if provider is None or not provider.active:
+    provider = await get_row(context.db, Provider, provider_id)
+    if not provider.active:
         raise NotFoundError
     return provider
 

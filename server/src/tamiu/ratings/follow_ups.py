@@ -10,6 +10,7 @@ from tamiu.core.clock import get_now
 from tamiu.core.errors import NotFoundError
 from tamiu.core.i18n import LocalizedText
 from tamiu.core.pagination import Page, build_page, paginate
+from tamiu.core.rows import get_row
 from tamiu.notifications.service import NotificationContent, notify_users
 from tamiu.properties.recipients import select_manager_ids
 from tamiu.ratings.errors import FollowUpClosedError
@@ -66,8 +67,8 @@ async def list_follow_ups(
 async def close_follow_up(
     context: Context, caller: Caller, rating_id: UUID, note: str
 ) -> FollowUpReply:
-    rating = await context.db.get(Rating, rating_id, with_for_update=True)
-    if rating is None or rating.property_id is None or rating.follow_up_status is None:
+    rating = await get_row(context.db, Rating, rating_id, lock=True)
+    if rating.property_id is None or rating.follow_up_status is None:
         raise NotFoundError
     caller.require_manager(rating.property_id)
     if rating.follow_up_status is FollowUpStatus.CLOSED:

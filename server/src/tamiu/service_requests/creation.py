@@ -18,7 +18,8 @@ from tamiu.core.i18n import LocalizedText
 from tamiu.core.idempotency import find_original_id, hash_body
 from tamiu.core.messages import TIME_IN_PAST
 from tamiu.media.service import require_own_photo
-from tamiu.service_requests.errors import PriceChangedError, PropertyInactiveError
+from tamiu.properties.errors import PropertyInactiveError
+from tamiu.service_requests.errors import PriceChangedError
 from tamiu.service_requests.insertion import insert_request
 from tamiu.service_requests.models import (
     AlertKind,
@@ -45,6 +46,10 @@ from tamiu.stays.models import compute_stay_status
 CATEGORIES_WITHOUT_ITEMS = (ServiceCategory.CLEANING, ServiceCategory.MAINTENANCE)
 # An order can wait this long in the app's outbox without the app asking again.
 PREFERRED_TIME_TOLERANCE = timedelta(minutes=30)
+REQUESTS_ENDED = LocalizedText(
+    en="This property no longer takes requests in Tamiu. Please call the front desk.",
+    id="Properti ini tidak lagi menerima permintaan lewat Tamiu. Silakan telepon resepsionis.",
+)
 
 
 async def replay_on_refusal(
@@ -74,7 +79,7 @@ async def create_guest_request(
     rows = await load_order_rows(context, body, stay_id=body.stay_id)
     row = rows[0]
     if not row.is_property_active:
-        raise PropertyInactiveError
+        raise PropertyInactiveError(REQUESTS_ENDED)
     require_active_stay(row, body)
     if row.opens_at is not None:
         due_at = max(body.preferred_at or get_now(), get_now())

@@ -54,14 +54,6 @@ class PriceChangedError(ConflictError):
         )
 
 
-class PropertyInactiveError(ConflictError):
-    code = "property_inactive"
-    message = LocalizedText(
-        en="This property no longer takes requests in Tamiu. Please call the front desk.",
-        id="Properti ini tidak lagi menerima permintaan lewat Tamiu. Silakan telepon resepsionis.",
-    )
-
-
 class StayHasChargesError(ConflictError):
     code = "stay_has_charges"
     message = LocalizedText(

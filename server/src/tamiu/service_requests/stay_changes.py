@@ -9,11 +9,11 @@ from tamiu.stays.models import Stay
 
 async def update_open_requests(context: Context, stay: Stay) -> None:
     """Copy the stay's room and guest name to its open requests. A fault stays in its room."""
-    is_fault = ServiceRequest.category == ServiceCategory.MAINTENANCE
+    is_maintenance = ServiceRequest.category == ServiceCategory.MAINTENANCE
     await update_requests(
         context,
         (ServiceRequest.stay_id == stay.id) & IS_OPEN,
         guest_name=stay.guest_name,
-        room=case((is_fault, ServiceRequest.room), else_=stay.room),
-        room_name=case((is_fault, ServiceRequest.room_name), else_=stay.room_name),
+        room=case((is_maintenance, ServiceRequest.room), else_=stay.room),
+        room_name=case((is_maintenance, ServiceRequest.room_name), else_=stay.room_name),
     )

@@ -7,6 +7,7 @@ from sqlalchemy import Select, exists, select
 from tamiu.access.caller import Caller
 from tamiu.context import Context
 from tamiu.core.errors import ForbiddenError, NotFoundError
+from tamiu.core.rows import get_row
 from tamiu.stays.errors import StayEndedError, StayNotStartedError
 from tamiu.stays.models import Stay, StayMember, StayStatus
 
@@ -15,10 +16,8 @@ async def get_visible_stay(
     context: Context, caller: Caller, stay_id: UUID, *, lock: bool = False
 ) -> Stay:
     """Return the stay to its members and to the staff of its property."""
-    stay = await context.db.get(
-        Stay, stay_id, with_for_update={"key_share": True} if lock else None
-    )
-    if stay is None or not (stay.id in caller.stay_ids or stay.property_id in caller.staff_roles):
+    stay = await get_row(context.db, Stay, stay_id, lock=lock)
+    if not (stay.id in caller.stay_ids or stay.property_id in caller.staff_roles):
         raise NotFoundError
     return stay
 

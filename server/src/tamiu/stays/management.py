@@ -12,6 +12,7 @@ from tamiu.core.errors import InvalidFieldsError
 from tamiu.core.i18n import LocalizedText, format_wita_time
 from tamiu.core.messages import TIME_IN_PAST
 from tamiu.core.pagination import Page, SortKey, build_page, paginate
+from tamiu.core.rows import get_row
 from tamiu.core.search import match_words
 from tamiu.notifications.service import NotificationContent, notify_users
 from tamiu.properties.models import Property
@@ -148,7 +149,7 @@ async def require_vacant_room(context: Context, stay: Stay, body: StayInput) -> 
     if body.confirm_overlap:
         return
     # Serialises the property's checks, so that two managers cannot both find the room vacant.
-    await context.db.get(Property, stay.property_id, with_for_update={"key_share": True})
+    await get_row(context.db, Property, stay.property_id, lock=True)
     occupied_room = await context.db.scalar(
         select(Stay.room)
         .where(

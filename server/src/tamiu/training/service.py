@@ -13,7 +13,7 @@ from tamiu.core.clock import get_now
 from tamiu.core.errors import ForbiddenError, InvalidFieldsError, NotFoundError
 from tamiu.core.i18n import LocalizedText
 from tamiu.core.routing import API_PREFIX
-from tamiu.core.rows import get_row
+from tamiu.core.rows import get_row, save_row
 from tamiu.properties.models import StaffMembership
 from tamiu.training.models import ModuleKind, TrainingModule, TrainingProgress, TrainingVideo
 from tamiu.training.schemas import MemberProgressReply, TrainingModuleInput, TrainingModuleReply
@@ -36,7 +36,9 @@ def select_visible_modules(caller: Caller) -> Select[TrainingModule, datetime]:
     return statement if caller.is_agent else statement.where(TrainingModule.published)
 
 
-def build_reply(module: TrainingModule, completed_at: datetime | None) -> TrainingModuleReply:
+def build_module_reply(
+    module: TrainingModule, completed_at: datetime | None
+) -> TrainingModuleReply:
     video_url = f"{API_PREFIX}/training-modules/{module.id}/video?version={module.video_id}"
     return TrainingModuleReply(
         id=module.id,
@@ -58,7 +60,7 @@ async def list_modules(context: Context, caller: Caller) -> list[TrainingModuleR
         .join(Criterion, Criterion.key == TrainingModule.criterion)
         .order_by(Criterion.position, TrainingModule.created_at)
     )
-    return [build_reply(module, completed_at) for module, completed_at in rows]
+    return [build_module_reply(module, completed_at) for module, completed_at in rows]
 
 
 async def get_module(context: Context, caller: Caller, module_id: UUID) -> TrainingModuleReply:
@@ -66,7 +68,7 @@ async def get_module(context: Context, caller: Caller, module_id: UUID) -> Train
     row = (await context.db.execute(statement)).one_or_none()
     if row is None:
         raise NotFoundError
-    return build_reply(*row)
+    return build_module_reply(*row)
 
 
 async def save_module(
@@ -79,21 +81,14 @@ async def save_module(
         raise InvalidFieldsError({"videoId": VIDEO_REQUIRED})
     if changes.published and not is_video and not (changes.body.en or changes.body.id):
         raise InvalidFieldsError({"body": BODY_REQUIRED})
-    module.title = changes.title
-    module.kind = changes.kind
-    module.criterion = changes.criterion
-    module.body = changes.body
     module.video_id = video.id if video and is_video else None
-    module.duration_minutes = changes.duration_minutes
-    module.published = changes.published
-    context.db.add(module)
-    await context.db.flush()
+    await save_row(context.db, module, changes, exclude={"video_id"})
 
 
 async def create_module(context: Context, changes: TrainingModuleInput) -> TrainingModuleReply:
     module = TrainingModule()
     await save_module(context, module, changes)
-    return build_reply(module, None)
+    return build_module_reply(module, None)
 
 
 async def update_module(

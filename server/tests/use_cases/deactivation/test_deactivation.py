@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from tamiu.properties.models import StaffRole
-from tests.invitations.factories import accept, invite, look_up
+from tests.invitations.factories import accept_invitation, look_up_invitation, send_invitation
 
 
 async def deactivate_member(caller, partner, member):
@@ -46,7 +46,7 @@ async def test_deactivated_members_socket_is_disconnected(manager, staff, villa,
 async def test_deactivated_member_returns_by_a_new_invitation(manager, staff, villa):
     await deactivate_member(manager, villa, staff)
 
-    await accept(staff, await invite(manager, villa, email=staff.email))
+    await accept_invitation(staff, await send_invitation(manager, villa, email=staff.email))
 
     assert await get_role(staff) == "staff"
 
@@ -54,19 +54,19 @@ async def test_deactivated_member_returns_by_a_new_invitation(manager, staff, vi
 async def test_deactivation_revokes_the_invitations_that_the_member_sent(
     manager, second_manager, villa, anonymous
 ):
-    invitation = await invite(second_manager, villa)
+    invitation = await send_invitation(second_manager, villa)
 
     await deactivate_member(manager, villa, second_manager)
 
-    assert (await look_up(anonymous, invitation)).status_code == 404
+    assert (await look_up_invitation(anonymous, invitation)).status_code == 404
 
 
 async def test_deactivation_revokes_the_members_pending_promotion(manager, staff, villa):
-    invitation = await invite(manager, villa, email=staff.email, role="manager")
+    invitation = await send_invitation(manager, villa, email=staff.email, role="manager")
 
     await deactivate_member(manager, villa, staff)
 
-    assert (await accept(staff, invitation)).status_code == 404
+    assert (await accept_invitation(staff, invitation)).status_code == 404
 
 
 async def test_last_manager_cannot_be_deactivated(manager, villa):
@@ -83,6 +83,15 @@ async def test_deactivated_agent_loses_access(agent, second_agent):
     await deactivate_agent(agent, second_agent)
 
     assert await get_role(second_agent) == "guest"
+
+
+async def test_deactivated_agents_socket_is_disconnected(agent, second_agent, connect_socket):
+    socket = await connect_socket(second_agent.token)
+
+    await deactivate_agent(agent, second_agent)
+
+    await socket.wait_for_disconnect()
+    assert not socket.client.connected
 
 
 async def test_last_agent_cannot_be_deactivated(agent):
@@ -104,11 +113,11 @@ async def test_deactivated_property_ends_its_teams_access(agent, manager, villa)
 
 
 async def test_deactivated_property_loses_its_open_invitations(agent, manager, villa, guest):
-    invitation = await invite(manager, villa, email=guest.email)
+    invitation = await send_invitation(manager, villa, email=guest.email)
 
     await agent.client.post(f"/partners/{villa.id}/deactivate")
 
-    assert (await accept(guest, invitation)).status_code == 404
+    assert (await accept_invitation(guest, invitation)).status_code == 404
 
 
 async def test_reactivated_property_restores_its_team(agent, manager, villa):

@@ -7,7 +7,7 @@ from sqlalchemy import delete, select
 from tamiu.access.caller import Caller
 from tamiu.access.revocation import disconnect_sockets
 from tamiu.accounts.models import User
-from tamiu.chat.alerts import delete_support_notifications
+from tamiu.chat.notifications import delete_support_notifications
 from tamiu.chat.workflow import unassign_threads
 from tamiu.compliance.monthly_reports import create_reports_until_deactivation
 from tamiu.consultations.service import unassign_consultations
@@ -45,8 +45,8 @@ async def end_membership(context: Context, membership: StaffMembership) -> None:
 
 
 async def deactivate_agent(context: Context, user_id: UUID) -> None:
-    user = await context.db.get(User, user_id)
-    if user is None or not user.is_agent:
+    user = await get_row(context.db, User, user_id)
+    if not user.is_agent:
         raise NotFoundError
     await refuse_if_last_agent(context, user_id)
     user.is_agent = False

@@ -1,9 +1,12 @@
-"""Bounds the cost of alert SMS. An alert past a limit still goes by push and e-mail."""
+"""Queues alert SMS within their limits. An alert past a limit still goes by push and e-mail."""
 
 import logging
 from datetime import timedelta
+from uuid import UUID
 
 from tamiu.context import Context
+from tamiu.core.clock import get_now
+from tamiu.notifications.models import MessageChannel, OutgoingMessage
 from tamiu.throttling.service import RateLimit, increment_counter
 
 logger = logging.getLogger(__name__)
@@ -12,7 +15,22 @@ logger = logging.getLogger(__name__)
 REPEAT_LIMIT = RateLimit("sms_alert_repeat", max_attempts=3, window=timedelta(hours=1))
 
 
-async def reserve_alert_sms(context: Context, phone: str, text: str, *, is_urgent: bool) -> bool:
+async def queue_alert_sms(
+    context: Context, phone: str, text: str, quoted_user_id: UUID | None, *, is_urgent: bool
+) -> None:
+    if await reserve_sms(context, phone, text, is_urgent=is_urgent):
+        context.db.add(
+            OutgoingMessage(
+                channel=MessageChannel.SMS,
+                address=phone,
+                text=text,
+                quoted_user_id=quoted_user_id,
+                due_at=get_now(),
+            )
+        )
+
+
+async def reserve_sms(context: Context, phone: str, text: str, *, is_urgent: bool) -> bool:
     """Count one SMS, and return whether it may be sent."""
     if await increment_counter(context, REPEAT_LIMIT, f"{phone}:{text}"):
         return False
