@@ -7,7 +7,7 @@ from tamiu.core.i18n import LocalizedText
 from tamiu.stays.membership import MAX_MEMBER_COUNT
 from tests.chat.factories import post_message
 from tests.stays.factories import join_stay, post_stay
-from tests.support.lists import list_notifications
+from tests.support.lists import list_items, list_notifications
 
 INVALID_CODE_MESSAGE = "Code not valid for an active stay"
 
@@ -18,7 +18,7 @@ async def relative(factory):
 
 
 async def list_stays(user):
-    return (await user.client.get("/me/stays")).json()["items"]
+    return await list_items(user, "/me/stays")
 
 
 async def test_joining_shows_the_property_and_the_room(relative, stay):
@@ -130,6 +130,20 @@ async def test_removing_a_member_disconnects_their_socket(guest, relative, stay,
 
     await socket.wait_for_disconnect()
     assert not socket.client.connected
+
+
+async def test_removed_member_loses_only_the_notifications_of_that_stay(
+    factory, guest, relative, stay, agent
+):
+    await join_stay(relative, stay.code)
+    await join_stay(await factory.create_user("Mia Larsen"), stay.code)
+    await post_message(guest, stay.id, "Stay message")
+    await post_message(agent, relative.id, "Support message")
+
+    await guest.client.delete(f"/stays/{stay.id}/members/{relative.id}")
+
+    notifications = await list_items(relative, "/notifications")
+    assert [notification["body"]["en"] for notification in notifications] == ["Support message"]
 
 
 async def test_later_member_cannot_remove_the_first_guest(guest, relative, stay):

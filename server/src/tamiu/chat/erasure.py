@@ -10,6 +10,7 @@ from tamiu.chat.erasure_counters import record_erasure
 from tamiu.chat.models import ChatSide, ChatThread, Message
 from tamiu.context import Context
 from tamiu.notifications.erasure import delete_notifications_about
+from tamiu.properties.models import StaffMembership
 from tamiu.stays.models import StayMember
 
 ERASED_ATTACHMENTS = {
@@ -43,7 +44,7 @@ async def erase_chat_data(context: Context, user: User) -> None:
         Message.thread_id.in_(guest_thread_ids) & (Message.side == ChatSide.TEAM) & ~is_shared,
     )
     await context.db.execute(delete(ChatThread).where(ChatThread.id == user.id))
-    await delete_notifications_about(context, "chat_message", "threadId", guest_thread_ids)
+    await delete_message_previews(context, guest_thread_ids)
 
 
 async def list_guest_thread_ids(context: Context, user: User) -> Sequence[UUID]:
@@ -77,4 +78,19 @@ async def erase_messages(context: Context, condition: ColumnElement[bool]) -> No
     """The rows stay, because sequence numbers have no gaps."""
     await context.db.execute(
         update(Message).where(condition).values(body="", translations=None, **ERASED_ATTACHMENTS)
+    )
+
+
+async def delete_message_previews(context: Context, thread_ids: Sequence[UUID]) -> None:
+    """Anyone's message can name the user, and each participant's notification quotes it."""
+    participant_ids = await context.db.scalars(
+        union(
+            select(StayMember.user_id).where(StayMember.stay_id.in_(thread_ids)),
+            select(StaffMembership.user_id)
+            .join(ChatThread, ChatThread.property_id == StaffMembership.property_id)
+            .where(ChatThread.id.in_(thread_ids)),
+        )
+    )
+    await delete_notifications_about(
+        context, participant_ids.all(), "chat_message", "threadId", thread_ids
     )

@@ -6,6 +6,7 @@ from sqlalchemy import delete
 from tamiu.accounts.models import User
 from tamiu.context import Context
 from tamiu.notifications.models import Notification, OutgoingMessage
+from tamiu.notifications.service import Recipients
 
 
 async def erase_notifications(context: Context, user: User) -> None:
@@ -23,11 +24,17 @@ async def erase_notifications(context: Context, user: User) -> None:
 
 
 async def delete_notifications_about(
-    context: Context, kind: str, data_key: str, subject_ids: Collection[UUID]
+    context: Context,
+    recipients: Recipients,
+    kind: str,
+    data_key: str,
+    subject_ids: Collection[UUID],
 ) -> None:
-    """Delete everyone's notifications of `kind` whose `data[data_key]` is in `subject_ids`."""
-    if subject_ids:
-        is_about_subject = Notification.data[data_key].astext.in_(map(str, subject_ids))
-        await context.db.execute(
-            delete(Notification).where(Notification.kind == kind, is_about_subject)
+    """Delete the recipients' notifications of `kind` whose `data[data_key]` is in `subject_ids`."""
+    await context.db.execute(
+        delete(Notification).where(
+            Notification.user_id.in_(recipients),
+            Notification.kind == kind,
+            Notification.data[data_key].astext.in_(map(str, subject_ids)),
         )
+    )

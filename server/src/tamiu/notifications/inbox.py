@@ -77,6 +77,17 @@ async def delete_property_notifications(context: Context, user_id: UUID, propert
     )
 
 
+async def delete_stay_notifications(context: Context, user_id: UUID, stay_id: UUID) -> None:
+    """They quote the stay's chat and requests, which a removed member can no longer read."""
+    await context.db.execute(
+        delete(Notification).where(
+            Notification.user_id == user_id,
+            Notification.data.contains({"stayId": str(stay_id)})
+            | Notification.data.contains({"threadId": str(stay_id)}),
+        )
+    )
+
+
 async def register_device(context: Context, caller: Caller, device: DeviceTokenInput) -> None:
     """Bind the token to the caller's session, taking it from whoever used the phone before."""
     owner = {"user_id": caller.user_id, "session_id": caller.session_id}

@@ -15,7 +15,7 @@ from tamiu.service_requests.models import (
 )
 from tamiu.service_requests.replies import update_requests
 from tamiu.stays.erasure import is_named_guest, lock_member_stays
-from tamiu.stays.models import StayStatus
+from tamiu.stays.models import StayMember, StayStatus
 
 
 async def erase_service_requests(context: Context, user: User) -> None:
@@ -41,8 +41,16 @@ async def erase_service_requests(context: Context, user: User) -> None:
         context, quotes_user, note="", photo_id=None, reject_reason=None, body_hash=""
     )
     # The notification of a rejection quotes its reason.
-    rejected_ids = [request.id for request in erased if request.status is RequestStatus.REJECTED]
-    await delete_notifications_about(context, "request_status_changed", "requestId", rejected_ids)
+    rejected = [request for request in erased if request.status is RequestStatus.REJECTED]
+    await delete_notifications_about(
+        context,
+        select(StayMember.user_id).where(
+            StayMember.stay_id.in_({request.stay_id for request in rejected})
+        ),
+        "request_status_changed",
+        "requestId",
+        [request.id for request in rejected],
+    )
     await context.db.execute(
         delete(RequestNote).where(
             RequestNote.request_id.in_(select(ServiceRequest.id).where(names_user | quotes_user))

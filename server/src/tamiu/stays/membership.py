@@ -10,6 +10,7 @@ from tamiu.access.revocation import disconnect_sockets
 from tamiu.context import Context
 from tamiu.core.errors import ForbiddenError, NotFoundError
 from tamiu.core.i18n import LocalizedText
+from tamiu.notifications.inbox import delete_stay_notifications
 from tamiu.notifications.service import NotificationContent, notify_users
 from tamiu.properties.models import Property, StaffRole
 from tamiu.stays.access import get_visible_stay, select_member_ids
@@ -124,6 +125,7 @@ async def remove_member(
     if not (is_manager or (is_first_guest and user_id != caller.user_id)):
         raise ForbiddenError
     await delete_membership(context, stay, user_id)
+    await delete_stay_notifications(context, user_id, stay.id)
     # The removed member knows the old code.
     stay.code = await issue_code(context)
     return await build_stay_reply(context, stay)
