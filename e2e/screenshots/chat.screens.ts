@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { unwrapData } from '../support/api';
 import { attachPhoto, postMessage, sendFromComposer, WATERFALL_PHOTO_PATH } from '../support/chat';
-import { navigateTo, setOffline } from '../support/fixtures';
+import { denyPermissions, navigateTo, setOffline } from '../support/fixtures';
 import { createProperty, createStaffMember, getDemoProperty } from '../support/properties';
 import { defineScreens, pressButtons } from '../support/screens';
 import { createGuest } from '../support/stays';
@@ -51,6 +51,19 @@ defineScreens('chat', [
     },
   },
   {
+    name: 'thread-photo-offline',
+    user: createNewGuest,
+    open: openChatTab,
+    async interact(page) {
+      await page.route('**/api/v1/messages/*/photo?*', (route) => route.abort());
+      await pressButtons(/Front desk/)(page);
+      await attachPhoto(page, WATERFALL_PHOTO_PATH);
+      await sendFromComposer(page, 'Is this waterfall far from us?');
+      await page.getByText('This photo could not be loaded.').waitFor();
+      await setOffline(page, true);
+    },
+  },
+  {
     name: 'staff-list-empty',
     user: async () => (await createProperty()).manager,
     open: openChatTab,
@@ -95,6 +108,7 @@ defineScreens('emergency', [
     user: createNewGuest,
     open: openEmergencyHelp,
     async interact(page) {
+      await denyPermissions(page);
       await setOffline(page, true);
       await pressButtons(/Share my location/)(page);
       await page.getByText('Not delivered, call now').waitFor();

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { denyPermissions, navigateTo, signIn } from '../support/fixtures';
+import { denyPermissions, navigateTo } from '../support/fixtures';
 import { defineScreens, pressButtons } from '../support/screens';
 
 const openExplore = (page: Page) => navigateTo(page, 'Explore');
@@ -64,15 +64,7 @@ defineScreens('explore', [
     open: (page) => navigateTo(page, 'EventDetail', { eventId: randomUUID(), startAt: '' }),
     dataPath: /\/events$/,
   },
-  {
-    name: 'events-empty',
-    user: null,
-    async open(page) {
-      await page.route('**/api/v1/events*', (route) => route.fulfill({ json: { items: [] } }));
-      await signIn(page, 'guest');
-      await openEvents(page);
-    },
-  },
+  { name: 'events-empty', user: 'guest', open: openEvents, emptyListPath: /\/events$/ },
   { name: 'events', user: 'guest', open: openEvents, dataPath: /\/events$/ },
   { name: 'event', user: 'guest', open: openEvents, interact: pressButtons(/Galungan/) },
   { name: 'event-daily', user: 'guest', open: openEvents, interact: pressButtons(/Kecak/) },
