@@ -34,7 +34,7 @@ test('the cart total stays on one line on a narrow phone', async ({ openApp }) =
   await pressButton(page, 'Add Nasi Goreng');
   await pressButton(page, 'Add Sate Lilit');
 
-  await expect(getVisibleText(page, '110,000 IDR')).toHaveCSS('height', '24px');
+  await expect(page.getByText('110,000 IDR').last()).toHaveCSS('height', '24px');
 });
 
 test('Back stays in view when an event is scrolled to its end', async ({ openApp }) => {

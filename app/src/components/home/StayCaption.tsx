@@ -14,7 +14,7 @@ export function StayCaption({ stay }: { stay: GuestStay }) {
   const room = t('room', { room: stay.room });
   const property = (
     <>
-      <Text role="heading" variant="display" color="$onArtwork" numberOfLines={2}>
+      <Text role="heading" variant="display" color="$onArtwork" numberOfLines={3}>
         {stay.property.name}
       </Text>
       <Text variant="label" color="$onArtwork">

@@ -13,6 +13,7 @@ import { buildGuestStay, seedGuestStays, STAY_ID } from '@dev/testing/fixtures/s
 import { getCurrentRoute, renderApp } from '@dev/testing/render-app';
 import { advanceTime } from '@dev/testing/timers';
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import type { ServiceRequest } from '@/services/queries/service-requests';
 import type { GuestStay } from '@/services/queries/stays';
@@ -164,4 +165,14 @@ describe('stay', () => {
     await user.press(screen.getByRole('radio', { name: /Room 7/ }));
     expect(await screen.findByText('Room 7')).toBeOnTheScreen();
   });
+});
+
+it('announces the status of the open request to VoiceOver', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  await renderHome({ requests: [buildServiceRequest()] });
+  await screen.findByText('Sent to the team');
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    'Sent to the team',
+    { queue: true },
+  );
 });
