@@ -97,3 +97,18 @@ test('a long thread opens at its end and loads older messages on scroll', async 
     await expect(getVisibleText(page, 'Message 1')).toBeInViewport({ timeout: 300 });
   }).toPass();
 });
+
+test("a deleted guest's message leaves a staff phone that was offline", async ({ openApp }) => {
+  const { guest, staff, threadId } = await createParticipants();
+  await postMessage(guest, threadId, 'I am allergic to nuts.');
+  const page = await openApp(staff);
+  await navigateTo(page, 'ChatThread', { threadId });
+  await expect(getVisibleText(page, 'I am allergic to nuts.')).toBeVisible();
+  await setOffline(page, true);
+
+  await guest.api.DELETE('/api/v1/me');
+  await setOffline(page, false);
+
+  await expect(getVisibleText(page, 'This message was erased.')).toBeVisible();
+  await expect(getVisibleText(page, 'I am allergic to nuts.')).toBeHidden();
+});
