@@ -1,6 +1,9 @@
 import { expect, test } from '../support/fixtures';
 import { getButton, getVisibleText, pressButton } from '../support/locators';
-import { createGuestWithCatalog, listRequests } from '../support/ordering';
+import { createGuestWithCatalog, listRequests, submitStayCode } from '../support/ordering';
+import { createProperty } from '../support/properties';
+import { createStay } from '../support/stays';
+import { createUser } from '../support/users';
 
 test('a quick request takes 1 tap from Home', async ({ openApp }) => {
   const guest = await createGuestWithCatalog();
@@ -45,4 +48,14 @@ test('Back stays in view when an event is scrolled to its end', async ({ openApp
   await getVisibleText(page, 'Photography').scrollIntoViewIfNeeded();
 
   await expect(page.getByRole('button', { name: 'Back' }).last()).toBeInViewport();
+});
+
+test('a guest who joins on the Home tab is welcomed', async ({ openApp }) => {
+  const { code } = await createStay(await createProperty());
+  const page = await openApp(await createUser());
+  await submitStayCode(page, code);
+
+  await pressButton(page, 'Join this stay');
+
+  await expect(getVisibleText(page, 'Welcome to Villa Cempaka')).toBeVisible();
 });

@@ -23,9 +23,14 @@ export function StayConfirmation({ preview, flow }: StayConfirmationProps) {
   const navigation = useAppNavigation();
   const { property } = preview;
 
-  function openHome() {
-    showToast({ message: t('join.welcome', { property: property.name }) });
-    navigation.popTo('Tabs', { screen: 'Home' });
+  function joinStay() {
+    const openHome = () => navigation.popTo('Tabs', { screen: 'Home' });
+    // On the Home tab a join unmounts this view, and `onSuccess` is then not called.
+    flow.join
+      .mutateAsync(flow.code, { onSuccess: openHome })
+      .then(() => showToast({ message: t('join.welcome', { property: property.name }) }))
+      // `ErrorBanner` shows the failure.
+      .catch(() => undefined);
   }
 
   return (
@@ -54,11 +59,7 @@ export function StayConfirmation({ preview, flow }: StayConfirmationProps) {
       </YStack>
       <ErrorBanner error={flow.join.error} />
       <YStack gap="$xs">
-        <Button
-          label={t('join.confirm')}
-          isLoading={flow.join.isPending}
-          onPress={() => flow.join.mutate(flow.code, { onSuccess: openHome })}
-        />
+        <Button label={t('join.confirm')} isLoading={flow.join.isPending} onPress={joinStay} />
         <Button label={t('join.reject')} variant="text" onPress={() => flow.changeCode('')} />
       </YStack>
     </>
