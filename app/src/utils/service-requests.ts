@@ -21,7 +21,10 @@ export function isPastPromisedAt(request: ServiceRequest, now: number): boolean 
   );
 }
 
-export function isRateable({ rateableUntil }: ServiceRequest, now: number): boolean {
+export function isRateable(
+  { rateableUntil }: Pick<ServiceRequest, 'rateableUntil'>,
+  now: number,
+): boolean {
   return rateableUntil !== null && Date.parse(rateableUntil) > now;
 }
 

@@ -11,6 +11,7 @@ import { useNow } from '@/hooks/useNow';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatBookingTitle, getBookingStage, isPayableStage } from '@/utils/bookings';
 import { formatRupiah } from '@/utils/money';
+import { isRateable } from '@/utils/service-requests';
 
 import { BookingScaffold, type BookingViewProps } from './BookingScaffold';
 import { BookingTimeline } from './BookingTimeline';
@@ -21,7 +22,7 @@ export function GuestBookingView({ booking, onRefresh }: BookingViewProps) {
   const navigation = useAppNavigation();
   const now = useNow();
   const startPayment = useStartPayment(booking.id);
-  const { id: bookingId, status, ratingStars, rateableUntil } = booking;
+  const { id: bookingId, status, ratingStars } = booking;
   const isCancellable = status === 'requested' || status === 'quoted';
 
   function openPaymentPage() {
@@ -51,7 +52,7 @@ export function GuestBookingView({ booking, onRefresh }: BookingViewProps) {
         </ActionBar>
       );
     }
-    if (rateableUntil === null || Date.parse(rateableUntil) < now) return null;
+    if (!isRateable(booking, now)) return null;
     return (
       <ActionBar>
         <Button label={t('rate')} icon="star" flex={1} onPress={openRating} />

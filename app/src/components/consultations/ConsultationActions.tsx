@@ -51,7 +51,7 @@ export function ConsultationActions({ consultation, isAgent }: ConsultationActio
           label={t('complete')}
           size="small"
           isLoading={completion.isPending}
-          onPress={() => void completion.mutateAsync({ status: 'done' }).catch(showErrorToast)}
+          onPress={() => completion.mutate({ status: 'done' }, { onError: showErrorToast })}
         />
       )}
     </XStack>

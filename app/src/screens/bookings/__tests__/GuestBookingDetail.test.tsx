@@ -1,6 +1,6 @@
 import { pressButton, pressSheetButton } from '@dev/testing/buttons';
 import { advanceTime } from '@dev/testing/timers';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServer } from '@dev/testing/fake-server';
 import {
@@ -81,6 +81,36 @@ it('shows the refund after a paid booking is cancelled', async () => {
   await pressSheetButton('Cancel booking');
 
   expect(await screen.findByText(/We owe you 400,000 IDR/)).toBeOnTheScreen();
+});
+
+describe('when an agent confirms before the cancellation arrives', () => {
+  async function cancelTooLate() {
+    const { server } = await renderBooking(buildPaidBooking());
+    server.reply('get', '/api/v1/bookings/{bookingId}', buildConfirmedBooking());
+    server.refuse('post', '/api/v1/bookings/{bookingId}/cancellation', {
+      status: 409,
+      code: 'booking_confirmed',
+      message: 'This booking is already confirmed.',
+    });
+    await pressButton('Cancel booking');
+    await pressSheetButton('Cancel booking');
+    await advanceTime();
+  }
+
+  it('shows the confirmed booking', async () => {
+    await cancelTooLate();
+
+    expect(await screen.findByText('DK 1482 KM')).toBeOnTheScreen();
+  });
+
+  it('shows the refusal after its sheet has closed', async () => {
+    await cancelTooLate();
+
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: 'Cancel booking' })).toBeNull(),
+    );
+    expect(screen.getByText('This booking is already confirmed.')).toBeOnTheScreen();
+  });
 });
 
 it("shows the agent's reason for a cancellation", async () => {

@@ -78,6 +78,17 @@ describe('review', () => {
     expect(screen.getByRole('button', { name: 'Send request' })).toBeDisabled();
   });
 
+  it('says that an item is no longer offered', async () => {
+    const { server } = await reviewOrder();
+
+    seedCatalog(server, { items: [] });
+    await server.emit('catalog:updated', { propertyId: PROPERTY_ID });
+
+    expect(
+      await screen.findByText('An item is no longer offered and was left out.'),
+    ).toBeOnTheScreen();
+  });
+
   it('asks for a description of a fault', async () => {
     await renderScreen('ReviewOrder', { category: 'maintenance' });
     await pressButton('Send request');

@@ -3,6 +3,8 @@ import { buildMessage, buildThread, FROM_KADEK, seedThread } from '@dev/testing/
 import { buildPage } from '@dev/testing/fixtures/pages';
 import { STAY_ID } from '@dev/testing/fixtures/stays';
 import { renderScreen } from '@dev/testing/render-app';
+import { advanceTime } from '@dev/testing/timers';
+import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import * as bubbleModule from '@/components/chat/Bubble';
@@ -20,6 +22,8 @@ async function openThread(messages: Message[], thread = buildThread()) {
   return app;
 }
 
+afterEach(() => act(() => focusManager.setFocused(undefined)));
+
 it('shows an incoming message with its sender', async () => {
   const { server } = await openThread([READ_MESSAGE]);
 
@@ -36,6 +40,17 @@ it('marks an incoming message as read', async () => {
   await waitFor(() =>
     expect(server.getEvents('message:read')).toEqual([{ threadId: STAY_ID, sequence: 2 }]),
   );
+});
+
+it('leaves a message unread while the app is in the background', async () => {
+  const { server } = await openThread([READ_MESSAGE]);
+  act(() => focusManager.setFocused(false));
+
+  await server.emit('message:new', buildMessage({ ...FROM_KADEK, sequence: 2 }));
+
+  await screen.findByText('Message 2');
+  await advanceTime();
+  expect(server.getEvents('message:read')).toEqual([]);
 });
 
 it('renders only the row of a new message', async () => {
@@ -71,6 +86,20 @@ it('shows who is typing until the signal expires', async () => {
   await act(() => jest.advanceTimersByTimeAsync(5000));
 
   expect(screen.queryByText('Kadek is typing')).not.toBeOnTheScreen();
+});
+
+it("ignores the user's own typing on another phone", async () => {
+  const { server } = await openThread([READ_MESSAGE]);
+
+  await server.emit('typing', { threadId: STAY_ID, userId: 'guest-1', name: 'Emma' });
+
+  expect(screen.queryByText('Emma is typing')).not.toBeOnTheScreen();
+});
+
+it('offers a guest no request from a message', async () => {
+  await openThread([buildMessage(FROM_KADEK)]);
+
+  expect(screen.queryByRole('button', { name: /Create a request/ })).not.toBeOnTheScreen();
 });
 
 it('fetches what was sent during 10 minutes offline, after its last sequence number', async () => {

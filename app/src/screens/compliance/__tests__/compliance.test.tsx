@@ -150,6 +150,25 @@ describe('Audit form', () => {
     expect(await screen.findByText('Score at least one criterion')).toBeOnTheScreen();
   });
 
+  it('takes a new client id once the server says that the old one is used', async () => {
+    const { app, enterScore, submit } = await renderAudit();
+    app.server.refuse('post', AUDITS_PATH, {
+      status: 409,
+      code: 'client_id_reused',
+      message: 'Already stored.',
+    });
+    await enterScore('78');
+    await submit();
+    await screen.findByText('Already stored.');
+    app.server.reply('post', AUDITS_PATH, AUDIT);
+
+    await submit();
+
+    await screen.findByText('8 points to Excellent');
+    const clientIds = app.server.getRequests('post', AUDITS_PATH).map(({ body }) => body.clientId);
+    expect(new Set(clientIds).size).toBe(2);
+  });
+
   it('keeps the draft, with its actions, across a restart', async () => {
     const { app, enterScore } = await renderAudit();
     await enterScore('78');

@@ -1,3 +1,5 @@
+import { pressButton } from '@dev/testing/buttons';
+import { buildProfile, PROPERTY_ID } from '@dev/testing/fixtures/accounts';
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServer } from '@dev/testing/fake-server';
@@ -40,6 +42,21 @@ it('saves an edit and keeps the other settings', async () => {
     photoId: photo?.id,
     wifiName: 'Kemuning',
   });
+});
+
+it('shows a changed name on the other screens', async () => {
+  const { user, server } = await openSettings();
+  const name = 'Villa Cempaka';
+  const memberships = [{ propertyId: PROPERTY_ID, propertyName: name, role: 'manager' as const }];
+  server.reply('put', SETTINGS_PATH, { ...SETTINGS, name });
+  server.reply('get', '/api/v1/me', buildProfile('manager', { memberships }));
+
+  await user.paste(screen.getByLabelText('Property name'), name);
+  await pressButton('Save');
+
+  await screen.findByText('Saved');
+  expect(screen.queryByText('Villa Kemuning')).toBeNull();
+  expect(screen.getByText(name)).toBeOnTheScreen();
 });
 
 it('keeps a refused phone number and says what is wrong', async () => {

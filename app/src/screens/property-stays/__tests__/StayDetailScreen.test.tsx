@@ -1,4 +1,4 @@
-import { findButton } from '@dev/testing/buttons';
+import { findButton, pressButton } from '@dev/testing/buttons';
 import { screen, within } from '@testing-library/react-native';
 
 import { createFakeServer } from '@dev/testing/fake-server';
@@ -81,6 +81,16 @@ it('moves the guest and keeps the dates', async () => {
     checkIn,
     checkOut,
   });
+});
+
+it('refuses a move to the same room', async () => {
+  const { user } = await renderStay('manager');
+
+  await pressButton(/^Move to another room/);
+  await user.paste(screen.getByLabelText('New room'), '12');
+  await pressButton('Move guest');
+
+  expect(await screen.findByText('The guest is already in this room')).toBeOnTheScreen();
 });
 
 it('grants a late checkout', async () => {

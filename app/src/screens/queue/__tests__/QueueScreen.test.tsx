@@ -209,6 +209,15 @@ describe('alert', () => {
     expect(device.alertSound.playSound).toHaveBeenCalledTimes(1);
   });
 
+  it('stops the sound while another screen is in view', async () => {
+    const { device, user } = await renderQueue();
+
+    await user.press(getButton('Sold out'));
+    await advanceTime(2 * ALERT_INTERVAL_MS);
+
+    expect(device.alertSound.playSound).toHaveBeenCalledTimes(1);
+  });
+
   it('keeps the screen on only while the queue is in view', async () => {
     const { device, user } = await renderQueue();
     const releaseLock = jest.mocked(device.keepAwake.acquireLock).mock.results[0]?.value;

@@ -1,4 +1,4 @@
-import { findButton } from '@dev/testing/buttons';
+import { findButton, pressButton } from '@dev/testing/buttons';
 import { createFakeServer } from '@dev/testing/fake-server';
 import {
   buildAcceptedRequest,
@@ -124,6 +124,20 @@ describe('My Requests', () => {
     await server.setNetwork('offline');
     await user.press(await findButton('Fresh towels'));
     expect(await screen.findByRole('heading', { name: 'Not sent yet' })).toBeOnTheScreen();
+  });
+
+  it('lists an order once when only its reply was lost', async () => {
+    const { server } = await renderTab('Requests');
+    server.reply('post', '/api/v1/service-requests', () => new Promise(() => {}));
+    await pressButton('Fresh towels');
+    await screen.findByRole('heading', { name: 'Not sent yet' });
+    const { clientId } = server.getRequests('post', '/api/v1/service-requests')[0]!.body;
+
+    seedStayRequests(server, [buildAcceptedRequest({ clientId })]);
+    await server.disconnectSockets();
+
+    await screen.findByRole('heading', { name: 'Accepted' });
+    expect(screen.queryByRole('heading', { name: 'Not sent yet' })).toBeNull();
   });
 
   it('opens a listed request offline', async () => {

@@ -2,7 +2,7 @@ import { pressButton } from '@dev/testing/buttons';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServer } from '@dev/testing/fake-server';
-import { PROPERTY_ID } from '@dev/testing/fixtures/accounts';
+import { buildProfile, PROPERTY_ID } from '@dev/testing/fixtures/accounts';
 import {
   buildInvitation,
   buildTeamMember,
@@ -122,6 +122,20 @@ describe('a member', () => {
         { params: { userId: 'staff-1' }, body: { role: 'manager' } },
       ]),
     );
+  });
+
+  it('loses the Manage tab after giving up the manager role', async () => {
+    const self = buildTeamMember({ userId: 'manager-1', name: 'Ayu', role: 'manager' });
+    const { server, user } = await openStaffAdmin({ members: [self] });
+    await pressButton(/Ayu/);
+    server.reply('put', ROLE_PATH, null);
+    server.reply('get', '/api/v1/me', buildProfile('staff', { id: 'manager-1' }));
+
+    await user.press(screen.getByRole('radio', { name: /^Staff/ }));
+    await pressButton('Save role');
+
+    await screen.findByRole('tab', { name: 'Queue' });
+    expect(screen.queryByRole('tab', { name: 'Manage' })).toBeNull();
   });
 
   it('is not deactivated before the confirmation', async () => {
