@@ -27,6 +27,11 @@ const ALERT_IMPORT = {
   importNames: ['Alert'],
   message: 'Use the confirm sheet.',
 };
+const NAVIGATION_IMPORT = {
+  name: '@react-navigation/native',
+  importNames: ['useNavigation'],
+  message: 'Use useAppNavigation.',
+};
 // Metro does not tree-shake, so a package's index adds all of its modules to the bundle.
 const INDEX_IMPORTS = [
   { name: 'date-fns', message: 'Import each function from date-fns/<name>.' },
@@ -71,7 +76,9 @@ const layerConfigs = LAYERS.map((directories, index) => {
   return restrictImports(
     directories.map((directory) => `app/src/${directory}/**`),
     upwardImports,
-    directories.some((directory) => VIEW_DIRECTORIES.includes(directory)) ? NETWORK_IMPORTS : [],
+    directories.some((directory) => VIEW_DIRECTORIES.includes(directory))
+      ? [...NETWORK_IMPORTS, NAVIGATION_IMPORT]
+      : [],
   );
 });
 

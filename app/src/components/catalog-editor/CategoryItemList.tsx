@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -6,6 +5,7 @@ import { ListBody } from '@/components/ui/ListBody';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { CATEGORY_ICONS } from '@/constants/service-requests';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { Catalog, ServiceCategory } from '@/services/queries/catalog';
 import { findServiceHours } from '@/utils/catalog';
 
@@ -19,7 +19,7 @@ interface CategoryItemListProps {
 
 export function CategoryItemList({ catalog, category, onRefresh }: CategoryItemListProps) {
   const { t } = useTranslation(['catalogEditor', 'catalog', 'requests']);
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   const hours = findServiceHours(catalog, category);
   return (
     <ListBody

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -9,12 +8,13 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { ListSkeleton } from '@/components/ui/Skeleton';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useOwnThreads } from '@/hooks/chat/useThreads';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { ThreadRow } from './ThreadRow';
 
 export function GuestChatList() {
   const { t } = useTranslation(['chat', 'emergency', 'common']);
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   const query = useOwnThreads();
   const hasNoStay = query.data?.every(({ kind }) => kind === 'support');
 

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,12 +11,13 @@ import { useProfile } from '@/hooks/account/useProfile';
 import { useMembership } from '@/hooks/account/useWorkspace';
 import { useOwnThreads, usePropertyThreads } from '@/hooks/chat/useThreads';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { TeamThreadList } from './TeamThreadList';
 
 function SupportButton() {
   const { t } = useTranslation('chat');
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   const { id: threadId } = useProfile();
   const unreadCount = useOwnThreads().data?.find(({ id }) => id === threadId)?.unreadCount ?? 0;
   return (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { BUILT_IN_REPLIES } from '@/constants/saved-replies';
 import { useSavedReplies } from '@/hooks/chat/useSavedReplies';
 import { localizeText } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { Schema } from '@/services/api/types';
 import type { ChatThread } from '@/services/queries/chat-threads';
 import { appendToDraft } from '@/stores/chat-drafts.store';
@@ -17,7 +17,7 @@ import { SavedReplyRow } from './SavedReplyRow';
 
 export function SavedRepliesButton({ thread }: { thread: ChatThread }) {
   const { t } = useTranslation('chat');
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   const [isOpen, setIsOpen] = useState(false);
   const propertyId = thread.kind === 'property' ? thread.stay?.propertyId : undefined;
   const { data: savedReplies = [] } = useSavedReplies(propertyId);

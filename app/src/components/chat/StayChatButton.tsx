@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 interface StayChatButtonProps {
   stayId: string;
@@ -12,7 +12,7 @@ interface StayChatButtonProps {
 /** Opens the chat between a stay's guests and its property. */
 export function StayChatButton({ stayId, label }: StayChatButtonProps) {
   const { t } = useTranslation(['chat', 'common']);
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   return (
     <Button
       variant="tonal"

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useUserId } from '@/hooks/account/useProfile';
 import { useUnsentMessages } from '@/hooks/chat/useUnsentMessages';
 import { useNow } from '@/hooks/useNow';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ChatThread } from '@/services/queries/chat-threads';
 import { useChatDraftsStore } from '@/stores/chat-drafts.store';
 import type { ColorToken } from '@/theme';
@@ -53,7 +53,7 @@ function LastActivity({ thread: { ownSide, waitingSince, lastMessage } }: { thre
 
 export function ThreadRow({ thread }: { thread: ChatThread }) {
   const { t } = useTranslation('chat');
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   const preview = usePreview(thread);
   const { unreadCount, assignee, ownSide } = thread;
   const captions = [getThreadSubtitle(thread), ownSide === 'team' && assignee?.name];

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { showErrorToast } from '@/components/ui/Toast';
 import { useClaimThread } from '@/hooks/chat/useThreadActions';
 import { useWaitingTime } from '@/hooks/chat/useWaitingTime';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ChatThread } from '@/services/queries/chat-threads';
 import { formatMessagePreview, getThreadSubtitle, getThreadTitle } from '@/utils/chat-threads';
 
@@ -18,7 +18,7 @@ import { ThreadAvatar } from './ThreadAvatar';
 
 export function UrgentThreadCard({ thread }: { thread: ChatThread }) {
   const { t } = useTranslation('chat');
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   const claimThread = useClaimThread();
   const { duration } = useWaitingTime(thread.waitingSince);
   const openThread = () => navigation.navigate('ChatThread', { threadId: thread.id });

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { useCurrentStay, useIsStayActive } from '@/hooks/stays/useGuestStays';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { CallButton } from './CallButton';
 import { LocationCard } from './LocationCard';
@@ -11,7 +11,7 @@ import { LocationCard } from './LocationCard';
 /** The part of Emergency Help that needs an account. */
 export function PersonalHelp({ userId }: { userId: string }) {
   const { t } = useTranslation(['emergency', 'chat']);
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   const currentStay = useCurrentStay();
   // Before check-in and after check-out, the property's address would send help to the wrong place.
   const stay = useIsStayActive(currentStay) ? currentStay : null;

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 
@@ -9,12 +8,13 @@ import { Thumbnail } from '@/components/ui/Thumbnail';
 import { useCurrentStay } from '@/hooks/stays/useGuestStays';
 import { useNow } from '@/hooks/useNow';
 import { localizeText } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { CalendarEvent } from '@/services/queries/events';
 import { formatEventDates, isDuringStay } from '@/utils/events';
 
 export function EventCard({ event }: { event: CalendarEvent }) {
   const { t } = useTranslation('events');
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   const stay = useCurrentStay();
   const now = useNow();
   const openEvent = () =>

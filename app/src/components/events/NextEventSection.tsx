@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
@@ -7,6 +6,7 @@ import { Thumbnail } from '@/components/ui/Thumbnail';
 import { useUpcomingEvents } from '@/hooks/events/useUpcomingEvents';
 import { useNow } from '@/hooks/useNow';
 import { localizeText } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatEventDates } from '@/utils/events';
 
 const PICTURE_ASPECT_RATIO = 5 / 3;
@@ -14,7 +14,7 @@ const PICTURE_ASPECT_RATIO = 5 / 3;
 /** For Guest Home. It takes no space while there is no event. */
 export function NextEventSection() {
   const { t } = useTranslation('events');
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   const now = useNow();
   const [nextEvent] = useUpcomingEvents().datedEvents;
   if (!nextEvent) return null;

@@ -1,8 +1,9 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 interface DiscardGuardProps {
   isDirty: boolean;
@@ -13,7 +14,7 @@ interface DiscardGuardProps {
 /** Asks before a screen with unsaved input is left. */
 export function DiscardGuard({ isDirty, isSubmittingRef }: DiscardGuardProps) {
   const { t } = useTranslation('ui');
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(isDirty, ({ data }) => {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { StayInvitationCard } from '@/components/stays/StayInvitationCard';
@@ -11,6 +10,7 @@ import { useStatement } from '@/hooks/stays/useGuestStays';
 import type { Stay } from '@/hooks/stays/usePropertyStays';
 import { useNow } from '@/hooks/useNow';
 import { LANGUAGES } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatRupiah } from '@/utils/money';
 import { getStayStatus } from '@/utils/stays';
 
@@ -19,7 +19,7 @@ import { StaySummaryCard } from './StaySummaryCard';
 /** What every staff member sees of a stay. */
 export function StayOverview({ stay }: { stay: Stay }) {
   const { t } = useTranslation(['propertyStays', 'stay']);
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   const { propertyName, role } = useMembership();
   const status = getStayStatus(stay, useNow());
   const statement = useStatement(stay.id).data;

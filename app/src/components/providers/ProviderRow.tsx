@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 
@@ -7,10 +6,11 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { PROVIDER_ICONS } from '@/constants/providers';
 import type { Provider } from '@/hooks/providers/useProviders';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 export function ProviderRow({ provider }: { provider: Provider }) {
   const { t } = useTranslation('providers');
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   const isVerified = provider.verifiedAt !== null;
   return (
     <Card paddingVertical="$xxs">

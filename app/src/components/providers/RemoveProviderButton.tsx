@@ -1,12 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { useRemoveProvider, type Provider } from '@/hooks/providers/useProviders';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 export function RemoveProviderButton({ provider }: { provider: Provider }) {
   const { t } = useTranslation(['providers', 'common']);
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   const removal = useRemoveProvider(provider.id);
 
   function removeProvider(closeSheet: () => void) {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { XStack, YStack } from '@tamagui/stacks';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +12,7 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { CHANNEL_ICONS } from '@/constants/queue';
 import { useNow } from '@/hooks/useNow';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ServiceRequest } from '@/services/queries/service-requests';
 import { formatShortDateTime } from '@/utils/dates';
 import { countMinutes, formatDuration } from '@/utils/durations';
@@ -72,7 +72,7 @@ function RequestProgress({ request, now }: PartProps) {
 
 export const QueueCard = memo(function QueueCard({ request }: { request: ServiceRequest }) {
   useTranslation();
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   const now = useNow();
   const isAlert = isOverdue(request, now);
   const ageText = isOpenRequest(request)

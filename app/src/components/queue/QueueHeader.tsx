@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { XStack, YStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,11 +10,12 @@ import { Text } from '@/components/ui/Text';
 import { useProfile } from '@/hooks/account/useProfile';
 import { useMembership } from '@/hooks/account/useWorkspace';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { selectWorkspace } from '@/stores/workspace.store';
 
 export function QueueHeader() {
   const { t } = useTranslation(['queue', 'common']);
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   const { memberships } = useProfile();
   const { propertyId, propertyName } = useMembership();
   const isOnline = useIsOnline();

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +7,7 @@ import { StatTile } from '@/components/ui/StatTile';
 import { CHANNEL_ICONS, CHANNELS } from '@/constants/queue';
 import { CATEGORIES, CATEGORY_ICONS } from '@/constants/service-requests';
 import { useUserId } from '@/hooks/account/useProfile';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import {
   DEFAULT_FILTERS,
   hasActiveFilter,
@@ -30,7 +30,7 @@ interface QueueToolbarProps {
 
 export function QueueToolbar({ groups, filters, onChange }: QueueToolbarProps) {
   const { t } = useTranslation(['queue', 'requests', 'common']);
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   const userId = useUserId();
 
   function toggleSection(pressedSection: QueueSection) {

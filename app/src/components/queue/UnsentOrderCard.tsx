@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ManualOrder } from '@/services/outbox/commands/create-manual-request';
 import { removeEntry } from '@/services/outbox/outbox';
 import type { OutboxEntry } from '@/services/outbox/types';
@@ -16,7 +16,7 @@ import { QueueCardSummary } from './QueueCardSummary';
 /** A manual request that is still in the outbox. */
 export function UnsentOrderCard({ entry }: { entry: OutboxEntry<ManualOrder> }) {
   const { t } = useTranslation(['requests', 'common']);
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   const { clientId, payload, refusal } = entry;
   const isPending = entry.status === 'pending';
 

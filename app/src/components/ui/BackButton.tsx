@@ -1,5 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { IconButton } from './IconButton';
 
@@ -11,7 +12,7 @@ interface BackButtonProps {
 
 export function BackButton({ isModal = false, onPress }: BackButtonProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   return (
     <IconButton
       icon={isModal ? 'close' : 'arrow-back'}

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
 import { useWorkspace } from '@/hooks/account/useWorkspace';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ChatThread } from '@/services/queries/chat-threads';
 import type { Message } from '@/utils/chat-messages';
 
@@ -9,7 +9,7 @@ import type { Message } from '@/utils/chat-messages';
 export function useCreateRequestAction(
   thread: ChatThread,
 ): ((message: Message) => void) | undefined {
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   const workspace = useWorkspace();
   const createRequest = useCallback(
     ({ threadId, body }: Message) =>

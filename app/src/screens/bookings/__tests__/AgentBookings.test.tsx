@@ -1,3 +1,4 @@
+import { pressButton, pressSheetButton } from '@dev/testing/buttons';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServer } from '@dev/testing/fake-server';
@@ -25,19 +26,7 @@ async function renderBooking(booking: Booking, server = createFakeServer()) {
   const params = { bookingId: BOOKING_ID };
   const { user } = await renderScreen('BookingDetail', params, { role: 'agent', server });
   await screen.findByText('Booking K7M4XQ2B');
-
-  // A sheet's button repeats the label of the button that opens it.
-  async function pressButton(name: string | RegExp) {
-    const buttons = await screen.findAllByRole('button', { name });
-    await user.press(buttons.length > 1 ? findButtonInSheet(buttons) : buttons[0]!);
-  }
-  return { user, server, pressButton };
-}
-
-function findButtonInSheet(buttons: ReturnType<typeof screen.getAllByRole>) {
-  const isInModal = (element: (typeof buttons)[number] | null): boolean =>
-    element !== null && (String(element.type) === 'Modal' || isInModal(element.parent));
-  return buttons.find(isInModal)!;
+  return { user, server };
 }
 
 describe('queue', () => {
@@ -80,12 +69,12 @@ describe('queue', () => {
 
 it('sends a typed "275.000" as a quote of 275000', async () => {
   const booking = buildBooking({ status: 'requested', quoteIdr: null, invoices: [] });
-  const { user, server, pressButton } = await renderBooking(booking);
+  const { user, server } = await renderBooking(booking);
   server.reply('post', '/api/v1/bookings/{bookingId}/quote', buildBooking({ version: 3 }));
 
   await pressButton('Send quote');
   await user.paste(screen.getByLabelText('Total price'), '275.000');
-  await pressButton('Send quote');
+  await pressSheetButton('Send quote');
 
   await screen.findByText('Awaiting payment');
   const [request] = server.getRequests('post', '/api/v1/bookings/{bookingId}/quote');
@@ -93,11 +82,11 @@ it('sends a typed "275.000" as a quote of 275000', async () => {
 });
 
 it('offers confirmation after the payment is recorded', async () => {
-  const { server, pressButton } = await renderBooking(buildReportedBooking());
+  const { server } = await renderBooking(buildReportedBooking());
   server.reply('post', '/api/v1/invoices/{invoiceId}/receipt', buildPaidBooking());
 
   await pressButton('Record payment');
-  await pressButton('Record payment');
+  await pressSheetButton('Record payment');
 
   expect(await screen.findByRole('button', { name: 'Confirm booking' })).toBeOnTheScreen();
 });
@@ -109,13 +98,13 @@ it('offers no new price while a transfer is reported', async () => {
 });
 
 it('rejects a transfer with a reason', async () => {
-  const { user, server, pressButton } = await renderBooking(buildReportedBooking());
+  const { user, server } = await renderBooking(buildReportedBooking());
   const path = '/api/v1/invoices/{invoiceId}/rejection';
   server.reply('post', path, buildBooking({ version: 3 }));
 
   await pressButton(/Reject transfer/);
   await user.paste(screen.getByLabelText('Reason'), 'Not on the statement');
-  await pressButton(/Reject transfer/);
+  await pressSheetButton(/Reject transfer/);
 
   await waitFor(() =>
     expect(server.getRequests('post', path)[0]?.body).toEqual({ reason: 'Not on the statement' }),
@@ -128,12 +117,12 @@ it("confirms with the provider's own contact and the typed plate", async () => {
   const path = '/api/v1/bookings/{bookingId}/confirmation';
   server.reply('get', '/api/v1/providers', buildPage([provider]));
   server.reply('post', path, buildConfirmedBooking());
-  const { user, pressButton } = await renderBooking(buildPaidBooking(), server);
+  const { user } = await renderBooking(buildPaidBooking(), server);
 
   await pressButton('Confirm booking');
   await user.press(await screen.findByRole('radio', { name: /Sari Trans/ }));
   await user.paste(screen.getByLabelText('Number plate'), 'DK 1482 KM');
-  await pressButton('Confirm booking');
+  await pressSheetButton('Confirm booking');
 
   await screen.findByRole('button', { name: 'Mark as done' });
   expect(server.getRequests('post', path)[0]?.body).toEqual({
@@ -151,7 +140,7 @@ it('offers verified providers before those marked as not verified', async () => 
     buildProvider({ id: 'provider-2', kind: 'transport', name: 'Sari Trans' }),
   ];
   server.reply('get', '/api/v1/providers', buildPage(providers));
-  const { pressButton } = await renderBooking(buildPaidBooking(), server);
+  await renderBooking(buildPaidBooking(), server);
 
   await pressButton('Confirm booking');
 
@@ -164,7 +153,7 @@ it('offers no uncertified guide', async () => {
   const server = createFakeServer();
   const guide = buildProvider({ kind: 'guide', certified: false });
   server.reply('get', '/api/v1/providers', buildPage([guide]));
-  const { pressButton } = await renderBooking(buildPaidBooking({ type: 'guide' }), server);
+  await renderBooking(buildPaidBooking({ type: 'guide' }), server);
 
   await pressButton('Confirm booking');
 
@@ -172,12 +161,12 @@ it('offers no uncertified guide', async () => {
 });
 
 it('marks a confirmed booking as done', async () => {
-  const { server, pressButton } = await renderBooking(buildConfirmedBooking());
+  const { server } = await renderBooking(buildConfirmedBooking());
   const done = buildConfirmedBooking({ version: 5, status: 'done' });
   server.reply('post', '/api/v1/bookings/{bookingId}/completion', done);
 
   await pressButton('Mark as done');
-  await pressButton('Mark as done');
+  await pressSheetButton('Mark as done');
 
   expect(await screen.findByText('Done')).toBeOnTheScreen();
 });
@@ -185,19 +174,19 @@ it('marks a confirmed booking as done', async () => {
 it('shows who recorded a refund', async () => {
   const invoices = [buildInvoice({ status: 'refund_due' })];
   const booking = buildPaidBooking({ status: 'cancelled', refundDueIdr: 400_000, invoices });
-  const { server, pressButton } = await renderBooking(booking);
+  const { server } = await renderBooking(booking);
   const events = [buildBookingEvent('refunded', { amountIdr: 400_000, actorName: 'Kadek Ayu' })];
   server.reply('post', '/api/v1/invoices/{invoiceId}/refund', { ...booking, version: 6, events });
 
   await pressButton('Record refund');
-  await pressButton('Record refund');
+  await pressSheetButton('Record refund');
 
   expect(await screen.findByText('Kadek Ayu · 400,000 IDR')).toBeOnTheScreen();
 });
 
 it('edits a booking from its saved details', async () => {
   const booking = buildBooking();
-  const { server, pressButton } = await renderBooking(booking);
+  const { server } = await renderBooking(booking);
   server.reply('put', '/api/v1/bookings/{bookingId}', booking);
 
   await pressButton('Edit booking');
