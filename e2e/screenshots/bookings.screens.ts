@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { unwrapData } from '../support/api';
 import { navigateTo } from '../support/fixtures';
+import { pressPaymentControl } from '../support/payments';
 import { createProperty } from '../support/properties';
 import { defineScreens } from '../support/screens';
 import { createGuest } from '../support/stays';
@@ -41,7 +42,8 @@ function skipFakePaymentPage(page: Page) {
 
 function submitPayment(name: string) {
   return async (page: Page) => {
-    await (await openPaymentPage(page)).getByRole('button', { name }).click();
+    const paymentPage = await openPaymentPage(page);
+    await pressPaymentControl(paymentPage.getByRole('button', { name }));
     await page.getByTitle('Payment page').waitFor({ state: 'detached' });
   };
 }

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, navigateTo, setOffline, test } from '../support/fixtures';
 import { getVisibleText } from '../support/locators';
+import { pressPaymentControl } from '../support/payments';
 import { createProperty } from '../support/properties';
 import { createGuest } from '../support/stays';
 
@@ -57,7 +58,7 @@ test('acceptance 8: a transfer shows distance and duration, and is paid and conf
   const reference = await bookTransfer(guestPage);
 
   const paymentPage = await openPaymentPage(guestPage);
-  await paymentPage.getByRole('button', { name: 'Mark as paid' }).click();
+  await pressPaymentControl(paymentPage.getByRole('button', { name: 'Mark as paid' }));
   await guestPage.getByRole('button', { name: 'View booking' }).click();
   const agentPage = await openApp('agent');
   await openFromQueue(agentPage, 'Confirm', reference);
@@ -74,8 +75,8 @@ test('a transfer reported on the real payment page is recorded and confirmed by 
   const reference = await bookTransfer(guestPage);
 
   const paymentPage = await openPaymentPage(guestPage);
-  await paymentPage.getByRole('link', { name: 'Open the real payment page' }).click();
-  await paymentPage.getByRole('button', { name: 'I have sent the money' }).click();
+  await pressPaymentControl(paymentPage.getByRole('link', { name: 'Open the real payment page' }));
+  await pressPaymentControl(paymentPage.getByRole('button', { name: 'I have sent the money' }));
   await guestPage.getByRole('button', { name: 'View booking' }).click();
   await expect(guestPage.getByRole('heading', { name: 'Checking payment' })).toBeVisible();
 
