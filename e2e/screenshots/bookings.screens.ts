@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { unwrapData } from '../support/api';
 import { navigateTo } from '../support/fixtures';
 import { pressPaymentControl } from '../support/payments';
+import { createButtonSequence, pressLastButton } from '../support/locators';
 import { createProperty } from '../support/properties';
 import { defineScreens } from '../support/screens';
 import { createGuest } from '../support/stays';
@@ -14,21 +15,15 @@ function openForm(type: string) {
   return (page: Page) => navigateTo(page, 'NewBooking', { type });
 }
 
-function clickButtons(...names: (string | RegExp)[]) {
-  return async (page: Page) => {
-    for (const name of names) await page.getByRole('button', { name }).last().click();
-  };
-}
-
 function chooseProduct(name: RegExp) {
   return (page: Page) => page.getByRole('radio', { name }).click();
 }
 
-const bookTransfer = clickButtons(/^Pickup time/, 'Done', 'Book transfer');
+const bookTransfer = createButtonSequence(/^Pickup time/, 'Done', 'Book transfer');
 
 async function openPaymentPage(page: Page) {
   await bookTransfer(page);
-  await clickButtons('Pay now')(page);
+  await pressLastButton(page, 'Pay now');
   return page.getByTitle('Payment page').contentFrame();
 }
 
@@ -61,9 +56,9 @@ defineScreens('bookings', [
   {
     name: 'transfer-refused',
     ...transferForm,
-    interact: clickButtons(...Array<string>(3).fill('Increase Guests')),
+    interact: createButtonSequence(...Array<string>(3).fill('Increase Guests')),
   },
-  { name: 'location-picker', ...transferForm, interact: clickButtons(/^Drop-off/) },
+  { name: 'location-picker', ...transferForm, interact: createButtonSequence(/^Drop-off/) },
   {
     name: 'vehicle-form',
     user: 'guest',
@@ -106,7 +101,7 @@ defineScreens('bookings', [
     open: openForm('admin'),
     async interact(page) {
       await chooseProduct(/^Visa/)(page);
-      await clickButtons('Get a quote')(page);
+      await pressLastButton(page, 'Get a quote');
     },
   },
   {
@@ -114,7 +109,7 @@ defineScreens('bookings', [
     ...transferForm,
     async interact(page) {
       await bookTransfer(page);
-      await clickButtons('Cancel booking')(page);
+      await pressLastButton(page, 'Cancel booking');
       await page.getByRole('dialog').getByRole('button', { name: 'Cancel booking' }).click();
     },
   },
@@ -136,19 +131,23 @@ defineScreens('bookings', [
   { name: 'payment-failed', ...transferForm, interact: submitPayment('Mark as failed') },
   { name: 'queue', ...queue, dataPath: /\/booking-queue$/ },
   { name: 'queue-empty', ...queue, emptyListPath: /\/booking-queue$/ },
-  { name: 'agent-quote', ...queue, interact: clickButtons(/Private ride/, 'Send quote') },
-  { name: 'agent-cancel', ...queue, interact: clickButtons(/Private ride/, 'Cancel booking') },
-  { name: 'agent-detail', ...queue, interact: clickButtons(/^Payment:/, /Anika Shah/) },
-  { name: 'agent-refund', ...queue, interact: clickButtons(/^Refund:/, /Kecak/) },
+  { name: 'agent-quote', ...queue, interact: createButtonSequence(/Private ride/, 'Send quote') },
+  {
+    name: 'agent-cancel',
+    ...queue,
+    interact: createButtonSequence(/Private ride/, 'Cancel booking'),
+  },
+  { name: 'agent-detail', ...queue, interact: createButtonSequence(/^Payment:/, /Anika Shah/) },
+  { name: 'agent-refund', ...queue, interact: createButtonSequence(/^Refund:/, /Kecak/) },
   {
     name: 'agent-confirmation',
     ...queue,
-    interact: clickButtons(/^Confirm:/, /Licensed guide/, 'Confirm booking'),
+    interact: createButtonSequence(/^Confirm:/, /Licensed guide/, 'Confirm booking'),
   },
   {
     name: 'agent-edit',
     ...queue,
-    interact: clickButtons(/Private ride/, 'Edit booking'),
+    interact: createButtonSequence(/Private ride/, 'Edit booking'),
   },
   {
     name: 'medical-form',
@@ -157,8 +156,8 @@ defineScreens('bookings', [
   },
   { name: 'tariffs', ...tariffs, dataPath: /\/transfer-zones$/ },
   { name: 'tariffs-empty', ...tariffs, emptyListPath: /\/transfer-zones$/ },
-  { name: 'zone-form', ...tariffs, interact: clickButtons(/^Canggu/) },
-  { name: 'tariff-form', ...tariffs, interact: clickButtons('Vehicle', /^Scooter/) },
+  { name: 'zone-form', ...tariffs, interact: createButtonSequence(/^Canggu/) },
+  { name: 'tariff-form', ...tariffs, interact: createButtonSequence('Vehicle', /^Scooter/) },
   { name: 'closures', user: 'agent', open: openClosures, dataPath: /\/service-closures$/ },
   {
     name: 'closures-empty',
@@ -166,5 +165,10 @@ defineScreens('bookings', [
     open: openClosures,
     emptyListPath: /\/service-closures$/,
   },
-  { name: 'closure-form', user: 'agent', open: openClosures, interact: clickButtons(/^Nyepi/) },
+  {
+    name: 'closure-form',
+    user: 'agent',
+    open: openClosures,
+    interact: createButtonSequence(/^Nyepi/),
+  },
 ]);

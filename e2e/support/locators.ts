@@ -19,6 +19,13 @@ export function pressLastButton(page: Page, name: string | RegExp): Promise<void
   return page.getByRole('button', { name, exact: true }).last().click();
 }
 
+/** Returns a step that calls `pressLastButton` for each of `names`, in order. */
+export function createButtonSequence(...names: (string | RegExp)[]): (page: Page) => Promise<void> {
+  return async (page) => {
+    for (const name of names) await pressLastButton(page, name);
+  };
+}
+
 export function getHeading(page: Page, name: string): Locator {
   return page.getByRole('heading', { name });
 }
