@@ -5,7 +5,7 @@ import pytest
 from tamiu.chat.alerts import send_due_chat_alerts
 from tamiu.notifications.jobs import send_due_emails, send_due_sms
 from tamiu.notifications.service import alert_users
-from tests.chat.factories import send_message
+from tests.chat.factories import resolve_thread, send_message
 from tests.notifications.factories import notify_user
 
 
@@ -83,3 +83,35 @@ async def test_repeating_alert_goes_by_sms_three_times_an_hour(
     await run_job(send_due_sms)
 
     assert len(sent_sms) == 3
+
+
+async def exhaust_sms_repeats(guest, run_job, clock):
+    await send_message(guest, guest.id, urgent=True)
+    for _ in range(3):
+        clock.shift(timedelta(minutes=2))
+        await run_job(send_due_chat_alerts)
+    await run_job(send_due_sms)
+
+
+async def test_emergency_of_a_guest_with_the_same_name_goes_by_sms(
+    factory, agent, run_job, sent_sms, clock
+):
+    first_guest, second_guest = [await factory.create_user("Made") for _ in range(2)]
+    await exhaust_sms_repeats(first_guest, run_job, clock)
+    sent_sms.clear()
+
+    await send_message(second_guest, second_guest.id, urgent=True)
+    await run_job(send_due_sms)
+
+    assert len(sent_sms) == 1
+
+
+async def test_second_emergency_within_an_hour_goes_by_sms(guest, agent, run_job, sent_sms, clock):
+    await exhaust_sms_repeats(guest, run_job, clock)
+    await resolve_thread(agent, guest.id)
+    sent_sms.clear()
+
+    await send_message(guest, guest.id, urgent=True)
+    await run_job(send_due_sms)
+
+    assert len(sent_sms) == 1

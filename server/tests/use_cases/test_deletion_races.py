@@ -110,6 +110,34 @@ async def test_deletion_waits_for_a_message_in_flight_and_erases_it(runtime, gue
     assert [message["body"] for message in await list_messages(staff, stay.id)] == [""]
 
 
+@pytest.fixture
+async def deadlocked_message(runtime, guest, stay, staff):
+    """Return the body and the response of a staff message that lost a deadlock to a deletion."""
+    await list_messages(staff, stay.id)
+    body = build_message(stay.id)
+    async with runtime.begin() as context:
+        await lock_account_exclusively(context, guest.id)
+        # The message locks the thread, and then waits for the guest's row to notify them.
+        sending = await start_blocked_task(runtime, staff.client.post("/messages", json=body))
+        # PostgreSQL aborts the transaction that has waited longest, which is the message's.
+        await context.db.get(ChatThread, stay.id, with_for_update=True)
+    return body, await sending
+
+
+async def test_message_that_loses_a_deadlock_gets_503(deadlocked_message):
+    _, response = deadlocked_message
+
+    assert response.status_code == 503
+
+
+async def test_message_that_loses_a_deadlock_can_be_retried(deadlocked_message, staff, stay):
+    body, _ = deadlocked_message
+
+    await staff.client.post("/messages", json=body)
+
+    assert [message["body"] for message in await list_messages(staff, stay.id)] == [body["body"]]
+
+
 async def test_upload_that_ends_after_the_deletion_leaves_no_photo(runtime, guest, monkeypatch):
     store_photo = media_service.store_photo
     earlier_files = set(runtime.settings.media_directory.rglob("*.jpg"))

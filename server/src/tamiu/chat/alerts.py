@@ -14,9 +14,12 @@ from tamiu.core.i18n import LocalizedText
 from tamiu.notifications.service import NotificationContent, alert_users
 from tamiu.properties.recipients import select_manager_ids
 from tamiu.stays.models import Stay
+from tamiu.throttling.service import RateLimit, increment_counter
 
 URGENT_ALERT_INTERVAL = timedelta(minutes=2)
 ALERT_BATCH_SIZE = 100
+# An urgent alert repeats until it is claimed, and one thread must not use up the daily SMS total.
+SMS_REPEAT_LIMIT = RateLimit("urgent_sms_repeat", max_attempts=2, window=timedelta(hours=1))
 
 UNANSWERED_TITLE = LocalizedText(
     en="A guest is waiting for a reply", id="Tamu sedang menunggu balasan"
@@ -32,15 +35,24 @@ async def send_due_chat_alerts(context: Context) -> None:
         .with_for_update(skip_locked=True, key_share=True)
     )
     for thread in threads:
-        await alert_team(context, thread)
+        await alert_team(context, thread, include_sms=await reserve_repeat_sms(context, thread))
 
 
-async def alert_team(context: Context, thread: ChatThread) -> None:
+async def reserve_repeat_sms(context: Context, thread: ChatThread) -> bool:
+    """Return whether a due alert may go by SMS. An emergency's first alert never comes here."""
+    if not thread.is_unclaimed_emergency:
+        return True
+    return await increment_counter(context, SMS_REPEAT_LIMIT, thread.id) is None
+
+
+async def alert_team(context: Context, thread: ChatThread, *, include_sms: bool = True) -> None:
     """Alerts also go by e-mail and SMS, so they never quote what the guest wrote."""
     is_urgent = thread.is_unclaimed_emergency
     if thread.property_id is None:
         content = await build_support_alert(context, thread)
-        await alert_users(context, select_agent_ids(), content, is_urgent=is_urgent)
+        await alert_users(
+            context, select_agent_ids(), content, is_urgent=is_urgent, include_sms=include_sms
+        )
     else:
         content = await build_property_alert(context, thread, thread.property_id)
         await alert_users(context, select_manager_ids(thread.property_id), content)

@@ -70,6 +70,7 @@ async def alert_users(
     content: NotificationContent,
     *,
     is_urgent: bool = False,
+    include_sms: bool = True,
 ) -> None:
     """Notify, and also send e-mail and SMS, because a push reaches only a running app."""
     await notify_users(context, recipients, content)
@@ -77,7 +78,7 @@ async def alert_users(
     for user in await context.db.scalars(select(User).where(User.id.in_(recipients))):
         if user.email:
             queue_email(context, user.email, user.locale, email)
-        if user.phone and context.adapters.sms_sender:
+        if include_sms and user.phone and context.adapters.sms_sender:
             title, body = content.title.translate(user.locale), content.body.translate(user.locale)
             text = f"Tamiu: {title}. {body}"
             await queue_alert_sms(

@@ -1,4 +1,4 @@
-"""Queues alert SMS within their limits. An alert past a limit still goes by push and e-mail."""
+"""Queues alert SMS within a daily total. An alert past it still goes by push and e-mail."""
 
 import logging
 from datetime import timedelta
@@ -11,14 +11,11 @@ from tamiu.throttling.service import RateLimit, increment_counter
 
 logger = logging.getLogger(__name__)
 
-# An urgent alert repeats until it is claimed, and one chat must not use up the daily total.
-REPEAT_LIMIT = RateLimit("sms_alert_repeat", max_attempts=3, window=timedelta(hours=1))
-
 
 async def queue_alert_sms(
     context: Context, phone: str, text: str, quoted_user_id: UUID | None, *, is_urgent: bool
 ) -> None:
-    if await reserve_sms(context, phone, text, is_urgent=is_urgent):
+    if await reserve_sms(context, is_urgent=is_urgent):
         context.db.add(
             OutgoingMessage(
                 channel=MessageChannel.SMS,
@@ -30,10 +27,8 @@ async def queue_alert_sms(
         )
 
 
-async def reserve_sms(context: Context, phone: str, text: str, *, is_urgent: bool) -> bool:
+async def reserve_sms(context: Context, *, is_urgent: bool) -> bool:
     """Count one SMS, and return whether it may be sent."""
-    if await increment_counter(context, REPEAT_LIMIT, f"{phone}:{text}"):
-        return False
     setting_name, max_count = (
         ("SMS_URGENT_ALERT_DAILY_LIMIT", context.settings.sms_urgent_alert_daily_limit)
         if is_urgent
