@@ -11,6 +11,7 @@ import { useAppColorScheme } from '@/hooks/useAppColorScheme';
 import { DeviceContext } from '@/hooks/useDevice';
 import { useServices } from '@/hooks/useServices';
 import { RootNavigator } from '@/navigation/RootNavigator';
+import { LaunchFailureScreen } from '@/screens/LaunchFailureScreen';
 import { queryClient } from '@/services/cache/query-client';
 import type { DeviceAdapters } from '@/services/device/types';
 import type { AppConfig } from '@/services/runtime';
@@ -26,10 +27,10 @@ interface AppProps {
 }
 
 export function App({ device, config, transport = networkTransport }: AppProps) {
-  const areServicesStarted = useServices({ device, config, transport });
+  const { status, retryStart } = useServices({ device, config, transport });
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const colorScheme = useAppColorScheme();
-  const isReady = areServicesStarted && (areFontsLoaded || fontError !== null);
+  const isReady = status !== 'starting' && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -43,7 +44,11 @@ export function App({ device, config, transport = networkTransport }: AppProps) 
           <SafeAreaProvider>
             <KeyboardProvider>
               <ThemeProvider colorScheme={colorScheme}>
-                <RootNavigator />
+                {status === 'started' ? (
+                  <RootNavigator />
+                ) : (
+                  <LaunchFailureScreen onRetry={retryStart} />
+                )}
                 <ToastHost />
               </ThemeProvider>
             </KeyboardProvider>

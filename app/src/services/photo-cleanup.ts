@@ -2,6 +2,7 @@ import { useCartStore } from '@/stores/cart.store';
 import { useChatDraftsStore } from '@/stores/chat-drafts.store';
 import { useOutboxStore } from '@/stores/outbox.store';
 
+import { reportError } from './crash-reports';
 import { getRuntime } from './runtime';
 
 function listUsedFileNames(): string[] {
@@ -12,19 +13,27 @@ function listUsedFileNames(): string[] {
   ].flatMap(({ photoFileName }) => photoFileName ?? []);
 }
 
+/** It must not throw: zustand would then skip storing the change that freed the photo. */
+function deletePhoto(fileName: string): void {
+  try {
+    getRuntime().device.photos.deletePersistedPhoto(fileName);
+  } catch (error) {
+    reportError(error);
+  }
+}
+
 /**
  * Deletes each persisted photo once no outbox entry, draft or cart refers to it. To move a photo
  * between those stores, add the new reference before removing the old one.
  */
 export function startPhotoCleanup(): () => void {
-  const { photos } = getRuntime().device;
   // The directory is read only here: later it can hold a copy that is about to be referenced.
-  let knownFileNames = photos.listPersistedPhotos();
+  let knownFileNames = getRuntime().device.photos.listPersistedPhotos();
 
   function deleteUnusedPhotos(): void {
     const usedFileNames = listUsedFileNames();
     for (const fileName of new Set(knownFileNames)) {
-      if (!usedFileNames.includes(fileName)) photos.deletePersistedPhoto(fileName);
+      if (!usedFileNames.includes(fileName)) deletePhoto(fileName);
     }
     knownFileNames = usedFileNames;
   }

@@ -83,8 +83,10 @@ function watchLanguage(): () => void {
 /** Loads what the phone has stored, without waiting for the network. Returns the stop function. */
 export async function startServices(runtime: Runtime): Promise<() => void> {
   const { device, config } = runtime;
-  setRuntime(runtime);
   startCrashReports(config.sentryDsn);
+  // Before any store loads: zustand would take a failed read for an empty store.
+  device.keyValueStorage.open?.();
+  setRuntime(runtime);
   configureApi(config.apiUrl);
   loadStores();
   applyLanguage();

@@ -6,6 +6,11 @@ export const ui = defineNamespace({
     offlineTitle: 'You are offline',
     offlineMessage: 'This loads as soon as you reconnect.',
     errorTitle: 'This could not be loaded',
+    launchFailure: {
+      title: 'Tamiu could not start',
+      message: 'Your saved data could not be opened. Try again, or restart your phone.',
+      call: 'Emergency: call {{phoneNumber}}',
+    },
     clear: 'Clear {{label}}',
     increase: 'Increase {{label}}',
     decrease: 'Decrease {{label}}',
@@ -47,6 +52,11 @@ export const ui = defineNamespace({
     offlineTitle: 'Anda sedang offline',
     offlineMessage: 'Halaman ini dimuat begitu Anda terhubung kembali.',
     errorTitle: 'Halaman tidak dapat dimuat',
+    launchFailure: {
+      title: 'Tamiu tidak dapat dibuka',
+      message: 'Data tersimpan Anda tidak dapat dibuka. Coba lagi, atau mulai ulang ponsel Anda.',
+      call: 'Darurat: telepon {{phoneNumber}}',
+    },
     clear: 'Kosongkan {{label}}',
     increase: 'Tambah {{label}}',
     decrease: 'Kurangi {{label}}',

@@ -1,4 +1,4 @@
-import { FAKE_PHOTO } from '@dev/testing/fake-device';
+import { FAKE_PHOTO, type FakeDevice } from '@dev/testing/fake-device';
 import { startTestServices } from '@dev/testing/test-runtime';
 
 import { clearCart, updateCart } from '@/stores/cart.store';
@@ -68,4 +68,29 @@ it('deletes at startup a photo that nothing refers to', async () => {
   await startTestServices({ device, role: null });
 
   expect(device.photos.listPersistedPhotos()).toEqual([]);
+});
+
+describe('when a photo file cannot be deleted', () => {
+  function refuseDeletions(device: FakeDevice) {
+    jest.mocked(device.photos.deletePersistedPhoto).mockImplementation(() => {
+      throw new Error('Unable to delete file.');
+    });
+  }
+
+  it('still starts', async () => {
+    const { device } = await startWithPhoto();
+    refuseDeletions(device);
+
+    await expect(startTestServices({ device, role: null })).resolves.toBeDefined();
+  });
+
+  it('still stores the change to the draft', async () => {
+    const { device, photoFileName } = await startWithPhoto();
+    updateDraft('thread-1', { photoFileName });
+    refuseDeletions(device);
+
+    updateDraft('thread-1', { body: 'Hello', photoFileName: null });
+
+    expect(device.keyValueStorage.getItem('user.chatDrafts')).toContain('Hello');
+  });
 });

@@ -38,16 +38,22 @@ function importPlaintextStorage(storage: MMKV): void {
   source.clearAll();
 }
 
-export function createKeyValueStorage(): KeyValueStorage {
+function openEncryptedStorage(): MMKV {
   const encryptionKey = loadEncryptionKey();
   const storage = createMMKV({ id: STORAGE_ID, encryptionKey, encryptionType: 'AES-256' });
   if (storage.contains(IMPORT_MARKER_KEY)) deleteMMKV(PLAINTEXT_STORAGE_ID);
   else if (existsMMKV(PLAINTEXT_STORAGE_ID)) importPlaintextStorage(storage);
+  return storage;
+}
 
+export function createKeyValueStorage(): KeyValueStorage {
+  let storage: MMKV | undefined;
+  const getStorage = (): MMKV => (storage ??= openEncryptedStorage());
   return {
-    getItem: (key) => storage.getString(key) ?? null,
-    setItem: (key, value) => storage.set(key, value),
-    removeItem: (key) => void storage.remove(key),
-    getAllKeys: () => storage.getAllKeys(),
+    open: () => void getStorage(),
+    getItem: (key) => getStorage().getString(key) ?? null,
+    setItem: (key, value) => getStorage().set(key, value),
+    removeItem: (key) => void getStorage().remove(key),
+    getAllKeys: () => getStorage().getAllKeys(),
   };
 }

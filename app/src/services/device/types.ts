@@ -14,6 +14,8 @@ export interface PermissionAdapter {
 
 /** Synchronous storage. The method names match what zustand and TanStack Query persist to. */
 export interface KeyValueStorage {
+  /** Throws if the stored values cannot be read now. A later call tries again. */
+  open?(): void;
   getItem(key: string): string | null;
   setItem(key: string, value: string): void;
   removeItem(key: string): void;

@@ -12,6 +12,12 @@ jest.mock('expo-secure-store', () => ({
   setItem: jest.fn((name, value) => mockKeychain.set(name, value)),
 }));
 
+function openStorage() {
+  const storage = createKeyValueStorage();
+  storage.open?.();
+  return storage;
+}
+
 beforeEach(() => {
   mockKeychain.clear();
   fakeDisk.files.clear();
@@ -19,7 +25,7 @@ beforeEach(() => {
 });
 
 it('returns a stored value', () => {
-  const storage = createKeyValueStorage();
+  const storage = openStorage();
 
   storage.setItem('cart', '{"qty":2}');
 
@@ -28,7 +34,7 @@ it('returns a stored value', () => {
 });
 
 it('returns null for a removed key', () => {
-  const storage = createKeyValueStorage();
+  const storage = openStorage();
   storage.setItem('cart', '{}');
 
   storage.removeItem('cart');
@@ -38,7 +44,7 @@ it('returns null for a removed key', () => {
 
 describe('encryption', () => {
   it('uses AES-256 with a 32-byte key that never leaves the phone', () => {
-    createKeyValueStorage();
+    openStorage();
 
     const [, encryptionKey, options] = jest.mocked(SecureStore.setItem).mock.calls[0]!;
     expect(Buffer.byteLength(encryptionKey)).toBe(32);
@@ -49,28 +55,30 @@ describe('encryption', () => {
   });
 
   it('reads a value at the next launch', () => {
-    createKeyValueStorage().setItem('cart', '{}');
+    openStorage().setItem('cart', '{}');
 
-    expect(createKeyValueStorage().getItem('cart')).toBe('{}');
+    expect(openStorage().getItem('cart')).toBe('{}');
   });
 
   it('starts empty from a backup that lacks the key', () => {
-    createKeyValueStorage().setItem('cart', '{}');
+    openStorage().setItem('cart', '{}');
 
     mockKeychain.clear();
 
-    expect(createKeyValueStorage().getAllKeys()).toEqual([]);
+    expect(openStorage().getAllKeys()).toEqual([]);
   });
 
-  it('keeps the data through a launch at which the keychain fails', () => {
-    createKeyValueStorage().setItem('cart', '{}');
+  it('opens the data on the attempt after a keychain failure', () => {
+    openStorage().setItem('cart', '{}');
     jest.mocked(SecureStore.getItem).mockImplementationOnce(() => {
       throw new Error('The keychain is locked.');
     });
 
-    expect(createKeyValueStorage).toThrow('The keychain is locked.');
+    const storage = createKeyValueStorage();
 
-    expect(createKeyValueStorage().getItem('cart')).toBe('{}');
+    expect(storage.open).toThrow('The keychain is locked.');
+
+    expect(storage.getItem('cart')).toBe('{}');
   });
 });
 
@@ -78,7 +86,7 @@ describe('the unencrypted file of version 1.0', () => {
   const STORED_VALUES = { 'device.outbox': '["Towels"]', 'user.cart': '{"qty":2}' };
 
   function readValues() {
-    const storage = createKeyValueStorage();
+    const storage = openStorage();
     return Object.fromEntries(storage.getAllKeys().map((key) => [key, storage.getItem(key)]));
   }
 
@@ -93,21 +101,21 @@ describe('the unencrypted file of version 1.0', () => {
 
   it.each([0, 1, 2, 3])('opens whole when the app was killed after %d writes', (writeCount) => {
     fakeDisk.remainingWriteCount = writeCount;
-    expect(createKeyValueStorage).toThrow('killed');
+    expect(openStorage).toThrow('killed');
     fakeDisk.remainingWriteCount = Infinity;
 
     expect(readValues()).toMatchObject(STORED_VALUES);
   });
 
   it('is emptied at the first launch', () => {
-    createKeyValueStorage();
+    openStorage();
 
     expect(createMMKV({ id: 'tamiu' }).getAllKeys()).toEqual([]);
   });
 
   it('is deleted at the second launch', () => {
-    createKeyValueStorage();
-    createKeyValueStorage();
+    openStorage();
+    openStorage();
 
     expect(existsMMKV('tamiu')).toBe(false);
   });
