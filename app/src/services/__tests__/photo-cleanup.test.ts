@@ -1,4 +1,5 @@
 import { FAKE_PHOTO, type FakeDevice } from '@dev/testing/fake-device';
+import { buildProfile, seedProfile } from '@dev/testing/fixtures/accounts';
 import { startTestServices } from '@dev/testing/test-runtime';
 
 import { clearCart, updateCart } from '@/stores/cart.store';
@@ -6,13 +7,13 @@ import { updateDraft } from '@/stores/chat-drafts.store';
 import { clearSession } from '@/stores/session.store';
 
 import { enqueueCommand } from '../outbox/outbox';
-import { signOut } from '../session';
+import { signOut, startSession } from '../session';
 
 const CART_ID = { stayId: 'stay-1', category: 'maintenance' } as const;
 
 async function startWithPhoto() {
-  const { device } = await startTestServices();
-  return { device, photoFileName: await device.photos.persistPhoto(FAKE_PHOTO.uri) };
+  const { device, server } = await startTestServices();
+  return { device, server, photoFileName: await device.photos.persistPhoto(FAKE_PHOTO.uri) };
 }
 
 it('deletes the photo that a draft has replaced', async () => {
@@ -58,6 +59,17 @@ it('keeps the photo of a draft through an expired session and a restart', async 
 
   clearSession('expired');
   await startTestServices({ device, role: null });
+
+  expect(device.photos.listPersistedPhotos()).toEqual([photoFileName]);
+});
+
+it("keeps the photo of an expired session's outbox entry through another user's sign-in", async () => {
+  const { device, server, photoFileName } = await startWithPhoto();
+  enqueueCommand({ kind: 'note', send: jest.fn() }, 'Leak', { photoFileName });
+  clearSession('expired');
+  seedProfile(server, buildProfile('guest', { id: 'guest-2' }));
+
+  await startSession({ token: 'second-token' });
 
   expect(device.photos.listPersistedPhotos()).toEqual([photoFileName]);
 });
