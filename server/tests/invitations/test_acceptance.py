@@ -47,17 +47,12 @@ async def test_lookup_describes_the_invitation(anonymous, invitation, villa):
         "propertyId": str(villa.id),
         "teamName": "Villa Kemuning",
         "inviterName": "Ayu Pratiwi",
+        "hasAccount": False,
     }
 
 
-async def test_lookup_does_not_reveal_whether_the_address_has_an_account(
-    factory, anonymous, invitation
-):
-    reply_without_account = (await look_up_invitation(anonymous, invitation)).json()
-
-    await factory.create_user(auth_id=INVITED_EMAIL, email=INVITED_EMAIL)
-
-    assert (await look_up_invitation(anonymous, invitation)).json() == reply_without_account
+async def test_lookup_says_that_the_invitee_has_an_account(anonymous, invitee, invitation):
+    assert (await look_up_invitation(anonymous, invitation)).json()["hasAccount"] is True
 
 
 async def test_sign_up_by_invitation_is_throttled_like_any_other(anonymous, invitee, invitation):

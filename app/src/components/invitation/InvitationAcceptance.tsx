@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SignOutButton } from '@/components/account/SignOutButton';
@@ -10,7 +9,6 @@ import { InvitationSignUpForm } from '@/forms/invitation/invitation-sign-up.form
 import { useOptionalProfile } from '@/hooks/account/useProfile';
 import { useAcceptInvitation, type InvitationPreview } from '@/hooks/team/useInvitation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { hasErrorCode } from '@/services/api/errors';
 import { setIntent } from '@/stores/intent.store';
 
 interface InvitationAcceptanceProps {
@@ -18,13 +16,12 @@ interface InvitationAcceptanceProps {
   invitation: InvitationPreview;
 }
 
-/** Offers the way to accept that fits the session. */
+/** Offers the one way to accept that fits the session and the invited address. */
 export function InvitationAcceptance({ token, invitation }: InvitationAcceptanceProps) {
   const { t } = useTranslation('invitation');
   const navigation = useAppNavigation();
   const profile = useOptionalProfile();
   const acceptance = useAcceptInvitation(token, invitation.propertyId);
-  const [signedOutMethod, setSignedOutMethod] = useState<'signUp' | 'signIn'>('signUp');
   const returnUrl = `/invitation/${token}`;
 
   if (profile?.email === invitation.email) {
@@ -54,38 +51,20 @@ export function InvitationAcceptance({ token, invitation }: InvitationAcceptance
     );
   }
 
-  // The lookup does not say whether the address has an account, since the inviter could read it.
-  if (signedOutMethod === 'signIn') {
+  if (invitation.hasAccount) {
     return (
-      <>
-        {hasErrorCode(acceptance.error, 'email_taken') && <Banner message={t('accountExists')} />}
-        <InvitationSignInForm
-          onSubmit={(values) => acceptance.mutateAsync({ method: 'signIn', ...values })}
-          onForgotPassword={() =>
-            navigation.navigate('ForgotPassword', { email: invitation.email, returnUrl })
-          }
-        />
-        <Button
-          label={t('noAccount')}
-          variant="text"
-          onPress={() => setSignedOutMethod('signUp')}
-        />
-      </>
+      <InvitationSignInForm
+        onSubmit={(values) => acceptance.mutateAsync({ method: 'signIn', ...values })}
+        onForgotPassword={() =>
+          navigation.navigate('ForgotPassword', { email: invitation.email, returnUrl })
+        }
+      />
     );
   }
 
-  function offerSignIn(error: unknown) {
-    if (hasErrorCode(error, 'email_taken')) setSignedOutMethod('signIn');
-  }
-
   return (
-    <>
-      <InvitationSignUpForm
-        onSubmit={(values) =>
-          acceptance.mutateAsync({ method: 'signUp', ...values }, { onError: offerSignIn })
-        }
-      />
-      <Button label={t('hasAccount')} variant="text" onPress={() => setSignedOutMethod('signIn')} />
-    </>
+    <InvitationSignUpForm
+      onSubmit={(values) => acceptance.mutateAsync({ method: 'signUp', ...values })}
+    />
   );
 }

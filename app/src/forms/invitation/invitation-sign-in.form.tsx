@@ -28,6 +28,7 @@ export function InvitationSignInForm({ onSubmit, onForgotPassword }: InvitationS
         control={form.control}
         name="password"
         label={t('password')}
+        hint={t('passwordHint')}
         autoComplete="current-password"
         returnKeyType="go"
         onSubmitEditing={submitForm}

@@ -54,6 +54,7 @@ async def preview_invitation(context: Context, token: str) -> InvitationPreviewR
         property_id=invitation.property_id,
         team_name=await get_team_name(context, invitation.property_id),
         inviter_name=inviter.name,
+        has_account=await accounts.find_user(context, invitation.email) is not None,
     )
 
 

@@ -55,11 +55,10 @@ class InvitationSignUpInput(InvitationTokenInput):
 
 
 class InvitationPreviewReply(ApiModel):
-    """The inviter holds the token too, so this never says whether the address has an account."""
-
     email: str
     role: TeamRole
     property_id: UUID | None
     # The name of the property, or that of the platform.
     team_name: str
     inviter_name: str
+    has_account: bool
