@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { Text } from '@/components/ui/Text';
 import type { Profile } from '@/stores/session.store';
+import { formatPhoneNumber } from '@/utils/phone-numbers';
 
 export function ProfileCard({ profile, onPress }: { profile: Profile; onPress: () => void }) {
   const { t } = useTranslation('account');
@@ -18,7 +19,7 @@ export function ProfileCard({ profile, onPress }: { profile: Profile; onPress: (
             {profile.name}
           </Text>
           <Text variant="label" color="$textSecondary" numberOfLines={2}>
-            {profile.email ?? profile.phone}
+            {profile.email ?? formatPhoneNumber(profile.phone ?? '')}
           </Text>
         </YStack>
         <IconDisc icon="edit" size="md" />

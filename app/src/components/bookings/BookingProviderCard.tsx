@@ -8,16 +8,18 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import type { Schema } from '@/services/api/types';
+import { formatPhoneNumber } from '@/utils/phone-numbers';
 
 export function BookingProviderCard({ provider }: { provider: Schema<'BookingProviderReply'> }) {
   const { t } = useTranslation('bookings');
   const { name, contactName, contactPhone, plate } = provider;
+  const phoneText = formatPhoneNumber(contactPhone);
   return (
     <ListGroup>
       <ListRow
         leading={<Avatar name={contactName} size="xl" />}
         title={contactName}
-        subtitle={name === contactName ? contactPhone : `${name}\n${contactPhone}`}
+        subtitle={name === contactName ? phoneText : `${name}\n${phoneText}`}
         action={<CallButton name={contactName} phoneNumber={contactPhone} />}
       >
         {provider.isVetted && (

@@ -7,6 +7,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import type { ChatThread } from '@/services/queries/chat-threads';
 import { getGuestName } from '@/utils/chat-threads';
 import { formatDateRange } from '@/utils/dates';
+import { formatPhoneNumber } from '@/utils/phone-numbers';
 
 interface ThreadDetailsSheetProps {
   thread: ChatThread;
@@ -25,7 +26,10 @@ export function ThreadDetailsSheet({ thread, isOpen, onClose }: ThreadDetailsShe
         <ListRow
           icon="person"
           title={guestName}
-          subtitle={[guestLocale && t(`common:languages.${guestLocale}`), guestPhone]
+          subtitle={[
+            guestLocale && t(`common:languages.${guestLocale}`),
+            guestPhone && formatPhoneNumber(guestPhone),
+          ]
             .filter(Boolean)
             .join(' · ')}
           action={guestPhone && <CallButton name={guestName} phoneNumber={guestPhone} />}

@@ -7,6 +7,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { useSetProviderVerification, type Provider } from '@/hooks/providers/useProviders';
 import { formatDate } from '@/utils/dates';
+import { formatPhoneNumber } from '@/utils/phone-numbers';
 
 export function VerificationCard({ provider }: { provider: Provider }) {
   const { t } = useTranslation(['providers', 'common']);
@@ -35,7 +36,7 @@ export function VerificationCard({ provider }: { provider: Provider }) {
           isOpen
           onClose={closeConfirmation}
           title={t(`${pendingAction}Title`, { name })}
-          message={t(`${pendingAction}Message`, { name, phone })}
+          message={t(`${pendingAction}Message`, { name, phone: formatPhoneNumber(phone) })}
           confirmLabel={t('common:actions.confirm')}
           isDestructive={pendingAction === 'revoke'}
           mutation={setVerification}

@@ -14,6 +14,7 @@ import { useDevice } from '@/hooks/useDevice';
 import { localizeText } from '@/i18n';
 import type { GuestStay } from '@/services/queries/stays';
 import { formatDateTime } from '@/utils/dates';
+import { formatPhoneNumber } from '@/utils/phone-numbers';
 
 export function StayGuide({ stay }: { stay: GuestStay }) {
   const { t } = useTranslation(['stay', 'common']);
@@ -50,7 +51,7 @@ export function StayGuide({ stay }: { stay: GuestStay }) {
           <ListRow
             icon="room-service"
             title={t('guide.frontDesk')}
-            subtitle={property.phone}
+            subtitle={formatPhoneNumber(property.phone)}
             action={<CallButton name={property.name} phoneNumber={property.phone} />}
           />
         )}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '@/hooks/useDevice';
+import { formatPhoneNumber } from '@/utils/phone-numbers';
 
 import { showToast } from './Toast';
 
@@ -10,7 +11,9 @@ export function usePhoneCall(): (phoneNumber: string) => void {
   const { links } = useDevice();
   return (phoneNumber) => {
     void links.callPhoneNumber(phoneNumber).then((hasDialled) => {
-      if (!hasDialled) showToast({ type: 'error', message: t('cannotCall', { phoneNumber }) });
+      if (hasDialled) return;
+      const message = t('cannotCall', { phoneNumber: formatPhoneNumber(phoneNumber) });
+      showToast({ type: 'error', message });
     });
   };
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { NameField, PhoneField } from '@/components/auth/AccountFields';
 import { FormScreen } from '@/components/form/FormScreen';
 import type { Profile } from '@/stores/session.store';
+import { formatPhoneNumber } from '@/utils/phone-numbers';
 
 import { profileSchema, type ProfileValues } from './profile.schema';
 
@@ -26,7 +27,7 @@ export function ProfileForm({ profile, onSubmit }: ProfileFormProps) {
     <FormScreen
       form={form}
       title={t('profile.title')}
-      subtitle={profile.email ?? profile.phone ?? undefined}
+      subtitle={profile.email ?? formatPhoneNumber(profile.phone ?? '')}
       submitLabel={t('common:actions.save')}
       onSubmit={onSubmit}
     >

@@ -15,6 +15,7 @@ import { StackHeader } from '@/components/ui/StackHeader';
 import { useProviders, type Provider } from '@/hooks/providers/useProviders';
 import { localizeText } from '@/i18n';
 import type { ScreenProps } from '@/navigation/types';
+import { formatPhoneNumber } from '@/utils/phone-numbers';
 
 function ProviderFacts({ provider }: { provider: Provider }) {
   const { t } = useTranslation('providers');
@@ -24,7 +25,7 @@ function ProviderFacts({ provider }: { provider: Provider }) {
     <ListGroup>
       <ListRow
         icon="call"
-        title={phone}
+        title={formatPhoneNumber(phone)}
         subtitle={t('fields.phone')}
         action={<CallButton name={name} phoneNumber={phone} />}
       />

@@ -50,7 +50,7 @@ it('shows the number on a device that cannot call', async () => {
 
   await user.press(screen.getByRole('button', { name: 'Call Taman Asih Clinic' }));
 
-  expect(await screen.findByText(/Dial \+623615550200/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Dial \+62 361 5550200/)).toBeOnTheScreen();
 });
 
 it("passes a clinic's name and street to the maps app", async () => {

@@ -90,7 +90,7 @@ describe('Stay guide', () => {
     const { user, device } = await renderScreen('StayGuide', undefined);
     jest.mocked(device.links.callPhoneNumber).mockResolvedValue(false);
     await user.press(await findButton('Call Villa Kemuning'));
-    expect(await screen.findByText(/Dial \+62361000000/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Dial \+62 361 000000/)).toBeOnTheScreen();
   });
 
   it('offers to join when the guest has no stay', async () => {
