@@ -1,15 +1,14 @@
-import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ServiceStandardLinks } from '@/components/compliance/ServiceStandardLinks';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import type { ManageStackParamList, RootParamList } from '@/navigation/types';
+import { useManageNavigation } from '@/navigation/useManageNavigation';
 
 export function ManageLinks() {
   const { t } = useTranslation(['manage', 'analytics', 'team', 'propertySettings']);
-  const { navigate } = useNavigation<NavigationProp<ManageStackParamList & RootParamList>>();
+  const { navigate } = useManageNavigation();
 
   return (
     <>
