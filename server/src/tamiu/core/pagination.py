@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import Annotated, Any, Generic, TypeVar
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, TypeAdapter
+from pydantic import AfterValidator, ConfigDict, Field, TypeAdapter
 from sqlalchemy import Select, SQLColumnExpression, tuple_
 
 from tamiu.core.schemas import ApiModel, Instant
@@ -28,6 +28,8 @@ def validate_cursor(cursor: str) -> str:
 
 class PageQuery(ApiModel):
     """Query parameters of a list. Subclass it to add filters."""
+
+    model_config = ConfigDict(frozen=True)
 
     cursor: Annotated[str, Field(max_length=80), AfterValidator(validate_cursor)] | None = None
     limit: int = Field(default=50, ge=1, le=200)

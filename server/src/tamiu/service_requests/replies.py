@@ -9,6 +9,7 @@ from sqlalchemy import ColumnElement, select, update
 from tamiu.accounts.models import User
 from tamiu.context import Context
 from tamiu.core.clock import get_now
+from tamiu.core.pagination import Page, PageQuery, build_page
 from tamiu.core.rooms import get_property_room, get_stay_room
 from tamiu.media.schemas import build_photo_reply
 from tamiu.service_requests.models import RequestStatus, ServiceRequest
@@ -43,6 +44,13 @@ def build_request_reply(row: Iterable[Any]) -> ServiceRequestReply:
         rateable_until=fields["completed_at"] + RATING_WINDOW if is_rateable else None,
     )
     return ServiceRequestReply.model_validate(fields)
+
+
+def build_request_page(
+    rows: Iterable[Iterable[Any]], query: PageQuery
+) -> Page[ServiceRequestReply]:
+    replies = [build_request_reply(row) for row in rows]
+    return build_page(replies, query, lambda reply: (reply.created_at, reply.id))
 
 
 async def update_requests(

@@ -9,7 +9,7 @@ from tamiu.context import RequestContext
 from tamiu.core.pagination import Page, PageQuery, build_single_page
 from tamiu.media.schemas import PhotoSize
 from tamiu.media.service import serve_photo
-from tamiu.service_requests import activity, assignment, creation, queries, transitions
+from tamiu.service_requests import activity, assignment, creation, queries, queue, transitions
 from tamiu.service_requests.reject_reasons import REJECT_PRESET_TEXTS
 from tamiu.service_requests.schemas import (
     AssignmentInput,
@@ -60,7 +60,7 @@ async def list_request_queue(
     query: Annotated[QueueQuery, Query()],
 ) -> Page[ServiceRequestReply]:
     """Overdue requests pass every filter of the open queue, and come first on their page."""
-    return await queries.list_queue(context, property_id, query)
+    return await queue.list_queue(context, property_id, query)
 
 
 @router.get("/stays/{stayId}/service-requests")
