@@ -12,7 +12,7 @@ const config: ExpoConfig = {
   name: 'Tamiu',
   slug: 'tamiu',
   scheme: 'tamiu',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
