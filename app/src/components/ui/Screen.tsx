@@ -1,12 +1,12 @@
 import { YStack } from '@tamagui/stacks';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { space } from '@/theme';
+import { size, space } from '@/theme';
 
 import { OfflineBanner } from './OfflineBanner';
-import { HasFooterContext } from './useBottomClearance';
+import { FooterHeightContext } from './useBottomClearance';
 
 interface ScreenProps {
   /** A `StackHeader` or `TabHeader`. Without one, the content starts behind the status bar. */
@@ -21,6 +21,7 @@ interface ScreenProps {
 
 export function Screen({ header, toolbar, footer, offlineMessage, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState<number>(size.actionBar);
   return (
     <YStack flex={1} paddingTop={header ? insets.top : 0} backgroundColor="$background">
       {header}
@@ -32,11 +33,14 @@ export function Screen({ header, toolbar, footer, offlineMessage, children }: Sc
           {toolbar}
         </YStack>
       ) : null}
-      <HasFooterContext value={Boolean(footer)}>
+      <FooterHeightContext value={footer ? footerHeight : null}>
         <YStack flex={1}>{children}</YStack>
-      </HasFooterContext>
+      </FooterHeightContext>
       {footer ? (
-        <KeyboardStickyView offset={{ opened: Math.max(0, insets.bottom - space.md) }}>
+        <KeyboardStickyView
+          offset={{ opened: Math.max(0, insets.bottom - space.md) }}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        >
           {footer}
         </KeyboardStickyView>
       ) : null}

@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { size, space } from '@/theme';
 
-import { useBottomClearance } from './useBottomClearance';
+import { FooterHeightContext, useBottomClearance } from './useBottomClearance';
 import { useRefreshControl, type RefreshHandler } from './useRefreshControl';
 
 interface ScrollBodyProps extends Pick<ScrollViewProps, 'onScroll' | 'contentContainerStyle'> {
@@ -13,7 +13,7 @@ interface ScrollBodyProps extends Pick<ScrollViewProps, 'onScroll' | 'contentCon
   children: ReactNode;
 }
 
-/** The scrolling content of a `Screen`. It keeps the focused field above the keyboard. */
+/** The scrolling content of a `Screen`. It keeps the focused field above the keyboard and footer. */
 export function ScrollBody({
   onRefresh,
   gap = 'md',
@@ -21,11 +21,13 @@ export function ScrollBody({
   ...scrollProps
 }: ScrollBodyProps) {
   const paddingBottom = useBottomClearance();
+  // Without a footer, the same offset keeps the control below the focused field in view.
+  const footerHeight = useContext(FooterHeightContext) ?? size.actionBar;
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <KeyboardAwareScrollView
       {...scrollProps}
-      bottomOffset={size.actionBar + space.xxl}
+      bottomOffset={footerHeight + space.xxl}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={[
