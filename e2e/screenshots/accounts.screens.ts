@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { unwrapData } from '../support/api';
+import { getEnvironmentValue } from '../support/environment';
 import { navigateTo } from '../support/fixtures';
 import { createProperty } from '../support/properties';
 import { defineScreens, pressButtons } from '../support/screens';
@@ -20,6 +21,14 @@ async function createNotifiedGuest(): Promise<TestUser> {
 }
 
 defineScreens('accounts', [
+  {
+    name: 'launch-failure',
+    user: null,
+    open: async (page) => {
+      await page.goto(`${getEnvironmentValue('E2E_PREVIEW_URL')}/?keychain=locked`);
+      await page.getByRole('heading', { name: 'Tamiu could not start' }).waitFor();
+    },
+  },
   { name: 'sign-in', user: null },
   { name: 'sign-in-invalid', user: null, interact: pressButtons('Sign in') },
   {

@@ -12,14 +12,14 @@ import { FakeScannerView } from './FakeScannerView';
 import { createFakeNotifications } from './notifications';
 import { grantedPermission } from './permissions';
 import { fakePhotos } from './photos';
-import { createTabStorage, fakeSecureStorage } from './storage';
+import { fakeKeyValueStorage, fakeSecureStorage } from './storage';
 import { browserVideos } from './videos';
 
 /** Replaces only what a browser lacks. The other adapters are the phone's own. */
 export function createPreviewDevice(): DeviceAdapters {
   const alertSound = createAlertSound();
   return {
-    keyValueStorage: createTabStorage('storage'),
+    keyValueStorage: fakeKeyValueStorage,
     secureStorage: fakeSecureStorage,
     notifications: createFakeNotifications(),
     photos: fakePhotos,

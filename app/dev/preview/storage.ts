@@ -14,6 +14,16 @@ export function createTabStorage(namespace: string): KeyValueStorage {
   };
 }
 
+/** With `?keychain=locked` in the URL, it fails to open, as on a phone with an unreadable keychain. */
+export const fakeKeyValueStorage: KeyValueStorage = {
+  ...createTabStorage('storage'),
+  open() {
+    if (new URLSearchParams(location.search).get('keychain') === 'locked') {
+      throw new Error('The keychain is locked, because the URL has keychain=locked.');
+    }
+  },
+};
+
 const secureValues = createTabStorage('secure');
 
 export const fakeSecureStorage: SecureStorage = {
