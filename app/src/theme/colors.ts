@@ -81,10 +81,10 @@ const darkColors: Palette = {
   activeRequestTextSecondary: '#cfeae8',
   progressFill: '#8fe0d8',
   progressTrack: '#3d7878',
-  mapWater: '#0f2a2c',
-  mapShallows: '#153739',
-  mapLand: '#253030',
-  mapBorder: '#364444',
+  mapWater: '#12474a',
+  mapShallows: '#19585a',
+  mapLand: '#2d3837',
+  mapBorder: '#435150',
   mapLabel: '#c5d3d3',
 };
 

@@ -18,7 +18,7 @@ export function ProfileCard({ profile, onPress }: { profile: Profile; onPress: (
           <Text variant="section" numberOfLines={2}>
             {profile.name}
           </Text>
-          <Text variant="label" color="$textSecondary" numberOfLines={2}>
+          <Text variant="label" color="$textSecondary" numberOfLines={1} ellipsizeMode="middle">
             {profile.email ?? formatPhoneNumber(profile.phone ?? '')}
           </Text>
         </YStack>

@@ -6,12 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListBody } from '@/components/ui/ListBody';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
+import { ListSkeleton } from '@/components/ui/Skeleton';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { Thumbnail } from '@/components/ui/Thumbnail';
 import type { Place } from '@/services/queries/places';
@@ -24,6 +26,7 @@ interface ContentListProps<Item> {
   searchLabel: string;
   addLabel: string;
   emptyTitle: string;
+  emptyIcon: IconName;
   query: UseQueryResult<Item[]>;
   getTitle: (item: Item) => string;
   getSubtitle: (item: Item) => string;
@@ -37,6 +40,7 @@ export function ContentList<Item extends ContentItem>({
   searchLabel,
   addLabel,
   emptyTitle,
+  emptyIcon,
   query,
   getTitle,
   getSubtitle,
@@ -80,7 +84,7 @@ export function ContentList<Item extends ContentItem>({
         <SearchField value={searchText} onChangeText={setSearchText} placeholder={searchLabel} />
       }
     >
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<ListSkeleton thumbnail="sm" />}>
         {(items) => (
           <ListBody
             data={filterBySearch(items, searchText, getTitle)}
@@ -89,7 +93,7 @@ export function ContentList<Item extends ContentItem>({
             onRefresh={query.refetch}
             ListEmptyComponent={
               <EmptyState
-                icon={items.length > 0 ? 'search-off' : 'add-location-alt'}
+                icon={items.length > 0 ? 'search-off' : emptyIcon}
                 artwork={items.length > 0 ? undefined : 'scene-sea-temple'}
                 title={items.length > 0 ? t('noMatches') : emptyTitle}
                 message={t(items.length > 0 ? 'noMatchesHint' : 'emptyHint')}

@@ -10,7 +10,7 @@ import { space } from '@/theme';
 import { formatArea } from '@/utils/areas';
 import { formatDistance } from '@/utils/geography';
 
-const THUMBNAIL_ASPECT_RATIO = 84 / 64;
+export const THUMBNAIL_ASPECT_RATIO = 84 / 64;
 
 interface PlaceRowProps {
   place: NearbyPlace;

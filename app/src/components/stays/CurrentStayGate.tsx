@@ -11,16 +11,19 @@ import { NoStayState } from './NoStayState';
 interface CurrentStayGateProps {
   /** The header's title while there is no stay to show. */
   title: string;
+  skeleton?: ReactNode;
   children: (stay: GuestStay) => ReactNode;
 }
 
 /** Renders a pushed screen that needs the guest's current stay. */
-export function CurrentStayGate({ title, children }: CurrentStayGateProps) {
+export function CurrentStayGate({ title, skeleton, children }: CurrentStayGateProps) {
   const query = useCurrentStayQuery();
   if (query.data) return children(query.data);
   return (
     <Screen header={<StackHeader title={title} />}>
-      <QueryState query={query}>{() => <NoStayState />}</QueryState>
+      <QueryState query={query} skeleton={skeleton}>
+        {() => <NoStayState />}
+      </QueryState>
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { shadow, space } from '@/theme';
+import { borderWidth, shadow, space } from '@/theme';
 
 import { Text } from './Text';
 import { useIsNarrowLayout } from './useIsNarrowLayout';
@@ -39,6 +39,9 @@ export function ActionBar({ title, caption, notice, children }: ActionBarProps) 
       gap="$md"
       borderTopLeftRadius="$card"
       borderTopRightRadius="$card"
+      // The dark theme shows no shadow, so the border separates the bar from a card behind it.
+      borderTopWidth={borderWidth.thin}
+      borderColor="$divider"
       backgroundColor="$surface"
       boxShadow={shadow.actionBar}
     >

@@ -10,15 +10,15 @@ interface DetailRowProps {
 
 export function DetailRow({ label, value, isTotal = false }: DetailRowProps) {
   return (
-    <XStack gap="$lg" alignItems="baseline" justifyContent="space-between">
+    <XStack columnGap="$lg" flexWrap="wrap" alignItems="baseline">
       <Text
         variant={isTotal ? 'heading' : 'bodySmall'}
         color={isTotal ? '$text' : '$textSecondary'}
       >
         {label}
       </Text>
-      {/* The label wraps first, so that an amount stays whole. */}
-      <YStack maxWidth="70%">
+      {/* A value that does not fit beside the label moves below it, so that neither is cut. */}
+      <YStack flexGrow={1} maxWidth="100%">
         <Text variant={isTotal ? 'section' : 'value'} textAlign="right">
           {value}
         </Text>

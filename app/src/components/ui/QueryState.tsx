@@ -92,7 +92,7 @@ export function QueryState<Data>({
       );
     }
     return (
-      <YStack aria-busy>
+      <YStack aria-busy flexGrow={isInline ? 0 : 1}>
         {skeleton}
         <DelayedProgress />
       </YStack>

@@ -13,6 +13,7 @@ import {
 } from '@/theme';
 
 import { Card } from './Card';
+import { ListGroup } from './ListGroup';
 
 /** One grey block; a line of text by default. */
 export function Skeleton(stackProps: YStackProps) {
@@ -65,6 +66,22 @@ export function ListSkeleton({ rowCount = 5, thumbnail }: ListSkeletonProps) {
           </XStack>
         </Card>
       ))}
+    </SkeletonGroup>
+  );
+}
+
+/** The shape of a `ListGroup` whose rows have no picture. */
+export function ListGroupSkeleton({ rowCount = 3 }: { rowCount?: number }) {
+  return (
+    <SkeletonGroup>
+      <ListGroup>
+        {Array.from({ length: rowCount }, (_, index) => (
+          <YStack key={index} paddingVertical="$lg" gap="$sm">
+            <Skeleton width="55%" />
+            <Skeleton width="85%" height={space.md} />
+          </YStack>
+        ))}
+      </ListGroup>
     </SkeletonGroup>
   );
 }

@@ -5,7 +5,7 @@ import { Field } from '@/components/form/Field';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { QueryState } from '@/components/ui/QueryState';
-import { ListSkeleton } from '@/components/ui/Skeleton';
+import { ListGroupSkeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useTariffs } from '@/hooks/tariffs/useTariffs';
 import { localizeText } from '@/i18n';
@@ -21,7 +21,7 @@ export function ProductChoice({ form, values: { type } }: BookingFieldGroupProps
 
   return (
     <Field label={t(`products.${type}`)} errorMessage={fieldState.error?.message}>
-      <QueryState query={query} skeleton={<ListSkeleton rowCount={2} />} isInline isCompact>
+      <QueryState query={query} skeleton={<ListGroupSkeleton />} isInline isCompact>
         {(tariffs) => (
           <ListGroup>
             {tariffs

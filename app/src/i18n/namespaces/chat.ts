@@ -197,8 +197,8 @@ export const chat = defineNamespace({
       placeholders: {
         villa: 'Kirim pesan ke vila',
         hotel: 'Kirim pesan ke hotel',
-        other: 'Kirim pesan ke tuan rumah',
-        support: 'Kirim pesan ke dukungan',
+        other: 'Tulis ke tuan rumah',
+        support: 'Kirim pesan ke Tamiu',
         guest: 'Tulis balasan',
       },
       photoAttached: 'Tambahkan keterangan, atau langsung kirim fotonya.',

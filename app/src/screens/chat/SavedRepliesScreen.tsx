@@ -11,6 +11,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { ListGroupSkeleton } from '@/components/ui/Skeleton';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { SavedReplyForm } from '@/forms/saved-reply/saved-reply.form';
 import { useDeleteSavedReply, useSavedReplies } from '@/hooks/chat/useSavedReplies';
@@ -41,7 +42,7 @@ export function SavedRepliesScreen({ route }: ScreenProps<'SavedReplies'>) {
         </ActionBar>
       }
     >
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<ListGroupSkeleton />}>
         {(replies) => (
           <ScrollBody onRefresh={query.refetch}>
             {replies.length === 0 ? (

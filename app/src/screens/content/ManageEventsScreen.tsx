@@ -25,6 +25,7 @@ export function ManageEventsScreen({ navigation }: ScreenProps<'ManageEvents'>) 
       searchLabel={t('searchEvents')}
       addLabel={t('newEvent')}
       emptyTitle={t('noEvents')}
+      emptyIcon="event"
       query={query}
       getTitle={(event) => localizeText(event.title)}
       getSubtitle={getSubtitle}

@@ -14,6 +14,7 @@ export function ManagePlacesScreen({ navigation }: ScreenProps<'ManagePlaces'>) 
       searchLabel={t('explore:search')}
       addLabel={t('newPlace')}
       emptyTitle={t('noPlaces')}
+      emptyIcon="add-location-alt"
       query={query}
       getTitle={(place) => place.name}
       getSubtitle={(place) =>

@@ -6,6 +6,7 @@ import { ListBody } from '@/components/ui/ListBody';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { ListSkeleton } from '@/components/ui/Skeleton';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { useUpcomingEvents } from '@/hooks/events/useUpcomingEvents';
 import type { CalendarEvent } from '@/services/queries/events';
@@ -36,7 +37,7 @@ export function EventsScreen() {
 
   return (
     <Screen header={<StackHeader title={t('title')} subtitle={t('subtitle')} />}>
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<ListSkeleton thumbnail="lg" />}>
         {() => (
           <ListBody
             data={[...firstMonth, ...dailySection, ...laterMonths.flat()]}

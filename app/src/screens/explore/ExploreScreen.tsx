@@ -9,6 +9,7 @@ import { ExploreMap } from '@/components/explore/ExploreMap';
 import { ListSheet } from '@/components/explore/ListSheet';
 import { LocationNote } from '@/components/explore/LocationNote';
 import { PlaceList } from '@/components/explore/PlaceList';
+import { PlaceListSkeleton } from '@/components/places/PlaceListSkeleton';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { QueryState } from '@/components/ui/QueryState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -77,7 +78,7 @@ export function ExploreScreen({ navigation }: TabScreenProps<'Explore'>) {
         }
       >
         <YStack flex={1} marginBottom={isExpanded || query.data ? 0 : collapsedOffset}>
-          <QueryState query={query} isCompact>
+          <QueryState query={query} skeleton={<PlaceListSkeleton />} isCompact>
             {(allPlaces) => (
               <PlaceList
                 places={places}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CurrentStayGate } from '@/components/stays/CurrentStayGate';
 import { StayInvitationCard } from '@/components/stays/StayInvitationCard';
+import { StayInvitationSkeleton } from '@/components/stays/StayInvitationSkeleton';
 import { StayMemberRow } from '@/components/stays/StayMemberRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Screen } from '@/components/ui/Screen';
@@ -14,7 +15,7 @@ export function StayMembersScreen() {
   const { t } = useTranslation('stay');
   const userId = useUserId();
   return (
-    <CurrentStayGate title={t('members.title')}>
+    <CurrentStayGate title={t('members.title')} skeleton={<StayInvitationSkeleton />}>
       {(stay) => {
         const isFirstGuest = stay.members.some(
           (member) => member.isFirstGuest && member.userId === userId,

@@ -8,7 +8,7 @@ h1 { font-size: 19px; }
 h2 { margin: 0; font-size: 17px; }
 dl { display: grid; gap: 8px; margin: 0; }
 dl div { display: flex; justify-content: space-between; gap: 16px; }
-dt { color: var(--text-secondary); }
+dt { flex-shrink: 0; color: var(--text-secondary); }
 dd { margin: 0; font-weight: 700; text-align: right; overflow-wrap: anywhere; }
 .amount { color: var(--text); font-size: 28px; font-weight: 700; line-height: 34px; }
 .summary { gap: 4px; }
