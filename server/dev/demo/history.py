@@ -7,6 +7,7 @@ from uuid import uuid4
 
 from sqlalchemy import insert, select
 
+from dev.demo.past_stays import create_past_stays
 from dev.demo.people import DemoPeople
 from dev.demo.service_requests import apply_history, build_line
 from tamiu.accounts.models import User
@@ -20,6 +21,7 @@ from tamiu.service_requests.models import (
     RequestStatusEvent,
     ServiceRequest,
 )
+from tamiu.stays.models import Stay
 
 # Ninety days, and the ninety that they are compared with.
 DAY_COUNT = 180
@@ -35,8 +37,6 @@ CATEGORY_WEIGHTS = {
 }
 CHANNEL_WEIGHTS = [72, 14, 10, 4]
 HOUR_WEIGHTS = [1, 1, 0, 0, 0, 1, 3, 9, 14, 11, 7, 6, 10, 9, 5, 4, 5, 7, 12, 16, 13, 8, 4, 2]
-ROOMS = ["2", "3", "5", "7", "8", "9", "12", "14"]
-GUEST_NAMES = ["Mia Jensen", "Arjun Mehta", "Léa Dubois", "Tom Walsh", "Rina Wijaya", "Yuki Sato"]
 COMMENTS_BY_STARS = {
     3: ["Good, but it took a while.", "We had to ask twice."],
     4: ["Quick and polite, thank you.", "Pelayanannya cepat dan ramah."],
@@ -54,22 +54,24 @@ StatusTimes = dict[RequestStatus, datetime]
 async def seed_history(context: Context, people: DemoPeople) -> None:
     random = Random(1)
     staff = [people.staff, *people.colleagues]
+    first_day = get_wita_date() - timedelta(days=DAY_COUNT)
     events, ratings = [], []
     for partner, daily_count in zip(people.properties, DAILY_REQUEST_COUNTS, strict=True):
         catalog = await context.db.scalars(
             select(CatalogItem).filter_by(property_id=partner.id).order_by(CatalogItem.position)
         )
         items = catalog.all()
+        stays = await create_past_stays(context, partner.id, first_day)
         for age_days in range(1, DAY_COUNT):
             progress = 1 - age_days / DAY_COUNT
             day = get_wita_date() - timedelta(days=age_days)
+            day_stays = [stay for stay in stays if stay.check_in <= day < stay.check_out]
             for _ in range(round(daily_count * (0.5 + progress / 2) * random.uniform(0.8, 1.2))):
                 [hour] = random.choices(range(24), HOUR_WEIGHTS)
                 created_at = combine_wita(day, time(hour, random.randrange(50)))
                 times = draw_status_times(random, created_at, progress)
-                request = build_request(
-                    random, draw_item(random, items), random.choice(staff), times
-                )
+                item, stay = draw_item(random, items), random.choice(day_stays)
+                request = build_request(random, item, stay, random.choice(staff), times)
                 context.db.add(request)
                 events += [
                     {
@@ -110,16 +112,17 @@ def draw_status_times(random: Random, created_at: datetime, progress: float) -> 
 
 
 def build_request(
-    random: Random, item: CatalogItem, staff: User, times: StatusTimes
+    random: Random, item: CatalogItem, stay: Stay, staff: User, times: StatusTimes
 ) -> ServiceRequest:
     line = build_line(item, random.choice([1, 2]) if item.price_idr else 1)
     request = ServiceRequest(
         id=uuid4(),
         property_id=item.property_id,
+        stay_id=stay.id,
         created_by=staff.id,
         client_id=uuid4(),
-        room=random.choice(ROOMS),
-        guest_name=random.choice(GUEST_NAMES),
+        room=stay.room,
+        guest_name=stay.guest_name,
         category=item.category,
         channel=random.choices(list(RequestChannel), CHANNEL_WEIGHTS)[0],
         items=[line.model_dump(mode="json")],
