@@ -1,6 +1,6 @@
 import { unwrapData } from '../support/api';
 import { expect, navigateTo, test } from '../support/fixtures';
-import { pressButton } from '../support/locators';
+import { fillField, getHeading, getVisibleText, pressButton } from '../support/locators';
 import { createCompletedRequest } from '../support/ordering';
 import { createProperty, createStaffMember } from '../support/properties';
 import { createGuest } from '../support/stays';
@@ -75,4 +75,22 @@ test('a low rating needs attention until the manager closes it', async ({ openAp
   await pressButton(page, 'Back');
 
   await expect(page.getByText('No late request and no low rating is waiting.')).toBeVisible();
+});
+
+test("Wi-Fi details that a manager saves appear in the guest's stay guide", async ({ openApp }) => {
+  const property = await createProperty();
+  const guest = await createGuest(property);
+  const managerPage = await openApp(property.manager);
+
+  await navigateTo(managerPage, 'Manage');
+  await pressButton(managerPage, /^Property settings/);
+  await fillField(managerPage, 'Wi-Fi name', 'Cempaka Garden');
+  await fillField(managerPage, 'Wi-Fi password', 'frangipani21');
+  await pressButton(managerPage, 'Save');
+  await expect(getHeading(managerPage, 'Property settings')).toBeHidden();
+
+  const guestPage = await openApp(guest);
+  await navigateTo(guestPage, 'StayGuide');
+  await expect(getVisibleText(guestPage, 'Wi-Fi: Cempaka Garden')).toBeVisible();
+  await expect(getVisibleText(guestPage, 'Password: frangipani21')).toBeVisible();
 });
