@@ -94,3 +94,17 @@ test("Wi-Fi details that a manager saves appear in the guest's stay guide", asyn
   await expect(getVisibleText(guestPage, 'Wi-Fi: Cempaka Garden')).toBeVisible();
   await expect(getVisibleText(guestPage, 'Password: frangipani21')).toBeVisible();
 });
+
+test('the front-desk phone returns with grouped digits, and saves again', async ({ openApp }) => {
+  const page = await openApp((await createProperty()).manager);
+  await navigateTo(page, 'PropertySettings');
+  await fillField(page, 'Front-desk phone', '081234567890');
+  await pressButton(page, 'Save');
+  await expect(getHeading(page, 'Property settings')).toBeHidden();
+
+  await navigateTo(page, 'PropertySettings');
+
+  await expect(page.getByLabel('Front-desk phone')).toHaveValue(/^\+62\s812\s3456\s7890$/);
+  await pressButton(page, 'Save');
+  await expect(getHeading(page, 'Property settings')).toBeHidden();
+});

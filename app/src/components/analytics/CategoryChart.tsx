@@ -28,7 +28,8 @@ export function CategoryChart({ categories }: Pick<Analytics, 'categories'>) {
   // Each column is as wide as its longest word needs, so that no label breaks inside a word.
   const columns = categories
     .map((entry) => {
-      const label = t(`requests:categories.${entry.category}`);
+      // The no-break space keeps "&" off a line of its own.
+      const label = t(`requests:categories.${entry.category}`).replace('& ', '&\u00a0');
       return { ...entry, label, weight: getLongestWordLength(label) + LABEL_GAP_LENGTH };
     })
     .sort((first, second) => second.count - first.count);

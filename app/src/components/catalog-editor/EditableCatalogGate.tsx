@@ -8,12 +8,15 @@ import type { Catalog } from '@/services/queries/catalog';
 
 interface EditableCatalogGateProps {
   title: string;
+  skeleton: ReactNode;
   children: (catalog: Catalog) => ReactNode;
 }
 
 /** Holds a form back until the catalogue, hidden items included, can fill it. */
-export function EditableCatalogGate({ title, children }: EditableCatalogGateProps) {
+export function EditableCatalogGate({ title, skeleton, children }: EditableCatalogGateProps) {
   const query = useCatalog(useMembership().propertyId, true);
   if (query.data) return children(query.data);
-  return <QueryFallbackScreen header={<StackHeader title={title} />} query={query} />;
+  return (
+    <QueryFallbackScreen header={<StackHeader title={title} />} query={query} skeleton={skeleton} />
+  );
 }

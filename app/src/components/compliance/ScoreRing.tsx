@@ -9,9 +9,9 @@ import { useColor } from '@/theme';
 
 import { BAND_STYLES, MAX_SCORE } from './score-bands';
 
-const DIAMETER = 116;
+export const RING_DIAMETER = 116;
 const STROKE_WIDTH = 10;
-const CENTER = DIAMETER / 2;
+const CENTER = RING_DIAMETER / 2;
 const RADIUS = CENTER - STROKE_WIDTH / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const CIRCLE = { cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: 'none' };
@@ -24,12 +24,12 @@ export function ScoreRing({ score, band }: { score: number; band: ScoreBand }) {
       accessible
       role="img"
       aria-label={t('scoreLabel', { score, band: t(`bands.${band}`) })}
-      width={DIAMETER}
-      height={DIAMETER}
+      width={RING_DIAMETER}
+      height={RING_DIAMETER}
       alignItems="center"
       justifyContent="center"
     >
-      <Svg width={DIAMETER} height={DIAMETER} style={StyleSheet.absoluteFill}>
+      <Svg width={RING_DIAMETER} height={RING_DIAMETER} style={StyleSheet.absoluteFill}>
         <Circle {...CIRCLE} stroke={useColor(trackColor)} />
         <Circle
           {...CIRCLE}

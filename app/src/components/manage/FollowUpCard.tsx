@@ -20,15 +20,15 @@ export function FollowUpCard({ followUp }: { followUp: FollowUp }) {
 
   return (
     <Card>
-      <XStack gap="$md" alignItems="flex-start">
-        <YStack flex={1} gap="$xxs">
+      <YStack gap="$xxs">
+        <XStack columnGap="$md" flexWrap="wrap" alignItems="center" justifyContent="space-between">
           <Text variant="heading">{title}</Text>
-          <Text variant="caption" color="$textSecondary">
-            {`${t(`requests:categories.${category}`)} · ${formatDateTime(followUp.createdAt)}`}
-          </Text>
-        </YStack>
-        <StarRow stars={followUp.stars} />
-      </XStack>
+          <StarRow stars={followUp.stars} />
+        </XStack>
+        <Text variant="caption" color="$textSecondary">
+          {`${t(`requests:categories.${category}`)} · ${formatDateTime(followUp.createdAt)}`}
+        </Text>
+      </YStack>
       {comment ? <Text>{comment}</Text> : null}
       {tags.length > 0 && (
         <XStack gap="$xs" flexWrap="wrap">

@@ -1,3 +1,4 @@
+import { ListGroupSkeleton } from '@/components/ui/Skeleton';
 import { TeamList } from '@/components/team/TeamList';
 import { QueryState } from '@/components/ui/QueryState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -9,7 +10,7 @@ export const AGENT_SCOPE: TeamScope = { propertyId: null, roles: ['agent'] };
 export function AgentList() {
   const teamQuery = useAgentTeam();
   return (
-    <QueryState query={teamQuery}>
+    <QueryState query={teamQuery} skeleton={<ListGroupSkeleton />}>
       {(team) => (
         <ScrollBody onRefresh={teamQuery.refetch}>
           <TeamList team={team} scope={AGENT_SCOPE} />

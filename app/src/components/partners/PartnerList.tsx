@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { ListSkeleton } from '@/components/ui/Skeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListBody } from '@/components/ui/ListBody';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -38,7 +39,7 @@ export function PartnerList({ search }: { search: string }) {
   );
 
   return (
-    <QueryState query={partnersQuery}>
+    <QueryState query={partnersQuery} skeleton={<ListSkeleton thumbnail="md" />}>
       {(partners) => (
         <ListBody
           data={partners}

@@ -2,6 +2,7 @@ import { XStack } from '@tamagui/stacks';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { ListGroupSkeleton } from '@/components/ui/Skeleton';
 import { Badge } from '@/components/ui/Badge';
 import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -40,7 +41,7 @@ export function EditableRowList<Item extends { id: string; active: boolean }>({
   }
 
   return (
-    <QueryState query={query}>
+    <QueryState query={query} skeleton={<ListGroupSkeleton rowCount={6} />}>
       {(items) => (
         <ScrollBody onRefresh={query.refetch}>
           {items.some(filterItem) ? (

@@ -2,6 +2,7 @@ import { isBefore } from 'date-fns/isBefore';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { insertEmailBreakPoints } from '@/utils/email-addresses';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import { useNow } from '@/hooks/useNow';
@@ -20,7 +21,7 @@ export function InvitationRow({ invitation }: { invitation: Schema<'InvitationRe
   return (
     <>
       <ListRow
-        title={invitation.email}
+        title={insertEmailBreakPoints(invitation.email)}
         subtitle={isExpired ? role : `${role} · ${validity}`}
         icon="mail"
         trailing={isExpired && <Badge label={t('invitation.expired')} tone="warning" />}

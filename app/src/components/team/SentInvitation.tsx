@@ -2,6 +2,7 @@ import { XStack, YStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsNarrowLayout } from '@/components/ui/useIsNarrowLayout';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { QrCode } from '@/components/ui/QrCode';
@@ -13,6 +14,7 @@ import { formatDateTime } from '@/utils/dates';
 export function SentInvitation({ invitation }: { invitation: Schema<'SentInvitationReply'> }) {
   const { t } = useTranslation(['team', 'common']);
   const { links } = useDevice();
+  const isNarrow = useIsNarrowLayout();
   const [isCopied, setIsCopied] = useState(false);
 
   async function copyCode() {
@@ -26,7 +28,7 @@ export function SentInvitation({ invitation }: { invitation: Schema<'SentInvitat
       <Card>
         <QrCode value={invitation.url} label={t('invitation.qrLabel')} />
         <YStack gap="$xs">
-          <Text variant="title" textAlign="center">
+          <Text variant={isNarrow ? 'section' : 'title'} textAlign="center">
             {invitation.token}
           </Text>
           <Text variant="caption" color="$textSecondary" textAlign="center">

@@ -2,6 +2,7 @@ import { YStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ListGroupSkeleton } from '@/components/ui/Skeleton';
 import { Avatar } from '@/components/ui/Avatar';
 import { IconLabel } from '@/components/ui/IconLabel';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -58,7 +59,7 @@ function MemberRow({ member }: { member: Schema<'MemberProgressReply'> }) {
 export function TeamProgress({ propertyId }: { propertyId: string }) {
   const teamQuery = useTeamProgress(propertyId);
   return (
-    <QueryState query={teamQuery}>
+    <QueryState query={teamQuery} skeleton={<ListGroupSkeleton rowCount={4} />}>
       {(members) => (
         <ScrollBody onRefresh={teamQuery.refetch}>
           <ListGroup>

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { formatPhoneNumber } from '@/utils/phone-numbers';
 import { FormScreen } from '@/components/form/FormScreen';
 import { LocalizedTextField } from '@/components/form/LocalizedTextField';
 import { PhotoField } from '@/components/form/PhotoField';
@@ -28,7 +29,11 @@ export function PropertySettingsForm({ propertyId, settings }: PropertySettingsF
   const form = useForm({
     resolver: zodResolver(propertySettingsSchema),
     // Cached settings can be older than a colleague's edit, so untouched fields follow the refetch.
-    values: { ...settings, phone: settings.phone ?? '', photo: settings.photo?.url ?? null },
+    values: {
+      ...settings,
+      phone: formatPhoneNumber(settings.phone ?? ''),
+      photo: settings.photo?.url ?? null,
+    },
     resetOptions: { keepDirtyValues: true },
   });
   const { control } = form;

@@ -16,7 +16,7 @@ export const bookingQueue = defineNamespace({
       upcoming: 'Confirmed',
       closed: 'Closed',
     },
-    emptyTitle: 'Nothing here',
+    emptyTitle: 'No bookings here',
     emptyMessages: {
       quote: 'Bookings without a tariff wait here for your price.',
       payment: 'Transfers that guests report wait here until you check the account.',

@@ -33,7 +33,7 @@ export const consultations = defineNamespace({
     keep: 'Keep it',
     emptyTitle: 'No consultations yet',
     emptyMessage: 'Ask a Tamiu expert about anything, from night shifts to your next audit.',
-    agentEmptyTitle: 'Nothing here',
+    agentEmptyTitle: 'No requests here',
     agentEmptyMessage: "Partners' requests appear here, and you are notified of each.",
   },
   id: {
@@ -59,7 +59,7 @@ export const consultations = defineNamespace({
     schedule: 'Jadwalkan',
     reschedule: 'Ubah jadwal',
     scheduledTime: 'Waktu',
-    note: 'Catatan untuk properti',
+    note: 'Pesan untuk mitra',
     notePlaceholder: 'Cara bertemu dan yang perlu disiapkan',
     complete: 'Selesaikan',
     cancelTitle: 'Batalkan konsultasi ini?',

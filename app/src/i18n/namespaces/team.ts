@@ -70,7 +70,7 @@ export const team = defineNamespace({
       qrLabel: 'Kode QR undangan',
       validUntil: 'Berlaku sampai {{date}}',
       expired: 'Kedaluwarsa',
-      copyCode: 'Salin kode',
+      copyCode: 'Salin',
       shareLink: 'Bagikan',
       resendHint: 'Mengirim ulang akan membuat kode baru. Kode lama tidak berlaku lagi.',
       resend: 'Kirim ulang',

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AnalyticsSkeleton } from '@/components/analytics/AnalyticsSkeleton';
 import { AnalyticsReport } from '@/components/analytics/AnalyticsReport';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { DetailSkeleton } from '@/components/ui/Skeleton';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { useMembership } from '@/hooks/account/useWorkspace';
 import { useAnalytics, type AnalyticsRange } from '@/hooks/analytics/useAnalytics';
@@ -38,7 +38,7 @@ export function AnalyticsScreen() {
         />
       }
     >
-      <QueryState query={analyticsQuery} skeleton={<DetailSkeleton />}>
+      <QueryState query={analyticsQuery} skeleton={<AnalyticsSkeleton />}>
         {(analytics) => (
           <ScrollBody onRefresh={analyticsQuery.refetch}>
             <AnalyticsReport analytics={analytics} days={days} />

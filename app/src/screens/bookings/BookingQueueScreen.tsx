@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ListSkeleton } from '@/components/ui/Skeleton';
 import { BookingCard } from '@/components/bookings/BookingCard';
 import { QueuePicker } from '@/components/bookings/QueuePicker';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -40,7 +41,7 @@ export function BookingQueueScreen() {
 
   return (
     <Screen header={<TabHeader title={t('common:tabs.bookings')} />} toolbar={toolbar}>
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<ListSkeleton thumbnail="sm" />}>
         {(bookings) => (
           <ListBody
             key={queue}

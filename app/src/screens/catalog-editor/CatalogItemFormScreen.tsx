@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FormSkeleton } from '@/forms/FormSkeleton';
 import { DeleteItemButton } from '@/components/catalog-editor/DeleteItemButton';
 import { EditableCatalogGate } from '@/components/catalog-editor/EditableCatalogGate';
 import { showToast } from '@/components/ui/Toast';
@@ -51,7 +52,10 @@ function ItemEditor({ route, navigation, catalog }: Props & { catalog: Catalog }
 export function CatalogItemFormScreen(props: Props) {
   const { t } = useTranslation('catalogEditor');
   return (
-    <EditableCatalogGate title={t(props.route.params.itemId ? 'item.editTitle' : 'item.newTitle')}>
+    <EditableCatalogGate
+      title={t(props.route.params.itemId ? 'item.editTitle' : 'item.newTitle')}
+      skeleton={<FormSkeleton fieldCount={6} />}
+    >
       {(catalog) => <ItemEditor {...props} catalog={catalog} />}
     </EditableCatalogGate>
   );

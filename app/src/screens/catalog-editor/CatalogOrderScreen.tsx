@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { ListGroupSkeleton } from '@/components/ui/Skeleton';
 import { EditableCatalogGate } from '@/components/catalog-editor/EditableCatalogGate';
 import { useReturnAfterSave } from '@/components/form/useReturnAfterSave';
 import { CatalogOrderForm } from '@/forms/catalog-order/catalog-order.form';
@@ -12,7 +13,7 @@ export function CatalogOrderScreen({ route }: ScreenProps<'CatalogOrder'>) {
   const reordering = useReorderCatalog(useMembership().propertyId);
   const returnAfterSave = useReturnAfterSave();
   return (
-    <EditableCatalogGate title={t('order.title')}>
+    <EditableCatalogGate title={t('order.title')} skeleton={<ListGroupSkeleton rowCount={8} />}>
       {({ items }) => (
         <CatalogOrderForm
           items={items.filter(({ category }) => category === route.params.category)}

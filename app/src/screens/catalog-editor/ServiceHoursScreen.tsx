@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { FormSkeleton } from '@/forms/FormSkeleton';
 import { EditableCatalogGate } from '@/components/catalog-editor/EditableCatalogGate';
 import { useReturnAfterSave } from '@/components/form/useReturnAfterSave';
 import { ServiceHoursForm } from '@/forms/service-hours/service-hours.form';
@@ -14,7 +15,7 @@ export function ServiceHoursScreen({ route }: ScreenProps<'ServiceHours'>) {
   const saving = useSaveServiceHours(useMembership().propertyId, category);
   const returnAfterSave = useReturnAfterSave();
   return (
-    <EditableCatalogGate title={t('hours.title')}>
+    <EditableCatalogGate title={t('hours.title')} skeleton={<FormSkeleton fieldCount={2} />}>
       {(catalog) => (
         <ServiceHoursForm
           category={category}

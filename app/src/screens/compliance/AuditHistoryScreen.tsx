@@ -1,6 +1,7 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AuditHistorySkeleton } from '@/components/compliance/ScoreSkeleton';
 import { CriteriaCard } from '@/components/compliance/CriteriaCard';
 import { ScoreBar } from '@/components/compliance/ScoreBar';
 import { Card } from '@/components/ui/Card';
@@ -18,7 +19,7 @@ export function AuditHistoryScreen({ route }: ScreenProps<'AuditHistory'>) {
   const complianceQuery = useCompliance(route.params.propertyId);
   return (
     <Screen header={<StackHeader title={t('history')} subtitle={route.params.propertyName} />}>
-      <QueryState query={complianceQuery}>
+      <QueryState query={complianceQuery} skeleton={<AuditHistorySkeleton />}>
         {({ audits }) => (
           <ScrollBody onRefresh={complianceQuery.refetch}>
             <Card gap="$none">

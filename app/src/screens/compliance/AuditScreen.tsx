@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { FormSkeleton } from '@/forms/FormSkeleton';
 import { QueryFallbackScreen } from '@/components/ui/QueryFallbackScreen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { showToast } from '@/components/ui/Toast';
@@ -23,6 +24,7 @@ export function AuditScreen({ route, navigation }: ScreenProps<'Audit'>) {
     <QueryFallbackScreen
       header={<StackHeader title={t('audit.title')} subtitle={route.params.propertyName} />}
       query={criteriaQuery}
+      skeleton={<FormSkeleton />}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { ScoreSkeleton } from '@/components/compliance/ScoreSkeleton';
 import { ActionList } from '@/components/compliance/ActionList';
 import { CriteriaCard } from '@/components/compliance/CriteriaCard';
 import { ScoreCard } from '@/components/compliance/ScoreCard';
@@ -9,7 +10,6 @@ import { Button } from '@/components/ui/Button';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { DetailSkeleton } from '@/components/ui/Skeleton';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { useWorkspace } from '@/hooks/account/useWorkspace';
 import { useCompliance, type Audit } from '@/hooks/compliance/useCompliance';
@@ -53,7 +53,7 @@ export function ComplianceScreen({ route, navigation }: ScreenProps<'Compliance'
       }
       footer={auditBar}
     >
-      <QueryState query={complianceQuery} skeleton={<DetailSkeleton />}>
+      <QueryState query={complianceQuery} skeleton={<ScoreSkeleton />}>
         {({ audits: [current, previous], actions, pointsToNextBand }) => (
           <ScrollBody onRefresh={complianceQuery.refetch}>
             {current ? (

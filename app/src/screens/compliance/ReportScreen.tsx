@@ -1,6 +1,7 @@
 import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 
+import { ScoreSkeleton } from '@/components/compliance/ScoreSkeleton';
 import { ImprovementAreas } from '@/components/compliance/ImprovementAreas';
 import { MeasuredService } from '@/components/compliance/MeasuredService';
 import { getReportTitle } from '@/components/compliance/report-title';
@@ -10,7 +11,6 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { DetailSkeleton } from '@/components/ui/Skeleton';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { StatTile } from '@/components/ui/StatTile';
 import { useReport } from '@/hooks/compliance/useCompliance';
@@ -25,7 +25,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
 
   return (
     <Screen header={<StackHeader title={t('reports.one')} subtitle={subtitle} />}>
-      <QueryState query={reportQuery} skeleton={<DetailSkeleton />}>
+      <QueryState query={reportQuery} skeleton={<ScoreSkeleton />}>
         {({ content: { audit, metrics, ...content } }) => (
           <ScrollBody>
             {audit ? (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DetailSkeleton } from '@/components/ui/Skeleton';
 import { ConsultationCard } from '@/components/consultations/ConsultationCard';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -57,7 +58,7 @@ export function ConsultationsScreen({ route, navigation }: ScreenProps<'Consulta
 
   return (
     <Screen header={<StackHeader title={t('title')} trailing={askButton} />} toolbar={statusFilter}>
-      <QueryState query={consultationsQuery}>
+      <QueryState query={consultationsQuery} skeleton={<DetailSkeleton />}>
         {(consultations) => (
           <ListBody
             data={consultations}

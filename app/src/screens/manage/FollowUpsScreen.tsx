@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DetailSkeleton } from '@/components/ui/Skeleton';
 import { FollowUpCard } from '@/components/manage/FollowUpCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListBody } from '@/components/ui/ListBody';
@@ -30,7 +31,7 @@ export function FollowUpsScreen() {
         />
       }
     >
-      <QueryState query={followUpsQuery}>
+      <QueryState query={followUpsQuery} skeleton={<DetailSkeleton />}>
         {(followUps) => (
           <ListBody
             data={followUps}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { FormSkeleton } from '@/forms/FormSkeleton';
 import { QueryFallbackScreen } from '@/components/ui/QueryFallbackScreen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { PropertySettingsForm } from '@/forms/property-settings/property-settings.form';
@@ -14,5 +15,11 @@ export function PropertySettingsScreen() {
   if (settingsQuery.data) {
     return <PropertySettingsForm propertyId={propertyId} settings={settingsQuery.data} />;
   }
-  return <QueryFallbackScreen header={<StackHeader title={t('title')} />} query={settingsQuery} />;
+  return (
+    <QueryFallbackScreen
+      header={<StackHeader title={t('title')} />}
+      query={settingsQuery}
+      skeleton={<FormSkeleton fieldCount={6} />}
+    />
+  );
 }

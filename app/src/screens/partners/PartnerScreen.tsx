@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { PartnerSkeleton } from '@/components/partners/PartnerSkeleton';
 import { PartnerComplianceLinks } from '@/components/compliance/PartnerComplianceLinks';
 import { PartnerActivation } from '@/components/partners/PartnerActivation';
 import { PartnerFacts } from '@/components/partners/PartnerFacts';
@@ -25,6 +26,7 @@ export function PartnerScreen({ route, navigation }: ScreenProps<'Partner'>) {
       <QueryFallbackScreen
         header={<StackHeader title={t('detail.title')} />}
         query={partnerQuery}
+        skeleton={<PartnerSkeleton />}
       />
     );
   }

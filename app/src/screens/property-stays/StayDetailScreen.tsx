@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { StayDetailSkeleton } from '@/components/property-stays/StayDetailSkeleton';
 import { StayManagerActions } from '@/components/property-stays/StayManagerActions';
 import { StayOverview } from '@/components/property-stays/StayOverview';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { DetailSkeleton } from '@/components/ui/Skeleton';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { useMembership } from '@/hooks/account/useWorkspace';
 import { useStay } from '@/hooks/stays/usePropertyStays';
@@ -40,7 +40,7 @@ export function StayDetailScreen({ route, navigation }: ScreenProps<'StayDetail'
 
   return (
     <Screen header={header}>
-      <QueryState query={query} skeleton={<DetailSkeleton />}>
+      <QueryState query={query} skeleton={<StayDetailSkeleton />}>
         {(stay) => (
           <ScrollBody onRefresh={query.refetch}>
             <StayOverview stay={stay} />

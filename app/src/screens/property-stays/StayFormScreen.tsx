@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { FormSkeleton } from '@/forms/FormSkeleton';
 import { useReturnAfterSave } from '@/components/form/useReturnAfterSave';
 import { QueryFallbackScreen } from '@/components/ui/QueryFallbackScreen';
 import { StackHeader } from '@/components/ui/StackHeader';
@@ -32,7 +33,13 @@ function ExistingStay({ stayId }: { stayId: string }) {
   const returnAfterSave = useReturnAfterSave();
 
   if (!query.data) {
-    return <QueryFallbackScreen header={<StackHeader title={t('detail.edit')} />} query={query} />;
+    return (
+      <QueryFallbackScreen
+        header={<StackHeader title={t('detail.edit')} />}
+        query={query}
+        skeleton={<FormSkeleton />}
+      />
+    );
   }
   return (
     <StayForm

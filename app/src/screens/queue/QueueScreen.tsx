@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { QueueSkeleton } from '@/components/queue/QueueSkeleton';
 import { QueueEmptyState } from '@/components/queue/QueueEmptyState';
 import { QueueHeader } from '@/components/queue/QueueHeader';
 import { QueueList } from '@/components/queue/QueueList';
@@ -32,7 +33,7 @@ function PropertyQueue({ propertyId }: { propertyId: string }) {
     const isFiltered = hasActiveFilter(filters);
     if (hasPinnedRows && (!isFiltered || filters.section === 'overdue')) return null;
     return (
-      <QueryState query={shownQuery} isInline>
+      <QueryState query={shownQuery} skeleton={<QueueSkeleton />} isInline>
         {() => (
           <QueueEmptyState
             isFiltered={isFiltered}

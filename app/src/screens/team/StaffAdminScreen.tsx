@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { ListGroupSkeleton } from '@/components/ui/Skeleton';
 import { InviteButton } from '@/components/team/InviteButton';
 import { TeamList } from '@/components/team/TeamList';
 import { QueryState } from '@/components/ui/QueryState';
@@ -26,7 +27,7 @@ export function StaffAdminScreen() {
         />
       }
     >
-      <QueryState query={teamQuery}>
+      <QueryState query={teamQuery} skeleton={<ListGroupSkeleton rowCount={4} />}>
         {(team) => (
           <ScrollBody onRefresh={teamQuery.refetch}>
             <TeamList team={team} scope={scope} />
