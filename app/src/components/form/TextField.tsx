@@ -33,7 +33,11 @@ export function TextField<Values extends FieldValues, Output>({
   } = useController({ control, name });
   const text: string = value ?? '';
   const counter = characterLimit !== undefined && (
-    <Text variant="caption" color={text.length > characterLimit ? '$danger' : '$textSecondary'}>
+    <Text
+      variant="caption"
+      flexShrink={0}
+      color={text.length > characterLimit ? '$danger' : '$textSecondary'}
+    >
       {`${formatNumber(text.length)} / ${formatNumber(characterLimit)}`}
     </Text>
   );
