@@ -26,6 +26,11 @@ export async function signIn(page: Page, user: DemoRole | TestUser | null): Prom
   await page.evaluate((session) => window.previewControls?.signIn(session), { token });
 }
 
+/** The app registers after its socket connects. Only then do events and pushes reach it. */
+async function waitForDeviceRegistration(page: Page): Promise<void> {
+  await page.waitForResponse('**/me/device-token', { timeout: POLLING.timeout });
+}
+
 export const test = base.extend<{ openApp: OpenApp }>({
   openApp: async ({ browser }, use) => {
     const pages: Page[] = [];
@@ -39,7 +44,7 @@ export const test = base.extend<{ openApp: OpenApp }>({
       await page.addInitScript((apiUrl) => (window.previewApiUrl = apiUrl), getApiUrl());
       await beforeLoad?.(page);
       await loadApp(page, path);
-      await signIn(page, user);
+      if (user) await Promise.all([waitForDeviceRegistration(page), signIn(page, user)]);
       return page;
     });
 
